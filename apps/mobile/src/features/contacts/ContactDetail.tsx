@@ -1,0 +1,39 @@
+import { formatMgrs } from '@ca/core/geo/mgrs';
+import { joinPresent } from '@ca/core/text';
+import Languages from 'lucide-react-native/icons/languages';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Signature from 'lucide-react-native/icons/signature';
+import { useGo } from '../../navigation/go';
+import { Prose } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { Stack } from '../../ui/Layout';
+import { Detail, LinkedSection, SyncBadge } from '../records';
+import { ContactHeader } from './ContactHeader';
+
+export function ContactDetail({ id }: { id: string }) {
+  const go = useGo();
+  return (
+    <Detail kind="contact" id={id} onEdit={() => go.to('editContact', { id })}>
+      {(contact) => (
+        <>
+          <ContactHeader contact={contact} />
+          <Stack gap="s">
+            <Fact
+              icon={Signature}
+              text={contact.otherNames.length > 0 ? `Also written ${contact.otherNames.join(', ')}` : null}
+            />
+            <Fact icon={MapPin} text={joinPresent([contact.place, contact.position && formatMgrs(contact.position)])} />
+            <Fact icon={Phone} text={contact.phones.join(', ')} />
+            <Fact icon={Mail} text={contact.email} />
+            <Fact icon={Languages} text={contact.languages.join(', ')} />
+            <SyncBadge record={contact} />
+          </Stack>
+          <Prose title="Notes" text={contact.notes} />
+          <LinkedSection title="Engagement history" kind="engagement" to={id} whenEmpty="No meetings logged yet." />
+        </>
+      )}
+    </Detail>
+  );
+}

@@ -1,0 +1,42 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useGo } from '../../navigation/go';
+import { useList } from '../../state/store';
+import { Avatar } from '../../ui/Avatar';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { SearchField } from '../../ui/TextField';
+import { RecordRow, SyncBadge, useMatches } from '../records';
+
+export function ContactList() {
+  const go = useGo();
+  const contacts = useList('contact');
+  const [query, setQuery] = useState('');
+  const add = { label: 'New', name: 'New contact', icon: Plus, onPress: () => go.to('editContact') };
+  return (
+    <List
+      items={useMatches(contacts, query)}
+      action={add}
+      header={
+        contacts.length > 0 ? <SearchField label="Search contacts" value={query} onChange={setQuery} /> : undefined
+      }
+      render={(contact) => (
+        <RecordRow record={contact} leading={<Avatar of={contact.name} />} trailing={<SyncBadge record={contact} />} />
+      )}
+      empty={
+        contacts.length > 0 ? (
+          <Text ink="muted">Nobody matches that search.</Text>
+        ) : (
+          <EmptyState
+            icon={Users}
+            title="No contacts yet"
+            text="Leaders, officials and aid workers you meet belong here."
+            action={add}
+          />
+        )
+      }
+    />
+  );
+}

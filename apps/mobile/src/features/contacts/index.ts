@@ -1,0 +1,2 @@
+export { ContactHeader } from './ContactHeader';
+export { useLikelyDuplicates } from './duplicates';

@@ -1,0 +1,1 @@
+export { PositionField } from './PositionField';

@@ -1,0 +1,114 @@
+import { type Input, type Kind, type Stored, titleOf, typeOf } from '@ca/core/records/catalog';
+import type { Fields } from '@ca/core/records/declare';
+import { type Edited, type Opened, saveRecord, shareRecords } from '@ca/core/store/actions';
+import { draftKey } from '@ca/core/store/drafts';
+import type { Transaction } from '@ca/core/store/transaction';
+import type { PropsWithChildren } from 'react';
+import * as v from 'valibot';
+import { useGo } from '../../navigation/go';
+import { Screen } from '../../navigation/Screen';
+import { useDraftForm } from '../../state/draft-form';
+import { useRecord, useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { DraftBanner } from './Drafts';
+import { ShareSwitch, useAskToShare } from './Sharing';
+
+interface Options<K extends Kind, Extra> {
+  kind: K;
+  /** Absent for a new record. */
+  id?: string;
+  /** A new record's starting values. */
+  blank(): Input<K> & { shared?: boolean };
+  /** Keeps apart the drafts of new records begun in different places, such as two cells. */
+  context?: string;
+  /** Values that the form edits besides the record's own, with their rules. */
+  extra?: { values(record?: Stored<K>): Extra; schema: v.GenericSchema };
+  /** The named action that saves, when it is more than `saveRecord`. Returns the record's id. */
+  save?(tx: Transaction, values: Edited<K> & Extra, opened?: Opened): string;
+  /** By default the editor closes. */
+  onSaved?(id: string): void;
+}
+
+/** The form behind a record's editor: draft, validation, the share question and the save. */
+export function useRecordEditor<K extends Kind, Extra extends Fields = Record<never, never>>(
+  options: Options<K, Extra>,
+) {
+  const { kind, id, blank, context, extra } = options;
+  type Values = Edited<K> & Extra & Fields;
+  const store = useStore();
+  const go = useGo();
+  const askToShare = useAskToShare();
+  const record = useRecord(kind, id) as Stored | undefined;
+  const type = typeOf(kind);
+  const noun = type.noun.toLowerCase();
+
+  const form = useDraftForm<Values>({
+    key: draftKey(kind, id, id ? '' : context),
+    label: record ? titleOf(record) : `new ${noun}`,
+    schema: extra ? v.intersect([type.schema, extra.schema]) : type.schema,
+    open: () => ({
+      values: { shared: false, ...(record ?? blank()), ...extra?.values(record as Stored<K> | undefined) } as Values,
+      base: id ? store.baseOf(kind, id) : undefined,
+    }),
+  });
+
+  const save = () =>
+    form.submit(async (values) => {
+      // Asked once for each link: when the record is first shared, or when the link is added.
+      const linksIn = (of: Values) => (of.shared ? (type.links?.(v.parse(type.schema, of)) ?? []) : []);
+      const known = new Set(record ? linksIn(form.opened.values).map((link) => link.id) : []);
+      const shareToo = await askToShare(linksIn(values).filter((link) => !known.has(link.id)));
+      if (!shareToo) return;
+      // If the record has been purged or withdrawn meanwhile, the text is saved as a new one.
+      const opened = record && { id: record.id, base: form.opened.base };
+      const savedId = await form.commit((tx) => {
+        shareRecords(tx, shareToo);
+        return options.save ? options.save(tx, values, opened) : saveRecord(tx, kind, values, opened);
+      });
+      if (options.onSaved) options.onSaved(savedId);
+      else go.back();
+    });
+
+  return {
+    ...form,
+    save,
+    record,
+    title: `${record ? 'Edit' : 'New'} ${noun}`,
+    sharing:
+      type.shareable && !record?.sample
+        ? {
+            value: form.values.shared,
+            onChange: (shared: boolean) => form.set('shared', shared as Values['shared']),
+            disabled: record?.shared && record.ownerId !== store.identity.userId,
+          }
+        : undefined,
+  };
+}
+
+interface EditorProps extends PropsWithChildren {
+  editor: Pick<
+    ReturnType<typeof useRecordEditor>,
+    'title' | 'record' | 'save' | 'busy' | 'error' | 'sharing' | 'resumedFrom' | 'discard'
+  >;
+  /** For an editor that asks about sharing in its own words. */
+  withoutShareSwitch?: boolean;
+}
+
+/** The screen around a record's fields. */
+export function Editor({ editor, withoutShareSwitch, children }: EditorProps) {
+  return (
+    <Screen
+      title={editor.title}
+      error={editor.error}
+      footer={<Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />}
+    >
+      <DraftBanner form={editor} />
+      {editor.record?.deleted && (
+        <Banner tone="warning" text="This record is in the trash. Restore it there to see it in lists again." />
+      )}
+      {children}
+      {editor.sharing && !withoutShareSwitch && <ShareSwitch {...editor.sharing} />}
+    </Screen>
+  );
+}

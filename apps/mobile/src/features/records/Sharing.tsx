@@ -1,0 +1,31 @@
+import { type Stored, titleOf } from '@ca/core/records/catalog';
+import type { Ref } from '@ca/core/records/fields';
+import { privateAmong } from '@ca/core/store/actions';
+import { count } from '@ca/core/text';
+import { useStore } from '../../state/store';
+import { usePrompts } from '../../ui/Prompts';
+import { SwitchField } from '../../ui/SwitchField';
+
+export function ShareSwitch(props: { value: boolean; onChange(shared: boolean): void; disabled?: boolean }) {
+  const hint = props.value ? 'Your team can read it once you sync' : 'Private: it stays on this device';
+  return <SwitchField label="Share with team" hint={hint} {...props} />;
+}
+
+const NAMED = 5;
+
+/** Before sharing a record with these links: resolves to the private records to share too, or null on Cancel. */
+export function useAskToShare() {
+  const store = useStore();
+  const { ask } = usePrompts();
+  return async (links: readonly Ref[]): Promise<Stored[] | null> => {
+    const cited = privateAmong(store, links);
+    if (cited.length === 0) return [];
+    const names = cited.slice(0, NAMED).map(titleOf).join('; ') + (cited.length > NAMED ? '; and others' : '');
+    const answer = await ask({
+      title: `Share ${count(cited.length, 'linked record')} too?`,
+      text: `Still private: ${names}. Teammates see “Not shared” in place of a private record.`,
+      answers: { share: 'Share them too', keep: 'Keep them private' },
+    });
+    return answer && (answer === 'share' ? cited : []);
+  };
+}

@@ -1,0 +1,27 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import Handshake from 'lucide-react-native/icons/handshake';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Milestone from 'lucide-react-native/icons/milestone';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import User from 'lucide-react-native/icons/user';
+import type { Glyph } from '../../ui/Icon';
+
+const ICONS: Record<string, Glyph> = {
+  contact: User,
+  engagement: Handshake,
+  finding: Lightbulb,
+  task: SquareCheck,
+  mission: Flag,
+  objective: Milestone,
+  overlay: MapPinned,
+  promise: HeartHandshake,
+  site: Building2,
+  assessment: ClipboardCheck,
+};
+
+export const iconOf = (kind: string) => ICONS[kind] ?? FileText;

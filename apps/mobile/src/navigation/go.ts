@@ -1,0 +1,44 @@
+import type { Ref } from '@ca/core/records/fields';
+import { CommonActions, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { createContext, useContext, useMemo } from 'react';
+import type { PaneName, ScreenName, Screens } from './feature';
+import { HOME, tabOf } from './panes';
+
+/** True inside the tabs, where opening a screen replaces whatever was open beside them. */
+export const InTabsContext = createContext(false);
+
+/** The screens open above the tabs, the visible one last. */
+export const OpenScreensContext = createContext<readonly { name: string; params?: object }[]>([]);
+
+type Target = {
+  [Name in ScreenName]: object extends Screens[Name] ? [Name, Screens[Name]?] : [Name, Screens[Name]];
+}[ScreenName];
+
+export function useGo() {
+  const container = useContext(NavigationContainerRefContext);
+  const inTabs = useContext(InTabsContext);
+  return useMemo(() => {
+    function open(name: string, params?: object) {
+      if (inTabs && (container?.getRootState()?.index ?? 0) > 0) container?.dispatch(StackActions.popToTop());
+      container?.dispatch(StackActions.push(name, params));
+    }
+    return {
+      open,
+      to: (...[name, params]: Target) => open(name, params),
+      replace: (...[name, params]: Target) => container?.dispatch(StackActions.replace(name, params)),
+      record: ({ kind, id }: Ref) => open(kind, { id }),
+      back: () => container?.dispatch(StackActions.pop()),
+      /** Closes every screen and shows a tab's segment. `params` reach the pane through `useRoute`. */
+      pane(pane: PaneName, params?: object) {
+        const tab = { screen: tabOf(pane), params: { ...params, pane } };
+        container?.dispatch(CommonActions.navigate(HOME, tab, { pop: true }));
+      },
+    };
+  }, [container, inTabs]);
+}
+
+/** Whether this record's screen is the one open beside its list. */
+export function useIsOpen(id: string): boolean {
+  const [first] = useContext(OpenScreensContext);
+  return useContext(InTabsContext) && (first?.params as { id?: string } | undefined)?.id === id;
+}

@@ -1,0 +1,77 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StackActions } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Handshake from 'lucide-react-native/icons/handshake';
+import MapIcon from 'lucide-react-native/icons/map';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { OpenScreensContext } from '../navigation/go';
+import { TABS } from '../navigation/panes';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { radius, space, themedStyles, useStyles, useWide } from '../ui/theme';
+
+export const RAIL_WIDTH = 92;
+
+const ICONS = { Engage: Handshake, Plan: ClipboardList, Map: MapIcon, Ready: Activity, Assistant: MessageSquareText };
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles(sheets);
+  const wide = useWide();
+  const open = useContext(OpenScreensContext);
+
+  function show(tab: string) {
+    if (open.length > 0) navigation.dispatch(StackActions.popToTop());
+    // Merged, so that a tab comes back on the segment that it was left on.
+    navigation.navigate(tab, undefined, { merge: true });
+  }
+
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      style={
+        wide ? [styles.rail, { paddingTop: insets.top + space.m }] : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {TABS.map((tab) => {
+        const selected = state.routes[state.index]?.name === tab;
+        const ink = selected ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => show(tab)}
+            style={[styles.tab, !wide && styles.share]}
+          >
+            <View style={[styles.pill, selected && styles.selected]}>
+              <Icon glyph={ICONS[tab]} ink={ink} size={22} />
+            </View>
+            <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {tab}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const sheets = themedStyles((theme) => ({
+  bar: { flexDirection: 'row', backgroundColor: theme.surface, borderTopWidth: 1, borderColor: theme.line },
+  rail: {
+    width: RAIL_WIDTH,
+    gap: space.xs,
+    backgroundColor: theme.surface,
+    borderRightWidth: 1,
+    borderColor: theme.line,
+  },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: space.s },
+  share: { flex: 1 },
+  pill: { width: 56, height: 30, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+  selected: { backgroundColor: theme.accentTint },
+}));

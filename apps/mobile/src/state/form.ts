@@ -1,0 +1,57 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useForm as useHookForm,
+} from 'react-hook-form';
+import type * as v from 'valibot';
+import { useAction } from './action';
+
+/** The first message in a field's errors, which nest when the field is a list or an object. */
+function firstMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.values(error).map(firstMessage).find(Boolean);
+}
+
+export type Form<Values extends FieldValues> = ReturnType<typeof useForm<Values>>;
+
+/** A form checked by a valibot schema. For anything that the user would hate to retype, use `useDraftForm`. */
+export function useForm<Values extends FieldValues>(schema: v.GenericSchema, initial: Values) {
+  const hookForm = useHookForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+    // Raw, so that values outside the schema, such as the share switch, reach the save.
+    resolver: valibotResolver(schema as v.GenericSchema<Values>, undefined, { raw: true }) as Resolver<Values>,
+  });
+  const action = useAction();
+  const values = hookForm.watch();
+  const { errors, isSubmitted } = hookForm.formState;
+
+  function set<Name extends keyof Values & string>(name: Name, value: Values[Name] | null) {
+    hookForm.setValue(name as string as Path<Values>, value as never);
+    // The whole form, since a rule can span fields.
+    if (isSubmitted) void hookForm.trigger();
+  }
+
+  const invalid = Object.keys(errors).length > 0;
+  return {
+    values,
+    set,
+    hookForm,
+    busy: action.busy,
+    /** For the page's footer. */
+    error: action.error ?? (invalid ? `Not saved. ${firstMessage(errors)}` : undefined),
+    setError: action.setError,
+    hasError: (...names: (keyof Values)[]) => names.some((name) => name in errors),
+    /** Spread onto a field from `ui/`. */
+    field: <Name extends keyof Values & string>(name: Name) => ({
+      value: values[name],
+      error: firstMessage(errors[name]),
+      onChange: (value: Values[Name] | null) => set(name, value),
+    }),
+    /** Calls `accept` when the values are valid. If it throws, the message becomes `error` and the values stay. */
+    submit: (accept: (valid: Values) => Promise<unknown>) => action.run(hookForm.handleSubmit(accept)),
+  };
+}

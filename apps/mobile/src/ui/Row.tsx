@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { space, themedStyles, useStyles } from './theme';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** A short note at the end of the title's line, such as a time. */
+  aside?: string;
+  /** A line of badges under the text. */
+  footer?: ReactNode;
+  trailing?: ReactNode;
+  /** A control beside the row that takes its own taps. */
+  control?: ReactNode;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  /** It is the one open beside the list. */
+  current?: boolean;
+  /** Shows all of a long title and detail. */
+  unclipped?: boolean;
+  onPress?(): void;
+}
+
+export function Row(props: RowProps) {
+  const { title, detail, icon, leading, aside, footer, trailing, control, checked, current, onPress } = props;
+  const styles = useStyles(sheets);
+  const lines = props.unclipped ? undefined : 2;
+  const content = (
+    <>
+      {icon ? <Icon glyph={icon} /> : leading && <View style={Boolean(footer) && styles.top}>{leading}</View>}
+      <Stack gap="none" grow>
+        <Inline top>
+          <Text variant={leading ? 'strong' : 'body'} grow numberOfLines={lines}>
+            {title}
+          </Text>
+          {Boolean(aside) && (
+            <Text variant="small" ink="muted" figures>
+              {aside}
+            </Text>
+          )}
+        </Inline>
+        {Boolean(detail) && (
+          <Text variant="small" ink="muted" numberOfLines={lines}>
+            {detail}
+          </Text>
+        )}
+        {footer && (
+          <Inline wrap style={styles.footer}>
+            {footer}
+          </Inline>
+        )}
+      </Stack>
+      {trailing}
+    </>
+  );
+  return (
+    <Inline gap="none" style={current && styles.current}>
+      {onPress ? (
+        <Touchable
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {control && <View style={styles.control}>{control}</View>}
+    </Inline>
+  );
+}
+
+const sheets = themedStyles((theme) => ({
+  row: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: space.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+  },
+  top: { alignSelf: 'flex-start' },
+  footer: { marginTop: 6 },
+  control: { paddingRight: space.xs },
+  current: { backgroundColor: theme.accentTint },
+}));

@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { HOUR } from './clock';
+
+/** A plain date (`2027-01-06`) or an instant, as ISO text or milliseconds. */
+type Moment = string | number;
+
+// parseISO reads a plain date as local midnight, so it keeps its day in every zone.
+export const toDate = (moment: Moment) => (typeof moment === 'string' ? parseISO(moment) : new Date(moment));
+
+/** The calendar day on this device. */
+export const plainDate = (moment: Moment) => format(toDate(moment), 'yyyy-MM-dd');
+export const formatDate = (moment: Moment) => format(toDate(moment), 'd MMM yyyy');
+export const formatTime = (moment: Moment) => format(toDate(moment), 'HH:mm');
+export const formatDateTime = (moment: Moment) => format(toDate(moment), 'd MMM yyyy, HH:mm');
+
+/** Military zone letters from UTC−12 to UTC+12. J, the observer's local time, is never used in an order. */
+export const ZONE_LETTERS = [...'YXWVUTSRQPONZABCDEFGHIKLM'];
+
+export const zoneOffsetHours = (letter: string) => ZONE_LETTERS.indexOf(letter) - 12;
+
+const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
+
+/** A date-time group such as `191830ZAPR23`. */
+export function dateTimeGroup(instant: Moment, zone = 'Z'): string {
+  const shifted = new Date(toDate(instant).getTime() + zoneOffsetHours(zone) * HOUR);
+  const two = (n: number) => String(n).padStart(2, '0');
+  const dayAndTime = [shifted.getUTCDate(), shifted.getUTCHours(), shifted.getUTCMinutes()].map(two).join('');
+  return `${dayAndTime}${zone}${MONTHS[shifted.getUTCMonth()]}${two(shifted.getUTCFullYear() % 100)}`;
+}
+
+const ZONE_NAMES = (
+  'Alpha Bravo Charlie Delta Echo Foxtrot Golf Hotel India Kilo Lima Mike November Oscar Papa Quebec Romeo ' +
+  'Sierra Tango Uniform Victor Whiskey X-ray Yankee Zulu'
+).split(' ');
+
+/** "Charlie (UTC+3)". */
+export function zoneName(letter: string): string {
+  const hours = zoneOffsetHours(letter);
+  const offset = hours === 0 ? '' : `${hours > 0 ? '+' : '-'}${Math.abs(hours)}`;
+  return `${ZONE_NAMES.find((name) => name.startsWith(letter))} (UTC${offset})`;
+}

@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { formatDate } from '../dates';
+import { joinPresent } from '../text';
+import { declareRecord } from './declare';
+import { day, id, line, listOf, maybe, oneOf, prose, refsTo, required } from './fields';
+
+export const TASK_STATUSES = { todo: 'To do', doing: 'Doing', blocked: 'Blocked', done: 'Done' } as const;
+export const TASK_LEVELS = { low: 'Low', med: 'Medium', high: 'High' } as const;
+
+/** A fractional index, so that a drag rewrites one task only. */
+const rank = v.pipe(v.string(), v.regex(/^[0-9A-Za-z]{2,1000}$/));
+
+/** A task's scope is Team when it is shared, and Mine otherwise. */
+export const task = declareRecord({
+  noun: 'Task',
+  shareable: true,
+  schema: v.object({
+    title: required('Enter a title', 120),
+    description: prose(),
+    level: v.optional(oneOf(TASK_LEVELS), 'med'),
+    status: v.optional(oneOf(TASK_STATUSES), 'todo'),
+    rank,
+    dueOn: maybe(day),
+    assigneeId: maybe(id),
+    /** The element that Annex K tasks with it. */
+    unit: line(),
+    parentId: maybe(id),
+    engagementId: maybe(id),
+    objectiveIds: listOf(id),
+  }),
+  parts: { assigneeId: 'access', status: 'status', rank: 'rank' },
+  title: (t) => t.title,
+  summary: (t) => joinPresent([TASK_STATUSES[t.status], t.dueOn && `due ${formatDate(t.dueOn)}`]),
+  text: (t) => [t.description, t.unit],
+  links: (t) => [
+    ...refsTo('task', t.parentId),
+    ...refsTo('engagement', t.engagementId),
+    ...refsTo('objective', ...t.objectiveIds),
+  ],
+  sortKey: (t) => t.rank,
+});
+
+/** Where this user dragged a team task in Mine. It has the task's id. */
+export const taskOrder = declareRecord({
+  noun: 'Task order',
+  shareable: false,
+  schema: v.object({ rank }),
+  title: () => 'Task order',
+  text: () => [],
+  sortKey: (order) => order.rank,
+});

@@ -1,0 +1,84 @@
+import type { Fields } from '../records/declare';
+
+/** A counter for each device. */
+export type Vector = Readonly<Record<string, number>>;
+
+/** One immutable state of one part of a record. Its id is `(device, vv[device])`. */
+export interface Version {
+  device: string;
+  author: string;
+  /** Everything that this version follows. */
+  vv: Vector;
+  /** Losing versions that it or its ancestors replaced. */
+  lost: Vector;
+  /** When it was written, in milliseconds. Decides only between edits that did not see each other. */
+  at: number;
+  /** Null is a tombstone. */
+  body: Fields | null;
+}
+
+/** The versions of a part that nothing follows yet. More than one means concurrent edits. */
+export type Heads = readonly Version[];
+
+export const counterOf = (version: Version) => version.vv[version.device] ?? 0;
+
+export function covers(a: Vector, b: Vector): boolean {
+  return Object.entries(b).every(([device, counter]) => (a[device] ?? 0) >= counter);
+}
+
+export function pointwiseMax(vectors: readonly Vector[]): Vector {
+  const max: Record<string, number> = {};
+  for (const vector of vectors) {
+    for (const [device, counter] of Object.entries(vector)) max[device] = Math.max(max[device] ?? 0, counter);
+  }
+  return max;
+}
+
+/** Returns the same `heads` when they already cover the newcomer, so a retry is harmless. */
+export function merge(heads: Heads, newcomer: Version): Heads {
+  if (heads.some((head) => covers(head.vv, newcomer.vv))) return heads;
+  return [...heads.filter((head) => !covers(newcomer.vv, head.vv)), newcomer];
+}
+
+function beats(a: Version, b: Version): boolean {
+  if ((a.body === null) !== (b.body === null)) return a.body === null;
+  if (a.at !== b.at) return a.at > b.at;
+  return a.device === b.device ? counterOf(a) > counterOf(b) : a.device > b.device;
+}
+
+/** A tombstone, then the later time, then the larger id. */
+export function winner(heads: Heads = []): Version | undefined {
+  let best = heads[0];
+  for (const head of heads) if (best && beats(head, best)) best = head;
+  return best;
+}
+
+export interface Stamp {
+  device: string;
+  counter: number;
+  author: string;
+  at: number;
+}
+
+/** The version that follows all of `heads`. */
+export function successor(heads: Heads, { device, counter, author, at }: Stamp, body: Fields | null): Version {
+  const best = winner(heads);
+  const losers = heads.filter((head) => head !== best).map((head) => ({ [head.device]: counterOf(head) }));
+  return {
+    device,
+    author,
+    vv: { ...pointwiseMax(heads.map((head) => head.vv)), [device]: counter },
+    lost: pointwiseMax([...heads.map((head) => head.lost), ...losers]),
+    at,
+    body,
+  };
+}
+
+/**
+ * The heads that an edit starts from: those seen when the editor opened, plus whatever this device wrote since.
+ * A new counter covers the device's earlier ones, so an edit that ignored them would erase them with no conflict.
+ */
+export function editBase(opened: Heads, current: Heads, device: string): Heads {
+  const seen = Math.max(0, ...opened.map((head) => head.vv[device] ?? 0));
+  return current.filter((head) => (head.vv[device] ?? 0) > seen).reduce(merge, opened);
+}

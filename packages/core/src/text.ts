@@ -1,0 +1,37 @@
+const ARABIC_VARIANTS: Record<string, string> = { ى: 'ي', ی: 'ي', ک: 'ك', ة: 'ه', ـ: '' };
+const UNDECOMPOSED_LATIN: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const VARIANTS = { ...ARABIC_VARIANTS, ...UNDECOMPOSED_LATIN };
+const ANY_VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
+
+/** Text as it is compared and sorted: without case, accents or interchangeable letter forms. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(ANY_VARIANT, (letter) => VARIANTS[letter] ?? letter);
+}
+
+export function words(text: string): string[] {
+  return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function firstLine(text: string): string {
+  return text.trim().split('\n', 1)[0] ?? '';
+}
+
+/** "1 finding", "3 findings". */
+export function count(n: number, one: string, many = `${one}s`): string {
+  return `${n.toLocaleString('en-US')} ${n === 1 ? one : many}`;
+}
+
+/** Joins the pieces that are present, as on a row's second line. */
+export function joinPresent(pieces: readonly (string | null | undefined | false)[], separator = ' · '): string {
+  return pieces.filter(Boolean).join(separator);
+}
+
+/** A user's title as a file name that every system accepts and that names no other folder. */
+export function fileName(title: string, extension: string): string {
+  const safe = title.replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, ' ').trim();
+  return `${[...safe].slice(0, 60).join('').trim() || 'Untitled'}.${extension}`;
+}
