@@ -60,6 +60,22 @@ export class App {
     await this.unlock();
     await expect(this.find('heading', 'Locked')).toBeHidden();
   }
+  /** Leaves the window, lets time pass on the page's installed clock, and comes back. */
+  async spendAway(time) {
+    await this.page.evaluate(() => window.dispatchEvent(new Event('blur')));
+    await this.page.clock.fastForward(time);
+    await this.page.evaluate(() => window.dispatchEvent(new Event('focus')));
+  }
+  async logEngagement(fields) {
+    await this.tap('New engagement');
+    await this.fill(fields);
+    await this.save();
+  }
+  /** Saves the open editor and waits for it to close. */
+  async save() {
+    await this.tap('Save');
+    await expect(this.button('Save')).toBeHidden();
+  }
   async loadSample() {
     await this.tap('Load sample data');
     await expect(this.text('No engagements yet')).toBeHidden();

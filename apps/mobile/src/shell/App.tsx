@@ -1,8 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeaturesContext } from '../navigation/features';
 import { openPreferences } from '../platform/preferences';
@@ -25,7 +24,7 @@ export function App() {
   }
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
+    <View style={{ flex: 1, backgroundColor: theme.background }}>
       <SafeAreaProvider>
         <ThemeContext value={theme}>
           <FeaturesContext value={features}>
@@ -36,6 +35,6 @@ export function App() {
           </FeaturesContext>
         </ThemeContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

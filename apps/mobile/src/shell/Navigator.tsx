@@ -17,6 +17,7 @@ import { type ComponentType, type PropsWithChildren, Suspense, useMemo } from 'r
 import { View } from 'react-native';
 import { OpenScreensContext } from '../navigation/go';
 import { HOME } from '../navigation/panes';
+import { isPhone } from '../platform/form-factor';
 import { Spinner } from '../ui/Progress';
 import { themedStyles, useStyles, useWide } from '../ui/theme';
 import { Boundary } from './Boundary';
@@ -26,7 +27,10 @@ import { Tabs } from './Tabs';
 
 type State = StackNavigationState<ParamListBase>;
 
-/** One stack: a native one on phones, and on laptops the tabs with the top screen beside them. */
+/**
+ * One stack. Phones show it natively. Elsewhere the top screen sits beside the tabs when there is room,
+ * and only styles change with the width, so resizing or rotating remounts nothing.
+ */
 function AdaptiveStack({ children }: PropsWithChildren) {
   const { state, descriptors, navigation, describe, render } = useNavigationBuilder<
     State,
@@ -43,12 +47,15 @@ function AdaptiveStack({ children }: PropsWithChildren) {
   function styleOf(route: State['routes'][number]) {
     if (route.name !== HOME) return route === top ? styles.detail : styles.hidden;
     if (!top) return styles.alone;
+    if (!wide) return styles.hidden;
     return screens[top.name]?.fullWidth ? styles.rail : styles.list;
   }
 
   return render(
     <OpenScreensContext value={open}>
-      {wide ? (
+      {isPhone ? (
+        <NativeStackView {...{ state, descriptors, navigation, describe }} />
+      ) : (
         <View style={styles.split}>
           {state.routes.map((route) => (
             <View key={route.key} style={styleOf(route)}>
@@ -56,8 +63,6 @@ function AdaptiveStack({ children }: PropsWithChildren) {
             </View>
           ))}
         </View>
-      ) : (
-        <NativeStackView {...{ state, descriptors, navigation, describe }} />
       )}
     </OpenScreensContext>,
   );

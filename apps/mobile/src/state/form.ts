@@ -35,6 +35,13 @@ export function useForm<Values extends FieldValues>(schema: v.GenericSchema, ini
     if (isSubmitted) void hookForm.trigger();
   }
 
+  /** Spread onto a field from `ui/`. */
+  const field = <Name extends keyof Values & string>(name: Name) => ({
+    value: values[name],
+    error: firstMessage(errors[name]),
+    onChange: (value: Values[Name] | null) => set(name, value),
+  });
+
   const invalid = Object.keys(errors).length > 0;
   return {
     values,
@@ -45,12 +52,9 @@ export function useForm<Values extends FieldValues>(schema: v.GenericSchema, ini
     error: action.error ?? (invalid ? `Not saved. ${firstMessage(errors)}` : undefined),
     setError: action.setError,
     hasError: (...names: (keyof Values)[]) => names.some((name) => name in errors),
-    /** Spread onto a field from `ui/`. */
-    field: <Name extends keyof Values & string>(name: Name) => ({
-      value: values[name],
-      error: firstMessage(errors[name]),
-      onChange: (value: Values[Name] | null) => set(name, value),
-    }),
+    field,
+    /** `field`, for a choice that can be cleared. */
+    optional: <Name extends keyof Values & string>(name: Name) => ({ ...field(name), onClear: () => set(name, null) }),
     /** Calls `accept` when the values are valid. If it throws, the message becomes `error` and the values stay. */
     submit: (accept: (valid: Values) => Promise<unknown>) => action.run(hookForm.handleSubmit(accept)),
   };

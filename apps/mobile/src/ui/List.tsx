@@ -13,7 +13,7 @@ export interface MainAction {
   onPress(): void;
 }
 
-interface Props<Item> {
+export interface ListProps<Item> {
   items: readonly Item[];
   render(item: Item): ReactElement;
   keyOf?(item: Item): string;
@@ -29,7 +29,7 @@ interface Props<Item> {
 const idOf = (item: unknown) => (item as { id: string }).id;
 
 /** Rows in cards, drawn only while near the screen, so its length does not matter. */
-export function List<Item>({ items, render, keyOf = idOf, headingOf, header, footer, empty, action }: Props<Item>) {
+export function List<Item>({ items, render, keyOf = idOf, headingOf, header, footer, empty, action }: ListProps<Item>) {
   const styles = useStyles(sheets);
   const groupAt = (index: number) => (index in items ? (headingOf?.(items[index] as Item) ?? '') : undefined);
   return (
@@ -37,14 +37,9 @@ export function List<Item>({ items, render, keyOf = idOf, headingOf, header, foo
       <FlatList
         data={items}
         keyExtractor={keyOf}
-        initialNumToRender={10}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, action && styles.clearOfAction]}
+        {...useListLayout(action)}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}
-        ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={empty}
         renderItem={({ item, index }) => {
           const group = groupAt(index);
@@ -66,6 +61,19 @@ export function List<Item>({ items, render, keyOf = idOf, headingOf, header, foo
       {action && items.length > 0 && <FloatingAction {...action} />}
     </View>
   );
+}
+
+/** The margins and windowing that every long list has. */
+export function useListLayout(action?: MainAction) {
+  const styles = useStyles(sheets);
+  return {
+    initialNumToRender: 10,
+    windowSize: 5,
+    keyboardShouldPersistTaps: 'handled' as const,
+    contentContainerStyle: [styles.content, action && styles.clearOfAction],
+    ListHeaderComponentStyle: styles.header,
+    ListFooterComponentStyle: styles.footer,
+  };
 }
 
 /** One row's slice of a card. */
@@ -92,7 +100,7 @@ const sheets = themedStyles((theme) => ({
   fill: { flex: 1 },
   content: { ...column, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.l, flexGrow: 1 },
   clearOfAction: { paddingBottom: FLOATING_ACTION_CLEARANCE },
-  header: { marginBottom: space.m },
+  header: { marginBottom: space.s },
   footer: { marginTop: space.l },
   heading: { marginBottom: space.s },
   laterHeading: { marginTop: space.l },

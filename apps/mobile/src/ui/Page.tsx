@@ -50,10 +50,14 @@ export function Page({ title, onBack, actions, footer, error, fill, children }: 
 }
 
 /** Scrolling content at a readable width, with the page's margins. */
-export function Scroll({ children }: PropsWithChildren) {
+export function Scroll({ gap = 'l', children }: PropsWithChildren<{ gap?: keyof typeof space }>) {
   return (
     // Focusable, so that a page with nothing to tap can still be scrolled by keyboard.
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles(sheets).content}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useStyles(sheets).content, { gap: space[gap] }]}
+    >
       {children}
     </ScrollView>
   );
@@ -64,7 +68,7 @@ const sheets = themedStyles((theme) => ({
   fill: { flex: 1 },
   header: { minHeight: 60, paddingHorizontal: space.xs },
   noBack: { paddingLeft: space.l },
-  content: { ...column, flexGrow: 1, gap: space.l, padding: space.l, paddingTop: space.xs, paddingBottom: space.xl },
+  content: { ...column, flexGrow: 1, padding: space.l, paddingTop: space.xs, paddingBottom: space.xl },
   footer: { borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.surface },
   footerContent: { ...column, paddingHorizontal: space.l, paddingVertical: space.m },
 }));

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { isPhone } from '../platform/form-factor';
 
 const day = {
   night: false,
@@ -65,7 +66,7 @@ export const TOUCH = 48;
 export const READING_WIDTH = 760;
 
 /** From 900 points the tabs become a rail and a detail opens beside its list. */
-export const useWide = () => useWindowDimensions().width >= 900;
+export const useWide = () => useWindowDimensions().width >= 900 && !isPhone;
 
 /** Builds a style sheet once for each theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {

@@ -56,14 +56,30 @@ export const ACCURACY = {
   F: 'Cannot be judged',
 } as const;
 
+const core = {
+  text: required('Write what you learned', PROSE_LIMIT),
+  pmesii: maybe(oneOf(PMESII)),
+  ascope: maybe(oneOf(ASCOPE)),
+};
+
+const hasAnAxis = (cell: Cell) => Boolean(cell.pmesii || cell.ascope);
+const NEEDS_AN_AXIS = 'Choose a PMESII-PT variable, an ASCOPE category or both';
+
+/** The least that makes a finding, as it is jotted down inside an engagement. */
+export const findingCore = v.pipe(
+  v.object(core),
+  v.forward(
+    v.check((f) => hasAnAxis(f), NEEDS_AN_AXIS),
+    ['pmesii'],
+  ),
+);
+
 export const finding = declareRecord({
   noun: 'Finding',
   shareable: true,
   schema: v.pipe(
     v.object({
-      text: required('Write what you learned', PROSE_LIMIT),
-      pmesii: maybe(oneOf(PMESII)),
-      ascope: maybe(oneOf(ASCOPE)),
+      ...core,
       implication: prose(),
       asOf: day,
       reliability: maybe(oneOf(RELIABILITY)),
@@ -76,11 +92,7 @@ export const finding = declareRecord({
       objectiveIds: listOf(id),
     }),
     v.forward(
-      v.partialCheck(
-        [['pmesii'], ['ascope']],
-        (f) => Boolean(f.pmesii || f.ascope),
-        'Choose a PMESII-PT variable, an ASCOPE category or both',
-      ),
+      v.check((f) => hasAnAxis(f), NEEDS_AN_AXIS),
       ['pmesii'],
     ),
   ),

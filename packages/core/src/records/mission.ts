@@ -27,13 +27,15 @@ export const mission = declareRecord({
   descending: true,
 });
 
+export const OBJECTIVE_LIMIT = 1000;
+
 /** One of the supported unit's objectives. */
 export const objective = declareRecord({
   noun: 'Objective',
   shareable: true,
   schema: v.object({
     missionId: id,
-    text: required('Write the objective or remove it', 1000),
+    text: required('Write the objective or remove it', OBJECTIVE_LIMIT),
     order: v.pipe(v.number(), v.integer(), v.minValue(0)),
   }),
   title: (o) => o.text,

@@ -1,3 +1,4 @@
+import { generateKeyBetween } from 'fractional-indexing';
 import * as v from 'valibot';
 import { formatDate } from '../dates';
 import { joinPresent } from '../text';
@@ -7,15 +8,25 @@ import { day, id, line, listOf, maybe, oneOf, prose, refsTo, required } from './
 export const TASK_STATUSES = { todo: 'To do', doing: 'Doing', blocked: 'Blocked', done: 'Done' } as const;
 export const TASK_LEVELS = { low: 'Low', med: 'Medium', high: 'High' } as const;
 
+export const taskTitle = required('Enter a title', 120);
+
+function isRank(key: string): boolean {
+  try {
+    return generateKeyBetween(key, null) > key;
+  } catch {
+    return false;
+  }
+}
+
 /** A fractional index, so that a drag rewrites one task only. */
-const rank = v.pipe(v.string(), v.regex(/^[0-9A-Za-z]{2,1000}$/));
+const rank = v.pipe(v.string(), v.regex(/^[0-9A-Za-z]{2,1000}$/), v.check(isRank));
 
 /** A task's scope is Team when it is shared, and Mine otherwise. */
 export const task = declareRecord({
   noun: 'Task',
   shareable: true,
   schema: v.object({
-    title: required('Enter a title', 120),
+    title: taskTitle,
     description: prose(),
     level: v.optional(oneOf(TASK_LEVELS), 'med'),
     status: v.optional(oneOf(TASK_STATUSES), 'todo'),

@@ -4,8 +4,10 @@ import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
 import { useGo } from '../../navigation/go';
+import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { Stack } from '../../ui/Layout';
@@ -31,7 +33,21 @@ export function ContactDetail({ id }: { id: string }) {
             <SyncBadge record={contact} />
           </Stack>
           <Prose title="Notes" text={contact.notes} />
-          <LinkedSection title="Engagement history" kind="engagement" to={id} whenEmpty="No meetings logged yet." />
+          <LinkedSection
+            title="Engagement history"
+            kind="engagement"
+            to={id}
+            whenEmpty="No meetings logged yet."
+            action={
+              <Button
+                kind="quiet"
+                icon={Plus}
+                label="New"
+                name="New engagement with this contact"
+                onPress={() => go.to('editEngagement', { contactId: id })}
+              />
+            }
+          />
         </>
       )}
     </Detail>

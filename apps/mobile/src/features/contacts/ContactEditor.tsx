@@ -48,8 +48,7 @@ export function ContactEditor({ id }: { id?: string }) {
           label="Kind of organisation"
           hint="Decides where Annex K lists it"
           options={ORGANISATION_KINDS}
-          {...field('organisationKind')}
-          onClear={() => set('organisationKind', null)}
+          {...editor.optional('organisationKind')}
         />
         <TextField label="Notes" lines={3} {...field('notes')} />
       </Disclosure>

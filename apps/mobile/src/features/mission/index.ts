@@ -1,1 +1,2 @@
-export const MissionCard = () => null;
+export { MissionCard } from './MissionCard';
+export { ObjectivesField } from './ObjectivesField';

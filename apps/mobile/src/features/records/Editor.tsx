@@ -1,6 +1,6 @@
 import { type Input, type Kind, type Stored, titleOf, typeOf } from '@ca/core/records/catalog';
 import type { Fields } from '@ca/core/records/declare';
-import { type Edited, type Opened, saveRecord, shareRecords } from '@ca/core/store/actions';
+import { type Edited, type Opened, saveRecord } from '@ca/core/store/actions';
 import { draftKey } from '@ca/core/store/drafts';
 import type { Transaction } from '@ca/core/store/transaction';
 import type { PropsWithChildren } from 'react';
@@ -12,7 +12,7 @@ import { useRecord, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { DraftBanner } from './Drafts';
-import { ShareSwitch, useAskToShare } from './Sharing';
+import { ShareSwitch, useAskToShare, useAskToUnshare } from './Sharing';
 
 interface Options<K extends Kind, Extra> {
   kind: K;
@@ -26,6 +26,8 @@ interface Options<K extends Kind, Extra> {
   extra?: { values(record?: Stored<K>): Extra; schema: v.GenericSchema };
   /** The named action that saves, when it is more than `saveRecord`. Returns the record's id. */
   save?(tx: Transaction, values: Edited<K> & Extra, opened?: Opened): string;
+  /** Records made inside this one. The user is asked whether they follow a change of its share switch. */
+  followers?(id: string): readonly Stored[];
   /** By default the editor closes. */
   onSaved?(id: string): void;
 }
@@ -39,6 +41,7 @@ export function useRecordEditor<K extends Kind, Extra extends Fields = Record<ne
   const store = useStore();
   const go = useGo();
   const askToShare = useAskToShare();
+  const askToUnshare = useAskToUnshare();
   const record = useRecord(kind, id) as Stored | undefined;
   const type = typeOf(kind);
   const noun = type.noun.toLowerCase();
@@ -53,17 +56,24 @@ export function useRecordEditor<K extends Kind, Extra extends Fields = Record<ne
     }),
   });
 
+  /** Asked once for each link: when the record is first shared, or when the link is added. Null on Cancel. */
+  function askWhatFollows(values: Values) {
+    const wasShared = record !== undefined && form.opened.values.shared;
+    const followers = record && wasShared !== values.shared ? (options.followers?.(record.id) ?? []) : [];
+    if (!values.shared) return askToUnshare(followers);
+    const linksIn = (of: Values) => type.links?.(v.parse(type.schema, of)) ?? [];
+    const known = new Set(wasShared ? linksIn(form.opened.values).map((link) => link.id) : []);
+    return askToShare([...linksIn(values).filter((link) => !known.has(link.id)), ...followers]);
+  }
+
   const save = () =>
     form.submit(async (values) => {
-      // Asked once for each link: when the record is first shared, or when the link is added.
-      const linksIn = (of: Values) => (of.shared ? (type.links?.(v.parse(type.schema, of)) ?? []) : []);
-      const known = new Set(record ? linksIn(form.opened.values).map((link) => link.id) : []);
-      const shareToo = await askToShare(linksIn(values).filter((link) => !known.has(link.id)));
-      if (!shareToo) return;
+      const following = await askWhatFollows(values);
+      if (!following) return;
       // If the record has been purged or withdrawn meanwhile, the text is saved as a new one.
       const opened = record && { id: record.id, base: form.opened.base };
       const savedId = await form.commit((tx) => {
-        shareRecords(tx, shareToo);
+        for (const other of following) tx.setShared(other.kind, other.id, values.shared);
         return options.save ? options.save(tx, values, opened) : saveRecord(tx, kind, values, opened);
       });
       if (options.onSaved) options.onSaved(savedId);

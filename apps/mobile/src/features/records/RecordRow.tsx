@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
 import { Row, type RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { iconOf } from './icons';
 
 /** Any record as a row that opens it. */
@@ -46,21 +47,15 @@ export function LinkRow({ link, ...row }: { link: Ref } & Partial<RowProps>) {
 
 const AT_A_TIME = 10;
 
-interface LinkedSectionProps<K extends Kind> {
+interface SectionProps {
   title: string;
-  kind: K;
-  /** The id of the record that they link to. */
-  to: string;
   action?: ReactNode;
   /** Shown when there are none. Without it, the whole section is left out. */
   whenEmpty?: string;
-  only?(record: Stored<K>): boolean;
 }
 
-/** The way back along a link: the records of one kind that point at this one. */
-export function LinkedSection<K extends Kind>({ title, kind, to, action, whenEmpty, only }: LinkedSectionProps<K>) {
-  const all = useLinkedTo(kind, to);
-  const records = (only ? all.filter(only) : all) as readonly unknown[] as Stored[];
+/** Some records under a title, a few at first. */
+export function RecordsSection({ title, records, action, whenEmpty }: SectionProps & { records: readonly Stored[] }) {
   const [shown, setShown] = useState(AT_A_TIME);
   if (records.length === 0 && !whenEmpty) return null;
   return (
@@ -71,13 +66,32 @@ export function LinkedSection<K extends Kind>({ title, kind, to, action, whenEmp
         ))}
       </Rows>
       {records.length === 0 && (
-        <Text variant="small" ink="muted" style={{ paddingLeft: 4 }}>
+        <Text variant="small" ink="muted" style={{ paddingLeft: space.xs }}>
           {whenEmpty}
         </Text>
       )}
       {records.length > shown && (
         <Button kind="quiet" label={`Show more (${records.length - shown})`} onPress={() => setShown(shown * 3)} />
       )}
+    </Section>
+  );
+}
+
+/** The way back along a link: the records of one kind that point at the record with id `to`. */
+export function LinkedSection({ kind, to, ...section }: SectionProps & { kind: Kind; to: string }) {
+  return <RecordsSection records={useLinkedTo(kind, to)} {...section} />;
+}
+
+/** The records that this one points at. Nothing, when there are none. */
+export function LinksSection({ title, links }: { title: string; links: readonly Ref[] }) {
+  if (links.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Rows>
+        {links.map((link) => (
+          <LinkRow key={link.id} link={link} />
+        ))}
+      </Rows>
     </Section>
   );
 }

@@ -13,6 +13,9 @@ export function ShareSwitch(props: { value: boolean; onChange(shared: boolean): 
 
 const NAMED = 5;
 
+const namesOf = (records: Stored[]) =>
+  records.slice(0, NAMED).map(titleOf).join('; ') + (records.length > NAMED ? '; and others' : '');
+
 /** Before sharing a record with these links: resolves to the private records to share too, or null on Cancel. */
 export function useAskToShare() {
   const store = useStore();
@@ -20,12 +23,27 @@ export function useAskToShare() {
   return async (links: readonly Ref[]): Promise<Stored[] | null> => {
     const cited = privateAmong(store, links);
     if (cited.length === 0) return [];
-    const names = cited.slice(0, NAMED).map(titleOf).join('; ') + (cited.length > NAMED ? '; and others' : '');
     const answer = await ask({
       title: `Share ${count(cited.length, 'linked record')} too?`,
-      text: `Still private: ${names}. Teammates see “Not shared” in place of a private record.`,
+      text: `Teammates see “Not shared” in place of a private record. Still private: ${namesOf(cited)}`,
       answers: { share: 'Share them too', keep: 'Keep them private' },
     });
     return answer && (answer === 'share' ? cited : []);
+  };
+}
+
+/** Before making a record private: resolves to those of its followers to withdraw too, or null on Cancel. */
+export function useAskToUnshare() {
+  const store = useStore();
+  const { ask } = usePrompts();
+  return async (followers: readonly Stored[]): Promise<Stored[] | null> => {
+    const mine = followers.filter((record) => record.shared && record.ownerId === store.identity.userId);
+    if (mine.length === 0) return [];
+    const answer = await ask({
+      title: `Make ${count(mine.length, 'linked record')} private too?`,
+      text: `Still shared: ${namesOf(mine)}`,
+      answers: { withdraw: 'Make them private', keep: 'Keep them shared' },
+    });
+    return answer && (answer === 'withdraw' ? mine : []);
   };
 }

@@ -3,6 +3,6 @@ export { DraftBanner } from './Drafts';
 export { Editor, useRecordEditor } from './Editor';
 export { iconOf } from './icons';
 export { LinkChip, LinksField, RecordPicker, useMatches } from './RecordPicker';
-export { LinkedSection, LinkRow, RecordRow, useLinkTitles } from './RecordRow';
+export { LinkedSection, LinkRow, LinksSection, RecordRow, RecordsSection, useLinkTitles } from './RecordRow';
 export { ShareSwitch, useAskToShare } from './Sharing';
 export { SyncBadge } from './SyncBadge';

@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { SampleSettings } from './Sample';
 
-export const sample: Feature = {};
+export const sample: Feature = { Settings: SampleSettings };

@@ -1,0 +1,93 @@
+import { CATEGORIES, type Coverage, coverageOf, MATRIX, STALE_DAYS, VARIABLES } from '@ca/core/frameworks/coverage';
+import { guideTo } from '@ca/core/frameworks/guide';
+import { type Cell, cellName } from '@ca/core/records/finding';
+import { count } from '@ca/core/text';
+import { useMemo, useState } from 'react';
+import { useGo } from '../../navigation/go';
+import { useList, useStore } from '../../state/store';
+import { Badge } from '../../ui/Badge';
+import { Chip, Chips } from '../../ui/Chip';
+import { Inline } from '../../ui/Layout';
+import { Scroll } from '../../ui/Page';
+import { Stats } from '../../ui/Stats';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { radius, space, themedStyles, useStyles } from '../../ui/theme';
+import { toParams } from './cell-params';
+import { describeCell, Matrix } from './Matrix';
+
+const VIEWS = {
+  'PMESII-PT': VARIABLES.map((pmesii): Cell => ({ pmesii, ascope: null })),
+  ASCOPE: CATEGORIES.map((ascope): Cell => ({ pmesii: null, ascope })),
+  Matrix: MATRIX,
+};
+type View = keyof typeof VIEWS;
+
+export function Frameworks() {
+  const go = useGo();
+  const { clock } = useStore();
+  const findings = useList('finding');
+  const coverage = useMemo(() => coverageOf(findings, clock.now()), [findings, clock]);
+  const [view, setView] = useState<View>('Matrix');
+  const cells: Cell[] = VIEWS[view];
+  const filled = cells.map(coverage).filter((cell) => cell.count > 0);
+  const open = (cell: Cell) => go.to('cell', toParams(cell));
+  return (
+    <Scroll gap="m">
+      <Chips radioGroup="Framework">
+        {(Object.keys(VIEWS) as View[]).map((name) => (
+          <Chip key={name} role="radio" label={name} selected={name === view} onPress={() => setView(name)} />
+        ))}
+      </Chips>
+      <Stats
+        figures={[
+          [filled.length, `of ${cells.length} cells filled`],
+          [cells.length - filled.length, cells.length - filled.length === 1 ? 'gap' : 'gaps'],
+          [filled.filter((cell) => cell.stale).length, `over ${STALE_DAYS} days old`],
+        ]}
+      />
+      {view === 'Matrix' ? (
+        <Matrix coverage={coverage} onOpen={open} />
+      ) : (
+        <Inline wrap style={{ alignItems: 'stretch' }}>
+          {cells.map((cell) => (
+            <Tile key={cellName(cell)} cell={cell} coverage={coverage(cell)} onPress={() => open(cell)} />
+          ))}
+        </Inline>
+      )}
+    </Scroll>
+  );
+}
+
+function Tile({ cell, coverage, onPress }: { cell: Cell; coverage: Coverage; onPress(): void }) {
+  const styles = useStyles(sheets);
+  const empty = coverage.count === 0;
+  return (
+    <Touchable aria-label={describeCell(cell, coverage)} onPress={onPress} style={[styles.tile, empty && styles.gap]}>
+      <Text variant="strong">{cellName(cell)}</Text>
+      <Text variant="small" ink="muted" style={styles.about}>
+        {guideTo(cell).belongs}
+      </Text>
+      <Inline wrap gap="xs">
+        <Badge tone={empty ? 'neutral' : 'accent'} label={empty ? 'Gap' : count(coverage.count, 'finding')} />
+        {coverage.stale && <Badge tone="warning" label="Stale" />}
+      </Inline>
+    </Touchable>
+  );
+}
+
+const sheets = themedStyles((theme) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minWidth: 140,
+    gap: space.xs,
+    padding: space.m,
+    borderRadius: radius.l,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.surface,
+  },
+  gap: { borderStyle: 'dashed', borderColor: theme.edge, backgroundColor: theme.background },
+  about: { flexGrow: 1 },
+}));

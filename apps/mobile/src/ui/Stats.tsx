@@ -1,0 +1,23 @@
+import { Card } from './Card';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+
+/** A few headline figures, each over its caption. */
+export function Stats({ figures }: { figures: [figure: number | string, caption: string][] }) {
+  return (
+    <Card>
+      <Inline wrap top gap="m" style={{ justifyContent: 'space-between' }}>
+        {figures.map(([figure, caption]) => (
+          <Stack key={caption} gap="none" accessible>
+            <Text variant="heading" figures>
+              {figure}
+            </Text>
+            <Text variant="small" ink="muted">
+              {caption}
+            </Text>
+          </Stack>
+        ))}
+      </Inline>
+    </Card>
+  );
+}

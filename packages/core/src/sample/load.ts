@@ -1,0 +1,16 @@
+import { KINDS } from '../records/catalog';
+import { entryTable } from '../store/entry';
+import type { Transaction } from '../store/transaction';
+import { addDeployment } from './deployment';
+
+export function removeSample(tx: Transaction): void {
+  for (const kind of KINDS) {
+    for (const [id, entry] of tx.store.rows(entryTable(kind))) if (entry.sample) tx.erase(kind, id);
+  }
+}
+
+/** Loads the fictional deployment, in place of whatever is left of an earlier one. */
+export function loadSample(tx: Transaction): void {
+  removeSample(tx);
+  addDeployment(tx);
+}
