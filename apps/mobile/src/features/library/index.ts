@@ -1,0 +1,2 @@
+export { PassageRow } from './PassageRow';
+export { useLibrarySearch } from './shelf';

@@ -1,0 +1,3 @@
+/** Everyday words, and after the colon what doctrine says instead. */
+export const PLAIN_WORDS = `
+`;

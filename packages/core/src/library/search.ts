@@ -1,0 +1,125 @@
+import type { Passage } from './passage';
+import { type Reading, readQuestion, type Wordings, wordingsOf } from './question';
+import { scoreItems, TUNING } from './scoring';
+import { runAtOnce } from './steps';
+import { buildIndex, type Searchable, type TextIndex } from './text-index';
+
+export interface Answer {
+  /** Best first, one for each paragraph. Empty when nothing fits. */
+  passages: Passage[];
+  readAs: Reading['readAs'];
+  /** The stems that were looked for. */
+  sought: ReadonlySet<string>;
+}
+
+export interface SearchOptions {
+  limit?: number;
+  /** The last word may be unfinished. */
+  typing?: boolean;
+  /** False leaves the primer's entries out. They still lead to the paragraphs that they cite. */
+  summaries?: boolean;
+}
+
+/** Results this far below the best are noise. */
+const WEAKEST = 0.3;
+const PUBLICATION = /\b[a-z]{2,4} ?\d+-\d+(?:\.\d+)?/gi;
+const PARAGRAPH = /^\W*(?:para(?:graph)?\W*)?(\w{1,2}-\d+)\W*$/i;
+
+const keyOf = ({ pub, para }: Passage) => `${pub}\n${para}`;
+const squeezed = (name: string) => name.replace(' ', '').toUpperCase();
+const isEntry = ({ para, text }: Passage) => text.startsWith(`${para}:`);
+
+/** The items that scored, best first. */
+function ranking(score: Float32Array, weakest: number): number[] {
+  const least = weakest * score.reduce((most, value) => Math.max(most, value), 0);
+  const items: number[] = [];
+  for (let item = 0; item < score.length; item++) if ((score[item] ?? 0) > least) items.push(item);
+  return items.sort((a, b) => (score[b] ?? 0) - (score[a] ?? 0));
+}
+
+/** Orders any texts by how well they answer, leaving out those that have nothing in common with the question. */
+export function rankPassages<Item extends Searchable>(
+  items: readonly Item[],
+  question: string,
+  limit = items.length,
+): Item[] {
+  const indexes = [runAtOnce(buildIndex(items))];
+  const { score } = scoreItems(indexes, readQuestion(question, indexes, wordingsOf(indexes)));
+  return ranking(score, 0)
+    .slice(0, limit)
+    .map((at) => items[at] as Item);
+}
+
+/** A search over a fixed set of indexed publications. */
+export class LibrarySearch {
+  private readonly passages: Passage[];
+  private readonly wordings: Wordings;
+  private readonly pubs: Set<string>;
+  /** For each of the primer's entries, the pieces of the paragraph that it cites. */
+  private readonly cited = new Map<number, number[]>();
+
+  constructor(private readonly indexes: readonly TextIndex<Passage>[]) {
+    this.passages = indexes.flatMap((index) => index.items);
+    this.wordings = wordingsOf(indexes);
+    this.pubs = new Set(this.passages.map(({ pub }) => squeezed(pub)));
+    const pieces = new Map<string, number[]>();
+    const piecesOf = (passage: Passage) => `${keyOf(passage)}\n${passage.year}`;
+    for (const [at, passage] of this.passages.entries()) {
+      if (!passage.summary) continue;
+      this.cited.set(at, pieces.get(piecesOf(passage)) ?? []);
+      pieces.set(piecesOf(passage), this.cited.get(at) ?? []);
+    }
+    for (const [at, passage] of this.passages.entries()) if (!passage.summary) pieces.get(piecesOf(passage))?.push(at);
+  }
+
+  find(question: string, { limit = 5, typing = false, summaries = true }: SearchOptions = {}): Answer {
+    const named = question.match(PUBLICATION)?.find((name) => this.pubs.has(squeezed(name)));
+    const rest = named ? question.replace(named, ' ') : question;
+    const wanted = (passage: Passage) =>
+      (summaries || !passage.summary) && (!named || squeezed(passage.pub) === squeezed(named));
+    const para = PARAGRAPH.exec(rest)?.[1]?.toUpperCase();
+    const lookedUp =
+      para || (named && !rest.trim())
+        ? this.passages.filter((passage) => wanted(passage) && (!para || passage.para === para))
+        : [];
+    if (lookedUp.length > 0) return { passages: distinct(lookedUp, limit), readAs: [], sought: new Set() };
+
+    const reading = readQuestion(rest, this.indexes, this.wordings, typing);
+    const { score, cover } = scoreItems(this.indexes, reading);
+    // The primer says in plain words what doctrine says in its own, so a match there speaks for the paragraph too.
+    for (const [entry, pieces] of this.cited) {
+      for (const piece of pieces) {
+        const [own = 0, lent = 0] = [score[piece], score[entry]];
+        score[piece] = Math.max(own, lent * 0.9) + TUNING.bridge * Math.min(own, lent) * 0.5;
+        cover[piece] = Math.max(cover[piece] ?? 0, cover[entry] ?? 0);
+      }
+    }
+    for (const [at, passage] of this.passages.entries()) {
+      if (score[at]) score[at] *= wanted(passage) ? (isEntry(passage) ? TUNING.entry : 1) : 0;
+    }
+    const ranked = ranking(score, WEAKEST);
+    const fits = ranked.slice(0, 3).some((item) => (cover[item] ?? 0) >= TUNING.fit);
+    return {
+      passages: fits
+        ? distinct(
+            ranked.map((item) => this.passages[item] as Passage),
+            limit,
+          )
+        : [],
+      readAs: reading.readAs,
+      sought: new Set(reading.ideas.flat().flatMap((wording) => wording.stems)),
+    };
+  }
+}
+
+/** The first piece of each paragraph, and one definition of a term however many glossaries repeat it. */
+function distinct(passages: readonly Passage[], limit: number): Passage[] {
+  const kept = new Map<string, Passage>();
+  for (const passage of passages) {
+    if (kept.size >= limit) break;
+    const key =
+      passage.summary || !passage.para ? passage.id : isEntry(passage) ? passage.para.toLowerCase() : keyOf(passage);
+    if (!kept.has(key)) kept.set(key, passage);
+  }
+  return [...kept.values()];
+}
