@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'lines'> {
+  value: number | null | undefined;
+  /** Null when blank. NaN when unreadable, which every number schema refuses, so the save is blocked. */
+  onChange(value: number | null): void;
+  /** Offers a keypad with a decimal mark. */
+  decimal?: boolean;
+}
+
+/** A comma is the decimal mark on many keypads, but before three digits it could also group thousands. */
+function readTyped(typed: string): number | null {
+  const text = typed.trim();
+  if (text === '') return null;
+  return /^-?(\d+\.?\d*|\.\d+|\d*,\d{1,2}|\d+,)$/.test(text) ? Number(text.replace(',', '.')) : Number.NaN;
+}
+
+export function NumberField({ value = null, onChange, decimal, error, ...field }: Props) {
+  const [typed, setTyped] = useState('');
+  const unreadable = Number.isNaN(value);
+  // What was typed keeps its spelling, such as "12.", for as long as it still says the same as the value.
+  const shown = unreadable || readTyped(typed) === value ? typed : String(value ?? '');
+  function change(text: string) {
+    setTyped(text);
+    onChange(readTyped(text));
+  }
+  return (
+    <TextField
+      inputMode={decimal ? 'decimal' : 'numeric'}
+      {...field}
+      value={shown}
+      onChange={change}
+      error={unreadable ? `Use digits only, such as ${decimal ? '12.5' : '1200'}` : error}
+    />
+  );
+}
