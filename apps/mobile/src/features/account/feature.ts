@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { AccountProvider } from './AccountProvider';
 
-export const account: Feature = {};
+export const account: Feature = { Provider: AccountProvider };

@@ -1,0 +1,3 @@
+export { useSession } from '../../state/team';
+export { useAccount, useConnection } from './AccountProvider';
+export { useOnline } from './online';

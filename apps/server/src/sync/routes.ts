@@ -1,0 +1,3 @@
+import type { Api } from '../context';
+
+export async function registerSync(_api: Api): Promise<void> {}
