@@ -5,7 +5,7 @@ import { Refusal } from '@ca/core/accounts/refusals';
 import { type Clock, MINUTE, SECOND, systemClock } from '@ca/core/clock';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import * as v from 'valibot';
 import { registerAccount, registerSessions } from './accounts/routes';
 import { accessTokens } from './accounts/tokens';
@@ -47,7 +47,7 @@ async function createApp({ tls, tlsProxy, log }: ServerOptions): Promise<Fastify
     https: tls ?? null,
     trustProxy: tlsProxy ?? false,
     logger: loggerOptions(log),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
     // A stalled connection is dropped; a slow one is not.
     connectionTimeout: 5 * MINUTE,
