@@ -1,19 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { copyFile, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { expo } from './expo.mjs';
 
 const OUT = resolve('dist/web');
-
-/** Runs Expo's command line in the app's folder. Its output goes to standard error, since `npm pack` owns the other. */
-export function expo(args, cwd = 'apps/mobile') {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [cli, ...args], { cwd, env, stdio: ['ignore', 2, 2] });
-}
 
 async function precompress() {
   const names = (await readdir(OUT, { recursive: true })).filter((name) => /\.(m?js|css|json|ttf|pbf)$/.test(name));
@@ -29,6 +21,8 @@ async function precompress() {
 export async function buildWeb() {
   await rm(OUT, { recursive: true, force: true });
   expo(['export', '--platform', 'web', '--output-dir', OUT]);
+  // MapLibre starts its worker from an address, so the bundler never sees it.
+  await copyFile('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs', join(OUT, 'maplibre-gl-worker.mjs'));
   const { warnings } = await generateSW({
     globDirectory: OUT,
     globPatterns: ['**/*'],

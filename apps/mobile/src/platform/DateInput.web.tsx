@@ -17,7 +17,10 @@ export function DateInput({ label, value, withTime, night, style, onChange }: Da
     type: withTime ? 'datetime-local' : 'date',
     value: typing ?? shown,
     max: withTime ? '9999-12-31T23:59' : '9999-12-31',
-    style: [style, { flex: 1, minWidth: 0, boxSizing: 'border-box', colorScheme: night ? 'dark' : 'light' }],
+    style: [
+      style,
+      { flex: 1, minWidth: 0, borderStyle: 'solid', boxSizing: 'border-box', colorScheme: night ? 'dark' : 'light' },
+    ],
     onBlur: () => setTyping(undefined),
     onChange({ target: { value: typed } }: React.ChangeEvent<HTMLInputElement>) {
       setTyping(typed);

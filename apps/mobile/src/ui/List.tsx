@@ -102,7 +102,7 @@ const sheets = themedStyles((theme) => ({
   clearOfAction: { paddingBottom: FLOATING_ACTION_CLEARANCE },
   header: { marginBottom: space.s },
   footer: { marginTop: space.l },
-  heading: { marginBottom: space.s },
+  heading: { marginTop: space.xs, marginBottom: space.s },
   laterHeading: { marginTop: space.l },
   cell: {
     backgroundColor: theme.surface,

@@ -24,7 +24,7 @@ export function Matrix({ coverage, onOpen }: { coverage(cell: Cell): Coverage; o
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - 2 * space.l);
   const roomy = width > 640;
-  const labelWidth = (roomy ? 150 : LABEL) * screen.fontScale;
+  const labelWidth = (roomy ? 160 : LABEL) * screen.fontScale;
   // Cells never shrink below a fingertip; with no room beside them, a row's name goes above it.
   const beside = width >= labelWidth + CATEGORIES.length * (CELL + GUTTER);
   const Line = beside ? Inline : Stack;

@@ -37,7 +37,7 @@ export function TaskBadges({ task }: { task: Task }) {
   return (
     <>
       <Badge tone={TONES[task.status]} label={TASK_STATUSES[task.status]} />
-      {task.level === 'high' && <Badge tone="warning" label="High priority" />}
+      {task.level === 'high' && <Badge tone="warning" label="High" />}
       {isOverdue(task, today) && <Badge tone="danger" label="Overdue" />}
       {task.dueOn === today && task.status !== 'done' && <Badge tone="warning" label="Due today" />}
       {overdue > 0 && <Badge tone="danger" label={`${count(overdue, 'subtask')} overdue`} />}

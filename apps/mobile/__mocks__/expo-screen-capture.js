@@ -1,0 +1,2 @@
+exports.preventScreenCaptureAsync = jest.fn(async () => {});
+exports.enableAppSwitcherProtectionAsync = jest.fn(async () => {});

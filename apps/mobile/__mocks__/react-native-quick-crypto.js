@@ -1,0 +1,3 @@
+const { webcrypto } = require('node:crypto');
+
+exports.install = () => Object.defineProperty(global, 'crypto', { value: webcrypto, configurable: true });
