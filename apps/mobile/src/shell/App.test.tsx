@@ -1,6 +1,6 @@
 import '../platform/runtime';
 import { KINDS, typeOf } from '@ca/core/records/catalog';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import * as ScreenCapture from 'expo-screen-capture';
 import { databases } from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
@@ -9,8 +9,8 @@ import { App } from './App';
 import { screens } from './screens';
 
 const SLOW = { timeout: 120_000 };
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, SLOW));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
+const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
+const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
 const see = (text) => screen.findByText(text, {}, SLOW);
 
 function becomes(state) {
@@ -34,8 +34,9 @@ test('a phone onboards, logs a meeting, locks, unlocks by biometric and by PIN, 
   await tap('Save');
   await see('Planned');
 
-  const protect = Platform.OS === 'ios' ? 'enableAppSwitcherProtectionAsync' : 'preventScreenCaptureAsync';
-  expect(ScreenCapture[protect]).toHaveBeenCalled();
+  const protect =
+    Platform.OS === 'ios' ? ScreenCapture.enableAppSwitcherProtectionAsync : ScreenCapture.preventScreenCaptureAsync;
+  expect(protect).toHaveBeenCalled();
   expect([...Keychain.secrets.values()].map(({ options }) => [options.accessible, options.accessControl])).toEqual([
     [Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY, undefined],
     [Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY, Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET],
