@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { isLoopback } from '@ca/core/accounts/address';
 import { Refusal } from '@ca/core/accounts/refusals';
 import { type Clock, MINUTE, SECOND, systemClock } from '@ca/core/clock';
+import { UserError } from '@ca/core/errors';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -30,7 +31,8 @@ export interface ServerOptions extends Storage {
   port: number;
   /** The web build. */
   webRoot?: string;
-  tls?: { cert: string; key: string };
+  /** `authority` is a local authority's certificate, offered at /ca.crt. */
+  tls?: { cert: string; key: string; authority?: string };
   /** The addresses of the proxies that end TLS in front of this server. */
   tlsProxy?: string;
   log?: LogOptions;
@@ -44,7 +46,7 @@ const SHUTDOWN_GRACE = 10 * SECOND;
 
 async function createApp({ tls, tlsProxy, log }: ServerOptions): Promise<FastifyInstance> {
   const app = Fastify({
-    https: tls ?? null,
+    https: tls ? { cert: tls.cert, key: tls.key } : null,
     trustProxy: tlsProxy ?? false,
     logger: loggerOptions(log),
     logController: new LogController({ disableRequestLogging: true }),
@@ -58,10 +60,12 @@ async function createApp({ tls, tlsProxy, log }: ServerOptions): Promise<Fastify
   app.removeContentTypeParser('text/plain');
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, async (_: unknown, body: Buffer) => body);
   logRequests(app);
-  await addSecurityHeaders(app, { https: Boolean(tls ?? tlsProxy) });
+  // Pinning https would stop a new phone from clicking through to fetch a local authority's certificate.
+  await addSecurityHeaders(app, { https: tls ? !tls.authority : Boolean(tlsProxy) });
   await app.register(compress, { threshold: 256, encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
   await app.register(websocket, { options: { maxPayload: BODY_LIMIT } });
   await describeApi(app);
+  if (tls?.authority) app.get('/ca.crt', (_, reply) => reply.type('application/x-x509-ca-cert').send(tls.authority));
   return app;
 }
 
@@ -82,6 +86,11 @@ function ownHostname(host: string): string {
 
 export async function startServer(options: ServerOptions) {
   const { host, databaseUrl, clock = systemClock } = options;
+  if (!isLoopback(host) && !options.tls && !options.tlsProxy) {
+    throw new UserError(
+      `Listening on ${host} needs TLS. Use --lan, --tls-cert with --tls-key, or --tls-proxy if a proxy provides it.`,
+    );
+  }
   const app = await createApp(options);
   const db = await openDatabase(options);
   const onError = (err: unknown) => app.log.error({ err }, 'event bus failed');
@@ -114,7 +123,10 @@ export async function startServer(options: ServerOptions) {
     await app.listen({ host, port: options.port });
   } catch (error) {
     await close();
-    throw error;
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new UserError(
+      `Port ${options.port} is in use: CA Planner may be running already. Another --port works, but a browser keeps its records by address and would start empty there.`,
+    );
   }
   const { port } = app.server.address() as AddressInfo;
   const url = `${options.tls ? 'https' : 'http'}://${hostname}:${port}`;

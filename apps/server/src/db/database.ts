@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { UserError } from '@ca/core/errors';
 import { Kysely } from 'kysely';
 import { migrate } from './migrations';
 import { sqliteDialect } from './sqlite';
@@ -24,7 +25,9 @@ export async function openDatabase({ data, databaseUrl }: Storage): Promise<Db> 
     await migrate(db);
   } catch (error) {
     await db.destroy();
-    throw error;
+    const where = databaseUrl ? 'the database at DATABASE_URL' : sqlitePath(data);
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new UserError(`Could not open ${where}: ${message || code}`, { cause: error });
   }
   return db;
 }

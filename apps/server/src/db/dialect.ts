@@ -1,6 +1,7 @@
 import { type Kysely, PostgresAdapter } from 'kysely';
 
-export const isPostgres = <T>(db: Kysely<T>) => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = (db: Pick<Kysely<unknown>, 'getExecutor'>) =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** The column type for bytes. */
-export const bytesType = <T>(db: Kysely<T>) => (isPostgres(db) ? 'bytea' : 'blob');
+export const bytesType = (db: Pick<Kysely<unknown>, 'getExecutor'>) => (isPostgres(db) ? 'bytea' : 'blob');

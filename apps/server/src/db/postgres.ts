@@ -1,5 +1,6 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 export const connectionOptions = (url: string) => ({
   connectionString: url,
@@ -15,5 +16,5 @@ export function postgresDialect(url: string): PostgresDialect {
   // The pool replaces a lost connection, and a query on one rejects. Unheard, these events would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 }

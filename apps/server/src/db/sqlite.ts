@@ -15,13 +15,13 @@ class AtomicDialect extends SqliteDialect {
   override createAdapter = () => new AtomicAdapter();
 }
 
-export function sqliteDialect(path: string): SqliteDialect {
+function open(path: string): SqliteDatabase {
   // SQLite gives its journal files the permissions of this one.
   if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
   const sqlite = new DatabaseSync(path, { timeout: BUSY_TIMEOUT });
   // FULL syncs the log at each commit, so an acknowledged write survives a power cut.
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
-  const database: SqliteDatabase = {
+  return {
     close: () => sqlite.close(),
     get inTransaction() {
       return sqlite.isTransaction;
@@ -37,5 +37,6 @@ export function sqliteDialect(path: string): SqliteDialect {
       };
     },
   };
-  return new AtomicDialect({ database });
 }
+
+export const sqliteDialect = (path: string): SqliteDialect => new AtomicDialect({ database: async () => open(path) });

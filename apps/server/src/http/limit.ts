@@ -40,6 +40,10 @@ export async function guess<Result>(context: Context, limits: Limit[], check: ()
   return result;
 }
 
+export async function forgive({ db }: Context, { key }: Limit): Promise<void> {
+  await db.deleteFrom('attempts').where('key', '=', digest(key)).execute();
+}
+
 const GUESS_WINDOW = 15 * MINUTE;
 
 export const byAccount = (account: string): Limit => ({ key: `account:${account}`, max: 10, window: GUESS_WINDOW });
