@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { UserError } from '../errors';
 
 export const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i.test(host);
@@ -5,23 +6,25 @@ export const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|\[?::
 /** The code travels in the fragment, which no request or log carries. */
 export const addressWithCode = (origin: string, code: string) => `${origin}/#code=${code}`;
 
-/** Reads a server's address as typed, pasted or scanned, with the code that it may carry. */
-export function parseAddress(typed: string): { server: string; code: string } {
-  const text = typed.trim();
-  if (!text) throw new UserError('Enter the server’s address');
-  const complete = /^[a-z]+:\/\//i.test(text) ? text : `https://${text}`;
-  const url = parseUrl(complete);
-  if (!url || !/^https?:$/.test(url.protocol)) throw new UserError('Enter an address such as https://ca.example.mil');
-  if (url.protocol === 'http:' && !isLoopback(url.hostname)) {
-    throw new UserError('Use the server’s https address: plain http would expose your password and records');
-  }
-  return { server: url.origin, code: /code=([\w-]+)/.exec(url.hash)?.[1] ?? '' };
-}
+const EXAMPLE = 'Enter an address such as https://ca.example.mil';
 
-function parseUrl(text: string): URL | undefined {
-  try {
-    return new URL(text);
-  } catch {
-    return undefined;
-  }
+/** A server's address as typed, pasted or scanned, with the code that it may carry. */
+export const serverAddress = v.pipe(
+  v.string(),
+  v.trim(),
+  v.transform((typed) => (/^[a-z]+:\/\//i.test(typed) ? typed : `https://${typed}`)),
+  v.url(EXAMPLE),
+  v.transform((complete) => new URL(complete)),
+  v.check(({ protocol }) => /^https?:$/.test(protocol), EXAMPLE),
+  v.check(
+    ({ protocol, hostname }) => protocol === 'https:' || isLoopback(hostname),
+    'Use the server’s https address: plain http would expose your password and records',
+  ),
+  v.transform(({ origin, hash }) => ({ server: origin, code: /code=([\w-]+)/.exec(hash)?.[1] ?? '' })),
+);
+
+export function parseAddress(typed: string) {
+  const parsed = v.safeParse(serverAddress, typed);
+  if (!parsed.success) throw new UserError(parsed.issues[0].message);
+  return parsed.output;
 }

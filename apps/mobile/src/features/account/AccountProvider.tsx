@@ -1,5 +1,7 @@
 import { Account } from '@ca/core/accounts/account';
-import { createContext, type PropsWithChildren, useContext, useMemo } from 'react';
+import { sessionOf } from '@ca/core/accounts/session';
+import { createContext, type PropsWithChildren, useContext, useEffect, useMemo } from 'react';
+import { useGo } from '../../navigation/go';
 import { deviceName, transport } from '../../platform/network';
 import { useStore } from '../../state/store';
 
@@ -11,6 +13,9 @@ export const useConnection = () => useAccount().connection;
 
 export function AccountProvider({ children }: PropsWithChildren) {
   const store = useStore();
+  const go = useGo();
   const account = useMemo(() => new Account({ store, fetch: transport, deviceName: deviceName() }), [store]);
+  // It opens above whatever the user is doing, so "Continue offline" returns there with nothing lost.
+  useEffect(() => account.auth.onChange(() => sessionOf(store)?.ended && go.to('signIn')), [account, store, go]);
   return <AccountContext value={account}>{children}</AccountContext>;
 }
