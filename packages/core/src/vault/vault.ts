@@ -177,7 +177,11 @@ export class Vault {
   }
 
   private async saveHeader(header: Header): Promise<void> {
-    await this.ports.storage.write(new Map([[HEADER, writeHeader(header)]]));
+    await this.ports.storage.write(new Map([[HEADER, writeHeader(header)]])).catch((cause) => {
+      throw new UserError('Could not save the key: this device’s storage is full or failing. Nothing was changed.', {
+        cause,
+      });
+    });
     this.header = header;
   }
 

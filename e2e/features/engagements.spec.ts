@@ -1,0 +1,109 @@
+import { expect, LAPTOP, test } from '../support/app';
+
+test('findings and follow-ups jotted inside an engagement are saved linked to it and to the mission', async ({
+  app,
+}) => {
+  await app.tab('Plan');
+  await app.row('Set the mission').click();
+  await app.fill({ 'Supported unit': '2nd Brigade', 'Objective 1': 'Restore water' });
+  await app.tap('Add objective');
+  await app.fill({ 'Objective 2': 'Reopen schools' });
+  await app.save();
+  await expect(app.row('Restore water')).toContainText('Nothing supports this');
+  await app.tap('Back');
+
+  await app.tab('Engage');
+  await app.tap('New engagement');
+  await app.fill({ Contacts: 'Tomas Berin' });
+  await app.choose('Conducted');
+  await app.tap('Add finding');
+  await app.fill({ 'Finding 1': 'The east pump is dry' });
+  await app.tap('Add follow-up');
+  await app.fill({ 'Follow-up 1': 'Survey the pump', Due: '2020-01-01' });
+  await app.tap('Location and mission objectives');
+  await app.tap('Choose: Supports objectives');
+  await app.find('checkbox', 'Restore water').click();
+  await app.tap('Done');
+  await app.tap('Save');
+  await expect(app.text(/^Choose a PMESII-PT variable/)).toBeVisible();
+  await app.expectAccessible();
+  await app.tap('PMESII-PT: None');
+  await app.tap('Infrastructure');
+  await app.save();
+
+  await app.tab('Plan');
+  await expect(app.row('Survey the pump')).toContainText('Overdue');
+  await app.row('1 unsupported').click();
+  await expect(app.row('Restore water')).toContainText('1 done1 learned1 open');
+  await expect(app.row('Reopen schools')).toContainText('Nothing supports this');
+  await app.expectAccessible();
+  await app.row('Restore water').click();
+  await expect(app.row('The east pump is dry')).toBeVisible();
+});
+
+test('filters narrow the list; a deleted contact shows as Deleted until restored', async ({ app }) => {
+  await app.loadSample();
+  const listed = app.page.getByRole('button').filter({ hasText: 'Fictional sample' });
+  await app.expectAccessible();
+  await app.tap('Type filter');
+  await app.tap('KLE');
+  await expect(listed).toHaveCount(3);
+  await app.tap('Contact filter');
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Nadia Orlu/ })
+    .click();
+  await expect(listed).toHaveCount(2);
+  await app.tap('Status filter');
+  await app.tap('Planned');
+  await expect(listed).toHaveCount(1);
+
+  await listed.click();
+  await app.expectAccessible();
+  await app.row('District governor').click();
+  await app.tap('Delete');
+  await app.tap('Move to trash');
+  await expect(app.text(/^Deleted$/)).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Settings');
+  await app.row('Restore what you deleted').click();
+  await app.tap('Restore Nadia Orlu');
+  await expect(app.text('The trash is empty')).toBeVisible();
+  await app.tap('Back');
+  await app.row('Remove sample data').click();
+  await app.tap('Back');
+  await expect(app.text('No engagements yet')).toBeVisible();
+});
+
+test('sharing an engagement asks about the private records that it cites', async ({ app }) => {
+  await app.logEngagement({ Contacts: 'Nadia Orlu' });
+  await app.row('Nadia Orlu').click();
+  await app.tap('Edit');
+  await app.find('switch', 'Share with team').click();
+  await app.tap('Save');
+  await expect(app.text('Still private: Nadia Orlu')).toBeVisible();
+  await app.tap('Keep them private');
+  await expect(app.button('Save')).toBeHidden();
+  await app.tap('Back');
+  await expect(app.row('Nadia Orlu')).not.toContainText('Private');
+  await app.tab('Contacts');
+  await expect(app.row('Nadia Orlu')).toContainText('Private');
+});
+
+test('on a laptop a detail opens beside its list, by keyboard alone, and Back closes it', async ({ app }) => {
+  await app.page.setViewportSize(LAPTOP);
+  await app.loadSample();
+  await app.row('East pump has been dry').focus();
+  await app.page.keyboard.press('Enter');
+  await expect(app.find('heading', 'Civil engagement')).toBeVisible();
+  await expect(app.row('Market prices')).toBeVisible();
+  await expect(app.page).toHaveURL(/\/engagements\/sample-pump-visit$/);
+  await app.page.goBack();
+  await expect(app.find('heading', 'Civil engagement')).toBeHidden();
+  await app.find('tab', 'Plan').focus();
+  await app.page.keyboard.press('Enter');
+  await app.tab('Frameworks');
+  await app.find('radio', 'ASCOPE').focus();
+  await app.page.keyboard.press('Space');
+  await expect(app.page.getByRole('button', { name: /^Structures: \d+ findings/ })).toBeVisible();
+});
