@@ -1,3 +1,4 @@
+import { plainDate } from '@ca/core/dates';
 import type { Kind, Stored } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
 import { entryTable } from '@ca/core/store/entry';
@@ -18,6 +19,8 @@ export function useSelect<Value>(select: (store: Store) => Value): Value {
 export function useRecord<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {
   return useSelect((store) => (id ? store.get(kind, id) : undefined));
 }
+
+export const useToday = () => plainDate(useStore().clock.now());
 
 export const useLinkTarget = (link: Ref) => useSelect((store) => store.find(link));
 

@@ -46,6 +46,32 @@ export function Chips({ radioGroup, children }: React.PropsWithChildren<{ radioG
   );
 }
 
+interface RadioChipsProps<Key extends string> {
+  /** For screen readers only. */
+  label: string;
+  options: Record<Key, string>;
+  value: Key | null | undefined;
+  disabled?: boolean;
+  onChange(value: Key): void;
+}
+
+export function RadioChips<Key extends string>({ label, options, value, disabled, onChange }: RadioChipsProps<Key>) {
+  return (
+    <Chips radioGroup={label}>
+      {(Object.keys(options) as Key[]).map((key) => (
+        <Chip
+          key={key}
+          role="radio"
+          label={options[key]}
+          selected={key === value}
+          disabled={disabled}
+          onPress={() => onChange(key)}
+        />
+      ))}
+    </Chips>
+  );
+}
+
 const sheets = themedStyles((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   target: { minHeight: TOUCH, maxWidth: '100%', paddingVertical: space.xs, justifyContent: 'center' },

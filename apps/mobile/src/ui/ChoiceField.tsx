@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Rows } from './Card';
-import { Chip, Chips } from './Chip';
+import { Chip, RadioChips } from './Chip';
 import { Field, type FieldProps, inputBox } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -26,18 +26,11 @@ const entriesOf = <Key extends string>(options: Record<Key, string>) => Object.e
 export function ChoiceField<Key extends string>({ options, value, onChange, onClear, disabled, ...field }: Props<Key>) {
   return (
     <Field {...field}>
-      <Chips radioGroup={field.label}>
-        {entriesOf(options).map(([key, label]) => (
-          <Chip
-            key={key}
-            role="radio"
-            label={label}
-            selected={key === value}
-            disabled={disabled}
-            onPress={() => (key === value && onClear ? onClear() : onChange(key))}
-          />
-        ))}
-      </Chips>
+      <RadioChips
+        {...{ options, value, disabled }}
+        label={field.label}
+        onChange={(key) => (key === value && onClear ? onClear() : onChange(key))}
+      />
     </Field>
   );
 }

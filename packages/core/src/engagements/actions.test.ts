@@ -37,3 +37,14 @@ test('when one piece is refused, none is saved', async () => {
   ).rejects.toThrow('Choose a date');
   expect(store.list('contact')).toEqual([]);
 });
+
+test('a promise goes to the person named, or to the only one present', async () => {
+  const { store } = await newDevice();
+  const promise = (text, more) => ({ text, side: 'ours', ...more });
+  const save = (values) =>
+    store.transact((tx) => saveEngagement(tx, { startAt: meeting.startAt, shared: false, ...values }));
+  await save({ ...meeting, newPromises: [promise('named', { with: 'Tomas Berin' }), promise('unnamed')] });
+  await save({ typedContact: 'Samira Kel', newPromises: [promise('alone')] });
+  const owedTo = store.list('promise').map(({ text, contactId }) => [text, store.get('contact', contactId)?.name]);
+  expect(Object.fromEntries(owedTo)).toEqual({ named: 'Tomas Berin', unnamed: undefined, alone: 'Samira Kel' });
+});

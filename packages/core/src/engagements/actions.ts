@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { plainDate } from '../dates';
 import { contact } from '../records/contact';
-import { day, line, listOf, maybe, refsTo } from '../records/fields';
+import { day, line, listOf, maybe, prose, refsTo } from '../records/fields';
 import { findingCore } from '../records/finding';
+import { promiseCore } from '../records/promise';
 import { taskTitle } from '../records/task';
 import { type Edited, type Opened, saveRecord } from '../store/actions';
 import type { Transaction } from '../store/transaction';
@@ -14,12 +15,20 @@ export const additions = v.object({
   /** A name typed but not yet added, which counts as one more new contact. */
   typedContact: line(),
   newFindings: listOf(findingCore),
-  newTasks: listOf(v.object({ title: taskTitle, dueOn: maybe(day) })),
+  newTasks: listOf(v.object({ title: taskTitle, description: prose(), dueOn: maybe(day) })),
+  /** `with` is a known contact's id, or a new contact's name. */
+  newPromises: listOf(v.object({ ...promiseCore, with: maybe(v.string()) })),
 });
 
 export type Additions = Required<v.InferInput<typeof additions>>;
 
-export const noAdditions = (): Additions => ({ newContacts: [], typedContact: '', newFindings: [], newTasks: [] });
+export const noAdditions = (): Additions => ({
+  newContacts: [],
+  typedContact: '',
+  newFindings: [],
+  newTasks: [],
+  newPromises: [],
+});
 
 /** A finding dates from its meeting, unless that is still to come. */
 export const learnedOn = (startAt: string | undefined, now: number) =>
@@ -31,18 +40,24 @@ export function saveEngagement(
   values: Edited<'engagement'> & Partial<Additions>,
   opened?: Opened,
 ): string {
-  const { newContacts, typedContact, newFindings, newTasks } = v.parse(additions, values);
+  const { newContacts, typedContact, newFindings, newTasks, newPromises } = v.parse(additions, values);
   const { shared, objectiveIds, startAt } = values;
   const people = typedContact ? [...newContacts, { name: typedContact }] : newContacts;
-  const contactIds = [
-    ...(values.contactIds ?? []),
-    ...people.map((person) => tx.create('contact', person, { shared })),
-  ];
+  const present = new Map((values.contactIds ?? []).map((known) => [known, known]));
+  for (const person of people) {
+    if (!present.has(person.name)) present.set(person.name, tx.create('contact', person, { shared }));
+  }
+  const contactIds = [...present.values()];
   const id = saveRecord(tx, 'engagement', { ...values, contactIds }, opened);
 
   const asOf = learnedOn(startAt, tx.store.clock.now());
   for (const finding of newFindings) {
     tx.create('finding', { ...finding, asOf, objectiveIds, sources: refsTo('engagement', id) }, { shared });
+  }
+  for (const promise of newPromises) {
+    // With several people in the room, nobody is named unless the user said who.
+    const contactId = contactIds.length === 1 ? contactIds[0] : present.get(promise.with ?? '');
+    tx.create('promise', { ...promise, contactId, engagementId: id }, { shared });
   }
   let rank: string | undefined;
   for (const task of newTasks) {

@@ -10,6 +10,7 @@ import { engagement } from './engagement';
 import { finding } from './finding';
 import { mission, objective } from './mission';
 import { overlay } from './overlay';
+import { promise } from './promise';
 import { task, taskOrder } from './task';
 
 /** A key here is the name of a collection on disk and on the wire, so it never changes. */
@@ -20,6 +21,7 @@ const catalog = {
   mission,
   objective,
   overlay,
+  promise,
   task,
   taskOrder,
   ...documentTypes,

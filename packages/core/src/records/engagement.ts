@@ -44,3 +44,13 @@ export const engagement = declareRecord({
   sortKey: (e) => e.startAt,
   descending: true,
 });
+
+/** A new engagement is "planned" whatever its date, so one that is past and written up counts as held too. */
+export function wasHeld(
+  meeting: { status: string; startAt: string; notes: string; outcome: string },
+  now: number,
+): boolean {
+  return (
+    meeting.status !== 'planned' || (Date.parse(meeting.startAt) <= now && Boolean(meeting.notes || meeting.outcome))
+  );
+}

@@ -8,7 +8,8 @@ import { day, id, line, listOf, maybe, oneOf, prose, refsTo, required } from './
 export const TASK_STATUSES = { todo: 'To do', doing: 'Doing', blocked: 'Blocked', done: 'Done' } as const;
 export const TASK_LEVELS = { low: 'Low', med: 'Medium', high: 'High' } as const;
 
-export const taskTitle = required('Enter a title', 120);
+export const TITLE_LIMIT = 120;
+export const taskTitle = required('Enter a title', TITLE_LIMIT);
 
 function isRank(key: string): boolean {
   try {
@@ -37,6 +38,7 @@ export const task = declareRecord({
     unit: line(),
     parentId: maybe(id),
     engagementId: maybe(id),
+    promiseId: maybe(id),
     objectiveIds: listOf(id),
   }),
   parts: { assigneeId: 'access', status: 'status', rank: 'rank' },
@@ -46,6 +48,7 @@ export const task = declareRecord({
   links: (t) => [
     ...refsTo('task', t.parentId),
     ...refsTo('engagement', t.engagementId),
+    ...refsTo('promise', t.promiseId),
     ...refsTo('objective', ...t.objectiveIds),
   ],
   sortKey: (t) => t.rank,

@@ -2,6 +2,7 @@ import { KINDS } from '../records/catalog';
 import { entryTable } from '../store/entry';
 import type { Transaction } from '../store/transaction';
 import { addDeployment } from './deployment';
+import { addPromises } from './promises';
 
 export function removeSample(tx: Transaction): void {
   for (const kind of KINDS) {
@@ -13,4 +14,5 @@ export function removeSample(tx: Transaction): void {
 export function loadSample(tx: Transaction): void {
   removeSample(tx);
   addDeployment(tx);
+  addPromises(tx);
 }

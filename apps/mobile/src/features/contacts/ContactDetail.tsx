@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { Stack } from '../../ui/Layout';
+import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, SyncBadge } from '../records';
 import { ContactHeader } from './ContactHeader';
 
@@ -33,6 +34,7 @@ export function ContactDetail({ id }: { id: string }) {
             <SyncBadge record={contact} />
           </Stack>
           <Prose title="Notes" text={contact.notes} />
+          <PromisesSection contactId={id} />
           <LinkedSection
             title="Engagement history"
             kind="engagement"

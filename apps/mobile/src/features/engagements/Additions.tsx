@@ -1,30 +1,38 @@
 import { ASCOPE, PMESII } from '@ca/core/records/finding';
+import { SIDES } from '@ca/core/records/promise';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren } from 'react';
 import { linesOf } from '../../state/lines';
+import { useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, Chips } from '../../ui/Chip';
-import { SelectField } from '../../ui/ChoiceField';
+import { ChoiceField, SelectField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
 import { Stack } from '../../ui/Layout';
-import { TextField } from '../../ui/TextField';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { linkTitle } from '../records';
 import type { EngagementForm } from './form';
 
-/** Findings and follow-ups jotted down during the meeting. They are saved with it, already linked. */
+const AGREED = { requested: 'Only asked for', promised: 'Promised' };
+
+/** What is jotted down during the meeting. It is saved with the engagement, already linked. */
 export function Additions({ form }: { form: EngagementForm }) {
+  const store = useStore();
   const findings = linesOf(form, 'newFindings');
+  const promises = linesOf(form, 'newPromises');
   const tasks = linesOf(form, 'newTasks');
+  const { contactIds = [], newContacts = [], typedContact } = form.values;
+  const newNames = [...newContacts.map(({ name }) => name), typedContact].flatMap((name) => name.trim() || []);
+  const present = [
+    ...contactIds.map((id) => [id, linkTitle(store, { kind: 'contact', id })]),
+    ...newNames.map((name) => [name, name]),
+  ];
   return (
     <Stack gap="s">
       {findings.lines.map(({ number, field, remove }) => (
-        <Card key={number}>
-          <TextField
-            label={`Finding ${number}`}
-            lines={1}
-            {...field('text')}
-            trailing={<IconButton label={`Remove finding ${number}`} icon={X} onPress={remove} />}
-          />
+        <Addition key={number} label={`Finding ${number}`} {...field('text')} onRemove={remove}>
           <SelectField
             label="PMESII-PT"
             options={PMESII}
@@ -37,22 +45,60 @@ export function Additions({ form }: { form: EngagementForm }) {
             {...field('ascope')}
             onClear={() => field('ascope').onChange(null)}
           />
-        </Card>
+        </Addition>
+      ))}
+      {promises.lines.map(({ number, item, field, remove }) => (
+        <Addition
+          key={number}
+          label={`${item.status === 'promised' ? 'Promise' : 'Request'} ${number}`}
+          {...field('text')}
+          onRemove={remove}
+        >
+          <ChoiceField label="Who delivers" options={SIDES} {...field('side')} />
+          <ChoiceField
+            label="Was it agreed?"
+            options={AGREED}
+            {...field('status')}
+            value={item.status === 'promised' ? 'promised' : 'requested'}
+          />
+          {present.length > 1 && (
+            <ChoiceField<string> label="With" options={Object.fromEntries(present)} {...field('with')} />
+          )}
+          <DateField label="Due" optional {...field('dueOn')} />
+        </Addition>
       ))}
       {tasks.lines.map(({ number, field, remove }) => (
-        <Card key={number}>
-          <TextField
-            label={`Follow-up ${number}`}
-            {...field('title')}
-            trailing={<IconButton label={`Remove follow-up ${number}`} icon={X} onPress={remove} />}
-          />
+        <Addition key={number} label={`Follow-up ${number}`} {...field('title')} onRemove={remove}>
           <DateField label="Due" optional {...field('dueOn')} />
-        </Card>
+        </Addition>
       ))}
       <Chips>
         <Chip icon={Plus} label="Finding" name="Add finding" onPress={() => findings.add({ text: '' })} />
+        <Chip
+          icon={Plus}
+          label="Promise"
+          name="Add promise"
+          onPress={() => promises.add({ text: '', side: 'ours', status: 'requested' })}
+        />
         <Chip icon={Plus} label="Follow-up" name="Add follow-up" onPress={() => tasks.add({ title: '' })} />
       </Chips>
     </Stack>
+  );
+}
+
+function Addition({
+  onRemove,
+  children,
+  ...text
+}: PropsWithChildren<Pick<TextFieldProps, 'label' | 'value' | 'error' | 'onChange'> & { onRemove(): void }>) {
+  return (
+    <Card>
+      <TextField
+        lines={1}
+        {...text}
+        trailing={<IconButton label={`Remove ${text.label.toLowerCase()}`} icon={X} onPress={onRemove} />}
+      />
+      {children}
+    </Card>
   );
 }

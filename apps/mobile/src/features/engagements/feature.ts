@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { Brief } from './Brief';
 import { EngagementDetail } from './EngagementDetail';
 import { EngagementEditor } from './EngagementEditor';
 import { EngagementList } from './EngagementList';
@@ -6,7 +7,8 @@ import { EngagementList } from './EngagementList';
 declare module '../../navigation/feature' {
   interface Screens {
     engagement: { id: string };
-    editEngagement: { id?: string; contactId?: string };
+    editEngagement: { id?: string; contactId?: string; step?: 'notes' };
+    brief: { id: string };
   }
 }
 
@@ -14,6 +16,7 @@ export const engagements: Feature = {
   panes: { engagements: EngagementList },
   screens: {
     engagement: { path: 'engagements/:id', component: EngagementDetail, pane: 'engagements' },
+    brief: { path: 'engagements/:id/brief', component: Brief, pane: 'engagements' },
     editEngagement: { path: 'edit/engagement/:id?', component: EngagementEditor, pane: 'engagements' },
   },
 };

@@ -18,6 +18,10 @@ export function useEngagementForm(id?: string, contactId?: string) {
     }),
     extra: { values: noAdditions, schema: additions },
     save: saveEngagement,
-    followers: (saved) => [...store.linkedTo('finding', saved), ...store.linkedTo('task', saved)],
+    followers: (saved) => [
+      ...store.linkedTo('finding', saved),
+      ...store.linkedTo('promise', saved),
+      ...store.linkedTo('task', saved),
+    ],
   });
 }

@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useList, useStore } from '../../state/store';
 import { Badge } from '../../ui/Badge';
-import { Chip, Chips } from '../../ui/Chip';
+import { RadioChips } from '../../ui/Chip';
 import { Inline } from '../../ui/Layout';
 import { Scroll } from '../../ui/Page';
 import { Stats } from '../../ui/Stats';
@@ -16,10 +16,11 @@ import { radius, space, themedStyles, useStyles } from '../../ui/theme';
 import { toParams } from './cell-params';
 import { describeCell, Matrix } from './Matrix';
 
-const VIEWS = {
-  'PMESII-PT': VARIABLES.map((pmesii): Cell => ({ pmesii, ascope: null })),
-  ASCOPE: CATEGORIES.map((ascope): Cell => ({ pmesii: null, ascope })),
-  Matrix: MATRIX,
+const VIEWS = { pmesii: 'PMESII-PT', ascope: 'ASCOPE', matrix: 'Matrix' };
+const CELLS = {
+  pmesii: VARIABLES.map((pmesii): Cell => ({ pmesii, ascope: null })),
+  ascope: CATEGORIES.map((ascope): Cell => ({ pmesii: null, ascope })),
+  matrix: MATRIX,
 };
 type View = keyof typeof VIEWS;
 
@@ -28,17 +29,13 @@ export function Frameworks() {
   const { clock } = useStore();
   const findings = useList('finding');
   const coverage = useMemo(() => coverageOf(findings, clock.now()), [findings, clock]);
-  const [view, setView] = useState<View>('Matrix');
-  const cells: Cell[] = VIEWS[view];
+  const [view, setView] = useState<View>('matrix');
+  const cells: Cell[] = CELLS[view];
   const filled = cells.map(coverage).filter((cell) => cell.count > 0);
   const open = (cell: Cell) => go.to('cell', toParams(cell));
   return (
     <Scroll gap="m">
-      <Chips radioGroup="Framework">
-        {(Object.keys(VIEWS) as View[]).map((name) => (
-          <Chip key={name} role="radio" label={name} selected={name === view} onPress={() => setView(name)} />
-        ))}
-      </Chips>
+      <RadioChips label="Framework" options={VIEWS} value={view} onChange={setView} />
       <Stats
         figures={[
           [filled.length, `of ${cells.length} cells filled`],
@@ -46,7 +43,7 @@ export function Frameworks() {
           [filled.filter((cell) => cell.stale).length, `over ${STALE_DAYS} days old`],
         ]}
       />
-      {view === 'Matrix' ? (
+      {view === 'matrix' ? (
         <Matrix coverage={coverage} onOpen={open} />
       ) : (
         <Inline wrap style={{ alignItems: 'stretch' }}>

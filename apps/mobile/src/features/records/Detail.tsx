@@ -34,16 +34,9 @@ export function Detail<K extends Kind>({ kind, id, title, onEdit, actions, foote
   const { ask, toast } = usePrompts();
   const record = useRecord(kind, id);
   const mayWrite = useSelect((store) => Boolean(record && store.mayEdit(record as Stored)));
-  const absence = useLinkTitles([{ kind, id }]);
   const { noun } = typeOf(kind);
 
-  if (!record) {
-    return (
-      <Screen title={noun}>
-        <EmptyState icon={iconOf(kind)} title={absence} text={`This ${noun.toLowerCase()} is not on this device.`} />
-      </Screen>
-    );
-  }
+  if (!record) return <Missing kind={kind} id={id} />;
 
   const restore = () => commit((tx) => tx.restore(kind, id));
   async function remove() {
@@ -81,6 +74,20 @@ export function Detail<K extends Kind>({ kind, id, title, onEdit, actions, foote
       )}
       <Ownership record={record as Stored} readOnly={!mayWrite} />
       {children(record, mayEdit)}
+    </Screen>
+  );
+}
+
+/** The screen for an address whose record is not here. */
+export function Missing({ kind, id }: { kind: Kind; id: string }) {
+  const { noun } = typeOf(kind);
+  return (
+    <Screen title={noun}>
+      <EmptyState
+        icon={iconOf(kind)}
+        title={useLinkTitles([{ kind, id }])}
+        text={`This ${noun.toLowerCase()} is not on this device.`}
+      />
     </Screen>
   );
 }

@@ -107,3 +107,15 @@ export function LinksField({ kind, value = [], onChange, single, among, ...field
     </Field>
   );
 }
+
+/** A link to at most one record. */
+export function LinkField({
+  value,
+  onChange,
+  ...field
+}: Omit<LinksFieldProps, 'value' | 'onChange'> & {
+  value: string | null | undefined;
+  onChange(id: string | null): void;
+}) {
+  return <LinksField {...field} single value={value ? [value] : []} onChange={([id]) => onChange(id ?? null)} />;
+}

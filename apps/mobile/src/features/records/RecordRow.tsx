@@ -2,7 +2,7 @@ import { type Kind, type Stored, summaryOf, titleOf } from '@ca/core/records/cat
 import type { Ref } from '@ca/core/records/fields';
 import { entryTable } from '@ca/core/store/entry';
 import type { Store } from '@ca/core/store/store';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useGo, useIsOpen } from '../../navigation/go';
 import { useLinkedTo, useLinkTarget, useSelect, useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
@@ -54,22 +54,37 @@ interface SectionProps {
   whenEmpty?: string;
 }
 
+interface RecordsSectionProps<Record> extends SectionProps {
+  records: readonly Record[];
+  /** A line above the rows. */
+  note?: string;
+  row?(record: Record): ReactNode;
+}
+
 /** Some records under a title, a few at first. */
-export function RecordsSection({ title, records, action, whenEmpty }: SectionProps & { records: readonly Stored[] }) {
+export function RecordsSection<Record extends Stored>({
+  title,
+  records,
+  action,
+  whenEmpty,
+  note,
+  row,
+}: RecordsSectionProps<Record>) {
   const [shown, setShown] = useState(AT_A_TIME);
   if (records.length === 0 && !whenEmpty) return null;
+  const line = records.length === 0 ? whenEmpty : note;
   return (
     <Section title={title} action={action}>
-      <Rows>
-        {records.slice(0, shown).map((record) => (
-          <RecordRow key={record.id} record={record} />
-        ))}
-      </Rows>
-      {records.length === 0 && (
+      {Boolean(line) && (
         <Text variant="small" ink="muted" style={{ paddingLeft: space.xs }}>
-          {whenEmpty}
+          {line}
         </Text>
       )}
+      <Rows>
+        {records.slice(0, shown).map((record) => (
+          <Fragment key={record.id}>{row ? row(record) : <RecordRow record={record} />}</Fragment>
+        ))}
+      </Rows>
       {records.length > shown && (
         <Button kind="quiet" label={`Show more (${records.length - shown})`} onPress={() => setShown(shown * 3)} />
       )}

@@ -6,6 +6,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Milestone from 'lucide-react-native/icons/milestone';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import User from 'lucide-react-native/icons/user';
@@ -20,6 +21,7 @@ const ICONS: Record<string, Glyph> = {
   objective: Milestone,
   overlay: MapPinned,
   promise: HeartHandshake,
+  thread: MessageSquareText,
   site: Building2,
   assessment: ClipboardCheck,
 };

@@ -1,3 +1,15 @@
 import type { Feature } from '../../navigation/feature';
+import { IndexProvider } from './IndexProvider';
+import { Search, SearchButton } from './Search';
 
-export const search: Feature = {};
+declare module '../../navigation/feature' {
+  interface Screens {
+    search: object;
+  }
+}
+
+export const search: Feature = {
+  screens: { search: { path: 'search', component: Search, pane: 'engagements' } },
+  HeaderItem: SearchButton,
+  Provider: IndexProvider,
+};

@@ -5,7 +5,7 @@ import type { Store } from '@ca/core/store/store';
 import { isOverdue, progressOf } from '@ca/core/tasks/tree';
 import { count, joinPresent } from '@ca/core/text';
 import { useCallback } from 'react';
-import { useQuery, useStore } from '../../state/store';
+import { useQuery, useToday } from '../../state/store';
 import { useMembers } from '../../state/team';
 import { Badge } from '../../ui/Badge';
 import { SyncBadge } from '../records';
@@ -32,7 +32,7 @@ export function useTaskLine(task: Task): string {
 }
 
 export function TaskBadges({ task }: { task: Task }) {
-  const today = plainDate(useStore().clock.now());
+  const today = useToday();
   const { overdue } = useProgress(task.id);
   return (
     <>

@@ -37,7 +37,10 @@ export function TaskDetail({ id }: { id: string }) {
             }
           />
           <LinksSection title="Part of" links={refsTo('task', task.parentId)} />
-          <LinksSection title="Follows from" links={refsTo('engagement', task.engagementId)} />
+          <LinksSection
+            title="Follows from"
+            links={[...refsTo('promise', task.promiseId), ...refsTo('engagement', task.engagementId)]}
+          />
           <LinksSection title="Supports" links={refsTo('objective', ...task.objectiveIds)} />
         </>
       )}

@@ -10,7 +10,7 @@ import { DateField } from '../../ui/DateField';
 import { Disclosure } from '../../ui/Disclosure';
 import { TextField } from '../../ui/TextField';
 import { ObjectivesField } from '../mission';
-import { Editor, LinksField, useRecordEditor } from '../records';
+import { Editor, LinkField, useRecordEditor } from '../records';
 
 interface Props {
   id?: string;
@@ -42,12 +42,7 @@ export function TaskEditor({ id, engagementId, parentId, scope }: Props) {
     save: saveTask,
     followers: (saved) => store.linkedTo('task', saved),
   });
-  const { field, optional, values, set, sharing } = editor;
-  const link = (name: 'parentId' | 'engagementId') => ({
-    single: true,
-    value: values[name] ? [values[name]] : [],
-    onChange: ([chosen]: string[]) => set(name, chosen ?? null),
-  });
+  const { field, optional, values, sharing } = editor;
   return (
     <Editor editor={editor} withoutShareSwitch>
       <TextField label="Title" autoFocus={!id} {...field('title')} />
@@ -70,8 +65,8 @@ export function TaskEditor({ id, engagementId, parentId, scope }: Props) {
       <Disclosure label="Status, unit and links" startOpen={Boolean(id)} forceOpen={editor.hasError('unit')}>
         <ChoiceField label="Status" options={TASK_STATUSES} {...field('status')} />
         <TextField label="Unit" hint="Annex K lists the task under this unit" {...field('unit')} />
-        <LinksField label="Part of" kind="task" {...link('parentId')} />
-        <LinksField label="Follows from" kind="engagement" {...link('engagementId')} />
+        <LinkField label="Part of" kind="task" {...field('parentId')} />
+        <LinkField label="Follows from" kind="engagement" {...field('engagementId')} />
         <ObjectivesField {...field('objectiveIds')} />
       </Disclosure>
     </Editor>

@@ -11,7 +11,7 @@ import { useGo } from '../../navigation/go';
 import { useCommit } from '../../state/action';
 import { useQuery, useSelect } from '../../state/store';
 import { IconButton } from '../../ui/Button';
-import { Chip, Chips } from '../../ui/Chip';
+import { RadioChips } from '../../ui/Chip';
 import { FilterChip } from '../../ui/ChoiceField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Inline } from '../../ui/Layout';
@@ -57,17 +57,7 @@ export function Tasks() {
         render={(task) => <TaskRow task={task} onMenu={setMenuFor} />}
         header={
           <Inline wrap style={{ justifyContent: 'space-between' }}>
-            <Chips radioGroup="Scope">
-              {(Object.keys(SCOPES) as Scope[]).map((name) => (
-                <Chip
-                  key={name}
-                  role="radio"
-                  label={SCOPES[name]}
-                  selected={name === scope}
-                  onPress={() => setScope(name)}
-                />
-              ))}
-            </Chips>
+            <RadioChips label="Scope" options={SCOPES} value={scope} onChange={setScope} />
             <FilterChip<NonNullable<Filter>> label="Status" options={FILTERS} value={filter} onChange={setFilter} />
           </Inline>
         }

@@ -1,0 +1,105 @@
+import { formatDate } from '@ca/core/dates';
+import { type Brief as BriefData, briefFor } from '@ca/core/engagements/brief';
+import { gistOf } from '@ca/core/engagements/brief-document';
+import { cellName } from '@ca/core/records/finding';
+import type { Store } from '@ca/core/store/store';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useCallback } from 'react';
+import { useGo } from '../../navigation/go';
+import { Screen } from '../../navigation/Screen';
+import { useQuery, useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Prose, Rows, Section } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { ContactHeader } from '../contacts';
+import { PromiseRow } from '../promises';
+import { Missing, RecordRow, RecordsSection } from '../records';
+import { WhenAndWhere } from './WhenAndWhere';
+
+function useBrief(id: string) {
+  const build = useCallback(
+    (store: Store) => {
+      const engagement = store.get('engagement', id);
+      return engagement && briefFor(store, engagement);
+    },
+    [id],
+  );
+  return useQuery(['engagement', 'contact', 'promise', 'finding', 'objective'], build);
+}
+
+export function Brief({ id }: { id: string }) {
+  const go = useGo();
+  const store = useStore();
+  const brief = useBrief(id);
+  if (!brief) return <Missing kind="engagement" id={id} />;
+  const start = () => go.replace('editEngagement', { id, step: 'notes' });
+  return (
+    <Screen
+      title="Meeting brief"
+      footer={
+        store.mayEdit(brief.engagement) && (
+          <Button kind="primary" icon={PencilLine} label="Start notes" onPress={start} />
+        )
+      }
+    >
+      <Content brief={brief} />
+    </Screen>
+  );
+}
+
+function Content({ brief }: { brief: BriefData }) {
+  const go = useGo();
+  const { engagement, people, questions } = brief;
+  return (
+    <>
+      {people.map((contact) => (
+        <ContactHeader key={contact.id} contact={contact} />
+      ))}
+      <WhenAndWhere engagement={engagement} />
+      <Banner tone="warning" text={engagement.doNotPromise && `Do not promise: ${engagement.doNotPromise}`} />
+      <Prose title="Objectives" text={engagement.objectives} />
+      <Prose title="Talking points" text={engagement.talkingPoints} />
+      <RecordsSection
+        title="Open promises"
+        records={brief.promises}
+        row={(promise) => <PromiseRow promise={promise} />}
+        whenEmpty="Nothing is owed either way."
+      />
+      <RecordsSection
+        title="Requests, not promised"
+        records={brief.requests}
+        row={(promise) => <PromiseRow promise={promise} />}
+      />
+      <RecordsSection
+        title="Last meetings"
+        records={brief.meetings}
+        row={(meeting) => (
+          <RecordRow record={meeting} title={gistOf(meeting)} detail={formatDate(meeting.startAt)} unclipped />
+        )}
+        whenEmpty="This is the first meeting on record."
+      />
+      <RecordsSection title="What we learned" records={brief.findings} />
+      {people.map(({ id, name, notes }) => (
+        <Prose key={id} title={`About ${name}`} text={notes} />
+      ))}
+      <RecordsSection title="Supports" records={brief.supports} />
+      {questions.length > 0 && (
+        <Section title="Worth asking">
+          <Rows>
+            {questions.map(({ cell, question, stale }) => (
+              <Row
+                key={question}
+                icon={CircleQuestionMark}
+                title={question}
+                detail={`${cellName(cell)} is ${stale ? 'stale' : 'empty'}`}
+                onPress={() => go.to('cell', cell)}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { PromiseRow, PromisesSection } from './PromiseRow';

@@ -1,0 +1,71 @@
+import { dateTimeGroup, formatDate, formatDateTime } from '../dates';
+import { type Block, type DocumentModel, facts, heading, paragraph, title } from '../documents/model';
+import { formatMgrs } from '../geo/mgrs';
+import { currentMission } from '../mission/picture';
+import { trackRecord } from '../promises/ledger';
+import { type Stored, summaryOf, titleOf } from '../records/catalog';
+import { RATINGS } from '../records/contact';
+import { ENGAGEMENT_NAMES } from '../records/engagement';
+import type { Store } from '../store/store';
+import { joinPresent } from '../text';
+import type { Brief } from './brief';
+
+const GIST = 240;
+
+/** What came of a meeting, short enough to leave the brief one page. */
+export function gistOf({ outcome, notes, objectives }: Stored<'engagement'>): string {
+  const text = (outcome || notes || objectives || 'Nothing was written down.').replace(/\s*\n\s*/g, ' / ');
+  return text.length > GIST ? `${text.slice(0, GIST)}…` : text;
+}
+
+function section(name: string, lines: string[]): Block[] {
+  const text = lines.filter(Boolean).join('\n');
+  return text ? [heading(name), paragraph(text)] : [];
+}
+
+/** The brief on paper, since phones often stay outside. */
+export function briefDocument(store: Store, brief: Brief): DocumentModel {
+  const { engagement, people } = brief;
+  const { startAt, place, position } = engagement;
+  const name = joinPresent(['Meeting brief', people.map(titleOf).join(', ')], ': ');
+  const describe = (person: Stored<'contact'>) =>
+    joinPresent(
+      [
+        joinPresent([person.name, summaryOf(person)], ', '),
+        person.rating && RATINGS[person.rating - 1],
+        trackRecord(store.linkedTo('promise', person.id), 'theirs'),
+        person.notes,
+      ],
+      '. ',
+    );
+  const pledge = (each: Stored<'promise'>) => {
+    const who = people.length > 1 && people.find(({ id }) => id === each.contactId)?.name;
+    return `${each.text} (${joinPresent([summaryOf(each), who])})`;
+  };
+  const blocks = [
+    title(name),
+    facts({
+      [ENGAGEMENT_NAMES[engagement.type]]:
+        `${formatDateTime(startAt)} (${dateTimeGroup(startAt, currentMission(store)?.zone)})`,
+      Where: joinPresent([place, position && formatMgrs(position)], ', '),
+      Interpreter: engagement.interpreter,
+      'Also attending': engagement.attendees,
+    }),
+    ...section('Who', people.map(describe)),
+    ...section('Objectives', [engagement.objectives, ...brief.supports.map(({ text }) => `Supports: ${text}`)]),
+    ...section('Talking points', [engagement.talkingPoints]),
+    ...section('Do not promise', [engagement.doNotPromise]),
+    ...section('Open promises', brief.promises.map(pledge)),
+    ...section('Requests, not promised', brief.requests.map(pledge)),
+    ...section(
+      'Last meetings',
+      brief.meetings.map((meeting) => `${formatDate(meeting.startAt)}: ${gistOf(meeting)}`),
+    ),
+    ...section('What we learned', brief.findings.map(titleOf)),
+    ...section(
+      'Worth asking',
+      brief.questions.map(({ question }) => question),
+    ),
+  ];
+  return { title: name, notice: engagement.sample ? 'FICTIONAL SAMPLE' : undefined, parts: [{ blocks }] };
+}
