@@ -52,7 +52,7 @@ interface RadioChipsProps<Key extends string> {
   options: Record<Key, string>;
   value: Key | null | undefined;
   disabled?: boolean;
-  onChange(value: Key): void;
+  onChange(value: NoInfer<Key>): void;
 }
 
 export function RadioChips<Key extends string>({ label, options, value, disabled, onChange }: RadioChipsProps<Key>) {

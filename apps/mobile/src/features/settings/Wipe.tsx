@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useAccount } from '../account';
 import { PinField, WipeWordField, wipeWord } from '../lock';
 
 const onlyHere = (store: Store) =>
@@ -20,11 +21,14 @@ const onlyHere = (store: Store) =>
 
 export function Wipe() {
   const { vault, wipe } = useDevice();
+  const { auth } = useAccount();
   const form = useForm(v.object({ pin, word: wipeWord }), { pin: '', word: '' });
   const losses = useQuery(KINDS, onlyHere);
   const submit = () =>
     form.submit(async (typed) => {
       await vault.verifyPin(typed.pin);
+      // Lets the server forget this device if it can be reached. Nothing may stop the wipe itself.
+      await auth.signOut().catch(() => {});
       await wipe();
     });
   return (
