@@ -48,7 +48,7 @@ try {
   run('initdb', '-D', data, '-U', 'test', '-E', 'UTF8', '--no-locale', '-A', 'scram-sha-256', '--pwfile', 'password');
   run('pg_ctl', 'start', '-D', data, '-l', 'log', '-o', settings);
   const env = { ...process.env, CA_PLANNER_TEST_POSTGRES: `postgres://test:${password}@127.0.0.1:${port}/postgres` };
-  const filters = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server/', 'apps/cli/src/serve'];
+  const filters = process.argv.length > 2 ? process.argv.slice(2) : ['apps/server/'];
   const vitest = ['node_modules/vitest/vitest.mjs', 'run', '--project', 'unit', '--project', 'postgres', ...filters];
   process.exitCode = spawnSync(process.execPath, vitest, { env, stdio: 'inherit' }).status ?? 1;
 } finally {

@@ -7,6 +7,7 @@ import { sessionOf } from '@ca/core/accounts/session';
 import { manualClock, newDevice } from '@ca/core/testing/device';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { authenticate, watchTeam } from '../src/accounts/caller';
 import { startServer } from '../src/server';
 
 export const PASSWORD = 'correct horse battery staple';
@@ -83,4 +84,24 @@ export async function testServer({ storage = undefined, clock = manualClock(), .
   const close = () => (closing ??= server.close());
   onTestFinished(close);
   return { ...server, ...clientsOf(server), close, clock, storage: where };
+}
+
+/** The code that a call is refused with. */
+export const refusalOf = (call) =>
+  call.then(
+    () => 'accepted',
+    (error) => error.code ?? error.constructor.name,
+  );
+
+/** Notes what a client's socket on this node would be told. */
+export async function watch(server, client) {
+  const caller = await authenticate(server.api, await client.connection.token());
+  const seen = [];
+  const stop = watchTeam(server.api, caller, {
+    onRecords: () => seen.push('records'),
+    onTeam: () => seen.push('team'),
+    onEnd: (reason) => seen.push(reason.code),
+  });
+  onTestFinished(stop);
+  return seen;
 }

@@ -76,6 +76,8 @@ export async function restore(db: Db, path: string, undoPath: string): Promise<v
   if (!existsSync(path)) throw new UserError(`${path} does not exist.`);
   await withScratchFile(dirname(undoPath), async (scratch) => {
     await copyFile(path, scratch);
+    // A database taken from a server's own folder has its latest commits here.
+    if (existsSync(`${path}-wal`)) await copyFile(`${path}-wal`, `${scratch}-wal`);
     await withSqlite(scratch, checkAndUpgrade).catch((cause) => {
       const reason = 'is not a CA Planner server backup, is damaged, or comes from a newer version';
       throw new UserError(`${path} ${reason}. Nothing was changed.`, { cause });

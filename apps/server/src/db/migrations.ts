@@ -53,5 +53,7 @@ const migrations: Record<string, Migration> = { '001-accounts': { up: createAcco
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
+  // Kysely's wording for a migration that has run but that this build does not know.
+  if (/previously executed migration/.test(String(error))) throw new Error('it was written by a newer version');
   if (error) throw error;
 }

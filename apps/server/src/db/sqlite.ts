@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from '@photostructure/sqlite';
 import { SqliteAdapter, type SqliteDatabase, SqliteDialect } from 'kysely';
 
@@ -17,12 +17,16 @@ class AtomicDialect extends SqliteDialect {
 
 function open(path: string): SqliteDatabase {
   // SQLite gives its journal files the permissions of this one.
-  if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
+  if (path !== ':memory:' && !existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
   const sqlite = new DatabaseSync(path, { timeout: BUSY_TIMEOUT });
   // FULL syncs the log at each commit, so an acknowledged write survives a power cut.
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
   return {
-    close: () => sqlite.close(),
+    close() {
+      // The binding closes the file only once its statements are collected, which would leave commits in the log.
+      sqlite.exec('pragma wal_checkpoint');
+      sqlite.close();
+    },
     get inTransaction() {
       return sqlite.isTransaction;
     },

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { newStorage, refusalOf, testServer, watch } from '../test/server';
+
+const SOON = { timeout: 20_000 };
+
+/** Both start at once on an empty database. */
+async function twoNodes() {
+  const storage = await newStorage();
+  expect(storage.databaseUrl, 'run this with npm run test:postgres').toBeDefined();
+  return Promise.all([testServer({ storage }), testServer({ storage })]);
+}
+
+test('a change or a revocation on one node reaches a device on the other', async () => {
+  const [one, two] = await twoNodes();
+  expect(two.enrolmentCode).toBe(one.enrolmentCode);
+  const { teamId, lead, member } = await one.team('Lead', 'Member');
+  const seen = await watch(two, member);
+  one.api.bus.publish({ type: 'records', teamId });
+  await expect.poll(() => seen, SOON).toContain('records');
+  await lead.account.revokeDevice(member.session.deviceId);
+  await expect.poll(() => seen, SOON).toContain('device-revoked');
+});
+
+test('the nodes share one count of guesses', async () => {
+  const nodes = await twoNodes();
+  const guesses = Array.from({ length: 30 }, (_, n) => refusalOf(nodes[n % 2].signIn('Dana', 'wrong')));
+  expect((await Promise.all(guesses)).filter((code) => code === 'sign-in-failed')).toHaveLength(10);
+});
+
+test('a node that lost its database connections catches up on a revocation that it missed', async () => {
+  const [one, two] = await twoNodes();
+  const { lead, member } = await one.team('Lead', 'Member');
+  const seen = await watch(two, member);
+  await sql`
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and query like 'listen %'`.execute(one.api.db);
+  await lead.account.revokeDevice(member.session.deviceId);
+  await expect.poll(() => seen, SOON).toContain('device-revoked');
+});
