@@ -19,7 +19,7 @@ test('an invite is read as people type it, may be sent twice, and lasts 72 hours
   const [early, late] = [await server.signUp('Early'), await server.signUp('Late')];
   server.clock.advance(72 * HOUR - 1);
   await early.account.joinTeam(' oaIb-2cld ');
-  await early.account.joinTeam('0A1B2C1D');
+  await early.account.joinTeam(`${server.url}/#code=0A1B2C1D`);
   expect(roster(early)).toEqual(['Early: member', 'Lead: lead']);
 
   server.clock.advance(1);
@@ -35,6 +35,15 @@ test('nobody is in two teams, and a refused team is not left behind', async () =
   expect(await refusalOf(ours.lead.account.createTeam('Second'))).toBe('already-in-team');
   expect(await refusalOf(ours.lead.account.joinTeam(theirs.lead.session.team.invite.code))).toBe('already-in-team');
   expect(await server.api.db.selectFrom('teams').select('id').execute()).toHaveLength(2);
+});
+
+test('a team whose creation reply was lost appears when the user tries again', async () => {
+  const dana = await (await testServer()).signUp('Dana');
+  dana.link.fetch = (...call) => fetch(...call).then(() => Promise.reject(new TypeError('fetch failed')));
+  expect(await refusalOf(dana.account.createTeam('Team 512'))).toBe('Unreachable');
+  dana.link.fetch = fetch;
+  expect(await refusalOf(dana.account.createTeam('Team 512'))).toBe('already-in-team');
+  expect(dana.session.team.name).toBe('Team 512');
 });
 
 test('only this team’s lead, on a device in good standing, manages it', async () => {

@@ -5,7 +5,7 @@ import type { Role } from '../records/permissions';
 import type { Store } from '../store/store';
 import { Connection } from './connection';
 import { type AuthPorts, HttpAuthProvider } from './http-auth-provider';
-import { Refusal } from './refusals';
+import { isRefusal, Refusal } from './refusals';
 import { type Device, device, done, profile } from './schemas';
 import { amendSession, sessionOf } from './session';
 
@@ -25,7 +25,7 @@ export class Account {
 
   /** Fetches the user's team, role and roster. */
   reload(): Promise<void> {
-    return this.changeProfile('GET', '/auth/me');
+    return this.fetchProfile('GET', '/auth/me');
   }
 
   /** Signs out the user's other devices too. */
@@ -77,7 +77,18 @@ export class Account {
     await this.changeProfile(method, `/teams/${team.id}/${path}`, body);
   }
 
-  private changeProfile(method: string, path: string, body?: object): Promise<void> {
+  private async changeProfile(method: string, path: string, body?: object): Promise<void> {
+    try {
+      await this.fetchProfile(method, path, body);
+    } catch (error) {
+      // These mean that the screen was out of date, as after a lost reply. The refusal is what the user needs to see.
+      if (isRefusal(error, 'already-in-team', 'not-a-member', 'lead-only', 'not-found'))
+        await this.reload().catch(() => {});
+      throw error;
+    }
+  }
+
+  private fetchProfile(method: string, path: string, body?: object): Promise<void> {
     return this.inOrder(async () => {
       const asked = sessionOf(this.store);
       const reply = await this.connection.call(method, path, profile, body);

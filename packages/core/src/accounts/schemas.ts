@@ -21,9 +21,10 @@ const newPassword = v.pipe(
   v.check((typed) => [...typed].length >= PASSWORD_MINIMUM, `Use at least ${PASSWORD_MINIMUM} characters`),
 );
 
-/** Crockford base 32, which reads I and L as 1 and O as 0. */
+/** Crockford base 32, which reads I and L as 1 and O as 0. A whole invite link may be pasted. */
 const code = v.pipe(
   v.string(),
+  v.transform((typed) => typed.split('#code=').at(-1) ?? ''),
   v.transform((typed) => typed.toUpperCase().replace(/[\s-]/g, '').replace(/[IL]/g, '1').replaceAll('O', '0')),
   v.regex(/^[0-9A-HJKMNP-TV-Z]{8,16}$/, `Enter the code that you were given. An invite has ${CODE_LENGTH} characters`),
 );
