@@ -27,8 +27,13 @@ function parsePort(typed: string): number {
 }
 
 function parseProxies(typed: string): string {
-  const valid = typed.split(',').every((entry) => isIP(entry.trim().replace(/\/\d{1,3}$/, '')));
-  if (!valid) throw new InvalidArgumentError('Use IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.');
+  for (const entry of typed.split(',')) {
+    const [address = '', bits = '1'] = entry.trim().split('/');
+    const longest = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+    if (!/^[1-9]\d*$/.test(bits) || Number(bits) > longest) {
+      throw new InvalidArgumentError('Use IP addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.');
+    }
+  }
   return typed;
 }
 
