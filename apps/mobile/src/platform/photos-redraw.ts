@@ -2,21 +2,21 @@ import type { Bytes } from '@ca/core/vault/ports';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-export type Fit = (width: number, height: number) => { width: number; height: number };
+export type SizeFor = (width: number, height: number) => { width: number; height: number };
 
 export function discard(uri: string): void {
   const file = new File(uri);
   if (file.exists) file.delete();
 }
 
-export async function redrawAsJpeg(uri: string, fit: Fit, quality: number) {
+export async function redrawAsJpeg(uri: string, sizeFor: SizeFor, quality: number) {
   const context = ImageManipulator.manipulate(uri);
   const held: { release(): void }[] = [context];
   try {
     // Its size is known only once it has been turned upright.
     const upright = await context.renderAsync();
     held.push(upright);
-    const scaled = await context.resize(fit(upright.width, upright.height)).renderAsync();
+    const scaled = await context.resize(sizeFor(upright.width, upright.height)).renderAsync();
     held.push(scaled);
     const saved = await scaled.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     try {

@@ -1,13 +1,13 @@
-import type { Fit } from './photos-redraw';
+import type { SizeFor } from './photos-redraw';
 
 export const discard = (uri: string) => URL.revokeObjectURL(uri);
 
 // Not expo-image-manipulator: in a browser it leaves unsealed copies behind object URLs that outlive the lock.
-export async function redrawAsJpeg(uri: string, fit: Fit, quality: number) {
+export async function redrawAsJpeg(uri: string, sizeFor: SizeFor, quality: number) {
   const image = new Image();
   image.src = uri;
   await image.decode();
-  const { width, height } = fit(image.naturalWidth, image.naturalHeight);
+  const { width, height } = sizeFor(image.naturalWidth, image.naturalHeight);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG has no transparency, and would turn it black.

@@ -18,12 +18,12 @@ const QUALITY = 0.8;
 
 /** Redraws the picture at `uri` upright and scaled down. If that fails there is no photo: never the original. */
 export async function cleanPhoto(uri: string, longestSide = LONGEST_SIDE): Promise<Photo> {
-  const fit = (width: number, height: number) => {
+  const sizeFor = (width: number, height: number) => {
     const scale = Math.min(1, longestSide / Math.max(width, height));
     return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
   };
   try {
-    const drawn = await redrawAsJpeg(uri, fit, QUALITY);
+    const drawn = await redrawAsJpeg(uri, sizeFor, QUALITY);
     return { ...drawn, bytes: withoutMetadata(drawn.bytes) };
   } catch (cause) {
     throw new UserError('This picture could not be read, so it was not kept. Try a JPEG or PNG.', { cause });
