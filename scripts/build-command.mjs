@@ -15,7 +15,7 @@ export async function buildCommand() {
   const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
   for (const name of await readdir('dist')) if (name.endsWith('.js')) await rm(`dist/${name}`);
   await build({
-    entryPoints: { 'ca-planner': 'apps/cli/src/main.ts' },
+    entryPoints: { 'ca-planner': 'apps/cli/src/main.ts', worker: 'apps/server/src/assistant/worker.ts' },
     outdir: 'dist',
     bundle: true,
     splitting: true,

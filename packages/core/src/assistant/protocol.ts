@@ -68,7 +68,7 @@ export const question = v.object({
 });
 export type Question = v.InferOutput<typeof question>;
 
-/** The answer is a stream of these, one JSON object a line. It ends with `done`, `blocked` or `failed`. */
+/** The answer is a stream of these, one JSON object a line. It ends with one of the last four. */
 export const replyEvent = v.variant('type', [
   v.object({ type: v.literal('status'), text: v.string() }),
   /** `[1]` in the text cites the first. `model` is null when the reply is assembled without one. */
@@ -78,6 +78,8 @@ export const replyEvent = v.variant('type', [
   v.object({ type: v.literal('note'), text: v.string() }),
   v.object({ type: v.literal('done') }),
   v.object({ type: v.literal('blocked'), blockedReason: v.string() }),
+  /** The model runtime's own 429. */
+  v.object({ type: v.literal('busy') }),
   v.object({ type: v.literal('failed'), message: v.string() }),
 ]);
 export type ReplyEvent = v.InferOutput<typeof replyEvent>;
