@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
   type DefaultValues,
   type FieldValues,
+  get,
   type Path,
   type Resolver,
   useForm as useHookForm,
@@ -51,6 +52,8 @@ export function useForm<Values extends FieldValues>(schema: v.GenericSchema, ini
     /** For the page's footer. */
     error: action.error ?? (invalid ? `Not saved. ${firstMessage(errors)}` : undefined),
     setError: action.setError,
+    /** The error at a path inside a field, such as `answers.litres`. */
+    errorAt: (path: string) => firstMessage(get(errors, path)),
     hasError: (...names: (keyof Values)[]) => names.some((name) => name in errors),
     field,
     /** `field`, for a choice that can be cleared. */

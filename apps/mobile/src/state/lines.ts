@@ -1,11 +1,11 @@
-import { type FieldValues, get } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { Form } from './form';
 
 type Line<Values, Name extends keyof Values> = NonNullable<Values[Name]> extends readonly (infer Item)[] ? Item : never;
 
 /** A form's list of small objects, such as the follow-ups inside an engagement, with a binding for each of their fields. */
 export function linesOf<Values extends FieldValues, Name extends keyof Values & string>(
-  form: Pick<Form<Values>, 'values' | 'set' | 'hookForm'>,
+  form: Pick<Form<Values>, 'values' | 'set' | 'errorAt'>,
   name: Name,
 ) {
   type Item = Line<Values, Name>;
@@ -20,7 +20,7 @@ export function linesOf<Values extends FieldValues, Name extends keyof Values & 
       remove: () => replace(items.filter((_, other) => other !== index)),
       field: <Key extends keyof Item & string>(key: Key) => ({
         value: item[key],
-        error: get(form.hookForm.formState.errors, `${name}.${index}.${key}.message`) as string | undefined,
+        error: form.errorAt(`${name}.${index}.${key}`),
         onChange: (value: Item[Key] | null) =>
           replace(
             items.map((each, other) => (other === index ? ({ ...(each as object), [key]: value } as Item) : each)),

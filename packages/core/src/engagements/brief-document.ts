@@ -6,6 +6,7 @@ import { trackRecord } from '../promises/ledger';
 import { type Stored, summaryOf, titleOf } from '../records/catalog';
 import { RATINGS } from '../records/contact';
 import { ENGAGEMENT_NAMES } from '../records/engagement';
+import { waterSupply } from '../sites/reading';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
 import type { Brief } from './brief';
@@ -60,6 +61,16 @@ export function briefDocument(store: Store, brief: Brief): DocumentModel {
     ...section(
       'Last meetings',
       brief.meetings.map((meeting) => `${formatDate(meeting.startAt)}: ${gistOf(meeting)}`),
+    ),
+    ...section(
+      'Sites',
+      brief.visits.map((visit) =>
+        joinPresent([
+          store.get('site', visit.siteId)?.name ?? titleOf(visit),
+          summaryOf(visit),
+          waterSupply(visit.answers)?.text,
+        ]),
+      ),
     ),
     ...section('What we learned', brief.findings.map(titleOf)),
     ...section(

@@ -36,6 +36,7 @@ export function briefFor(store: Store, engagement: Engagement) {
     people,
     meetings: held.slice(0, MEETINGS),
     findings: learned.slice(0, FINDINGS),
+    visits: latestVisits(store, people, held),
     promises: pledges.filter(({ status }) => status === 'promised'),
     requests: pledges.filter((pledge) => groupOf(pledge, today) === 'requested'),
     supports: engagement.objectiveIds.flatMap((id) => live(store.get('objective', id))),
@@ -45,6 +46,16 @@ export function briefFor(store: Store, engagement: Engagement) {
       learned,
     ),
   };
+}
+
+/** The latest assessment of each site that these people look after, or were met at. */
+function latestVisits(store: Store, people: Stored<'contact'>[], meetings: Engagement[]) {
+  const siteIds = unique([
+    ...people.flatMap(({ id }) => store.linkedTo('site', id)).map(({ id }) => id),
+    ...[...people, ...meetings].flatMap(({ id }) => store.linkedTo('assessment', id)).map(({ siteId }) => siteId),
+  ]);
+  const visits = siteIds.flatMap((id) => store.linkedTo('assessment', id).slice(0, 1));
+  return visits.sort((a, b) => b.visitedAt.localeCompare(a.visitedAt)).slice(0, MEETINGS);
 }
 
 /** One question for each of the gaps that these people are likeliest to fill, never two from one variable. */

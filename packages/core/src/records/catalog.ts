@@ -1,8 +1,8 @@
 import { assistantTypes } from '../assistant/records';
 import { documentTypes } from '../documents/records';
-import { fieldworkTypes } from '../fieldwork/records';
 import { fitnessTypes } from '../fitness/records';
 import { libraryTypes } from '../library/records';
+import { siteTypes } from '../sites/records';
 import { studyTypes } from '../study/records';
 import { contact } from './contact';
 import type { Fields, Meta, RecordType } from './declare';
@@ -25,7 +25,7 @@ const catalog = {
   task,
   taskOrder,
   ...documentTypes,
-  ...fieldworkTypes,
+  ...siteTypes,
   ...fitnessTypes,
   ...studyTypes,
   ...libraryTypes,

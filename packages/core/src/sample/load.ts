@@ -3,6 +3,7 @@ import { entryTable } from '../store/entry';
 import type { Transaction } from '../store/transaction';
 import { addDeployment } from './deployment';
 import { addPromises } from './promises';
+import { addSites } from './sites';
 
 export function removeSample(tx: Transaction): void {
   for (const kind of KINDS) {
@@ -15,4 +16,5 @@ export function loadSample(tx: Transaction): void {
   removeSample(tx);
   addDeployment(tx);
   addPromises(tx);
+  addSites(tx);
 }

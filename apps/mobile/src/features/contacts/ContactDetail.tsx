@@ -13,6 +13,7 @@ import { Fact } from '../../ui/Fact';
 import { Stack } from '../../ui/Layout';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, SyncBadge } from '../records';
+import { AssessmentsSection } from '../sites';
 import { ContactHeader } from './ContactHeader';
 
 export function ContactDetail({ id }: { id: string }) {
@@ -50,6 +51,8 @@ export function ContactDetail({ id }: { id: string }) {
               />
             }
           />
+          <LinkedSection title="Sites" kind="site" to={id} />
+          <AssessmentsSection to={id} />
         </>
       )}
     </Detail>

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { ContactHeader } from '../contacts';
 import { PromiseRow } from '../promises';
 import { Missing, RecordRow, RecordsSection } from '../records';
+import { AssessmentRow } from '../sites';
 import { WhenAndWhere } from './WhenAndWhere';
 
 function useBrief(id: string) {
@@ -26,7 +27,7 @@ function useBrief(id: string) {
     },
     [id],
   );
-  return useQuery(['engagement', 'contact', 'promise', 'finding', 'objective'], build);
+  return useQuery(['engagement', 'contact', 'promise', 'finding', 'objective', 'site', 'assessment'], build);
 }
 
 export function Brief({ id }: { id: string }) {
@@ -80,6 +81,7 @@ function Content({ brief }: { brief: BriefData }) {
         )}
         whenEmpty="This is the first meeting on record."
       />
+      <RecordsSection title="Sites" records={brief.visits} row={(visit) => <AssessmentRow assessment={visit} />} />
       <RecordsSection title="What we learned" records={brief.findings} />
       {people.map(({ id, name, notes }) => (
         <Prose key={id} title={`About ${name}`} text={notes} />

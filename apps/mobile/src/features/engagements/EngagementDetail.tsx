@@ -9,6 +9,7 @@ import { Prose } from '../../ui/Card';
 import { Inline } from '../../ui/Layout';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, LinksSection } from '../records';
+import { AssessmentsSection } from '../sites';
 import { Badges } from './Badges';
 import { WhenAndWhere } from './WhenAndWhere';
 
@@ -67,6 +68,7 @@ export function EngagementDetail({ id }: { id: string }) {
               />
             }
           />
+          <AssessmentsSection to={id} />
           <LinksSection title="Supports" links={refsTo('objective', ...engagement.objectiveIds)} />
         </>
       )}

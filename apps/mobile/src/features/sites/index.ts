@@ -1,0 +1,1 @@
+export { AssessmentRow, AssessmentsSection } from './AssessmentRow';

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import type { Store } from '../store/store';
+import { declareTable } from '../store/table';
+import type { Bytes } from '../vault/ports';
+
+const PREFIX = 'photo-';
+
+/** Seals a photo at once, so that the draft that names it survives a kill. Returns its id. */
+export async function keepPhoto(store: Store, bytes: Bytes): Promise<string> {
+  const id = PREFIX + store.newId();
+  await store.transact((tx) => tx.putFile(id, bytes));
+  return id;
+}
+
+/** Removes photos that nothing names any more: those taken out of an assessment, or left by a discarded draft. */
+export async function sweepPhotos(store: Store): Promise<void> {
+  const unused = new Set((await store.fileIds()).filter((id) => id.startsWith(PREFIX)));
+  if (unused.size === 0) return;
+  await store.transact((tx) => {
+    for (const { photos } of [...store.list('assessment'), ...store.trash('assessment')])
+      for (const { id } of photos) unused.delete(id);
+    if (unused.size === 0) return;
+    // Drafts, conflicts and reports name photos too.
+    for (const name of store.tableNames()) {
+      const stored = JSON.stringify([...store.rows(declareTable(name, v.unknown())).values()]);
+      for (const id of unused) if (stored.includes(id)) unused.delete(id);
+    }
+    for (const id of unused) tx.removeFile(id);
+  });
+}
