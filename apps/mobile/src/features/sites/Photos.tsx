@@ -25,11 +25,20 @@ type Draft = Omit<SitePhoto, 'caption'> & { caption?: string };
 export function Photo({ photo, of }: { photo: Draft; of?: Stored<'assessment'> }) {
   const store = useStore();
   const [uri, setUri] = useState<string | null>();
-  useEffect(() => void store.readFile(photo.id).then((bytes) => setUri(bytes ? photoUri(bytes) : null)), [store, photo.id]);
+  useEffect(
+    () => void store.readFile(photo.id).then((bytes) => setUri(bytes ? photoUri(bytes) : null)),
+    [store, photo.id],
+  );
   const aspectRatio = photo.width / photo.height;
   return (
     <Stack gap="xs">
-      {uri && <Image alt={photo.caption || 'Photo of the site'} source={{ uri }} style={{ width: '100%', maxWidth: 420 * aspectRatio, aspectRatio, borderRadius: radius.m }} />}
+      {uri && (
+        <Image
+          alt={photo.caption || 'Photo of the site'}
+          source={{ uri }}
+          style={{ width: '100%', maxWidth: 420 * aspectRatio, aspectRatio, borderRadius: radius.m }}
+        />
+      )}
       {of && Boolean(photo.caption) && (
         <Text variant="small" ink="muted">
           {photo.caption}
@@ -39,13 +48,22 @@ export function Photo({ photo, of }: { photo: Draft; of?: Stored<'assessment'> }
   );
 }
 
-export function PhotosField({ value = [], onChange, error }: { value: Draft[] | undefined; onChange(photos: Draft[]): void; error?: string }) {
+export function PhotosField({
+  value = [],
+  onChange,
+  error,
+}: {
+  value: Draft[] | undefined;
+  onChange(photos: Draft[]): void;
+  error?: string;
+}) {
   const store = useStore();
   const action = useAction();
   const add = (from: 'camera' | 'library') =>
     action.run(async () => {
       const picked = await pickPhoto(from, LONGEST_SIDE);
-      if (picked) onChange([...value, { id: await keepPhoto(store, picked.bytes), width: picked.width, height: picked.height }]);
+      if (picked)
+        onChange([...value, { id: await keepPhoto(store, picked.bytes), width: picked.width, height: picked.height }]);
     });
   const disabled = action.busy || value.length >= PHOTO_LIMIT;
   return (
@@ -57,7 +75,13 @@ export function PhotosField({ value = [], onChange, error }: { value: Draft[] | 
             label={`Caption ${index + 1}`}
             value={photo.caption}
             onChange={(caption) => onChange(value.map((each) => (each === photo ? { ...each, caption } : each)))}
-            trailing={<IconButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => onChange(value.filter((each) => each !== photo))} />}
+            trailing={
+              <IconButton
+                label={`Remove photo ${index + 1}`}
+                icon={X}
+                onPress={() => onChange(value.filter((each) => each !== photo))}
+              />
+            }
           />
         </Card>
       ))}
