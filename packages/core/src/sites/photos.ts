@@ -13,8 +13,8 @@ export async function keepPhoto(store: Store, bytes: Bytes): Promise<string> {
 }
 
 /** Removes photos that nothing names any more: those taken out of an assessment, or left by a discarded draft. */
-export async function sweepPhotos(store: Store): Promise<void> {
-  const unused = new Set((await store.fileIds()).filter((id) => id.startsWith(PREFIX)));
+export async function sweepPhotos(store: Store, fileIds: readonly string[]): Promise<void> {
+  const unused = new Set(fileIds.filter((id) => id.startsWith(PREFIX)));
   if (unused.size === 0) return;
   await store.transact((tx) => {
     for (const { photos } of [...store.list('assessment'), ...store.trash('assessment')])

@@ -59,6 +59,6 @@ test('a photo is swept only when no record or draft names it', async () => {
       screen: { name: '' },
     });
   });
-  await sweepPhotos(store);
+  await sweepPhotos(store, await store.fileIds());
   expect((await store.fileIds()).sort()).toEqual([saved, drafted].sort());
 });

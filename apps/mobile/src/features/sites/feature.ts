@@ -1,6 +1,7 @@
 import type { Feature } from '../../navigation/feature';
 import { AssessmentDetail } from './AssessmentDetail';
 import { AssessmentEditor } from './AssessmentEditor';
+import { PhotoUpkeep } from './PhotoUpkeep';
 import { SiteDetail } from './SiteDetail';
 import { SiteEditor } from './SiteEditor';
 import { SiteList } from './SiteList';
@@ -16,6 +17,7 @@ declare module '../../navigation/feature' {
 
 export const sites: Feature = {
   panes: { sites: SiteList },
+  Provider: PhotoUpkeep,
   screens: {
     site: { path: 'sites/:id', component: SiteDetail, pane: 'sites' },
     editSite: { path: 'edit/site/:id?', component: SiteEditor, pane: 'sites' },
