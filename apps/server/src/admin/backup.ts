@@ -13,7 +13,8 @@ import { keepWithdrawals, readAccess } from './withdrawals';
 const ACCOUNT_TABLES = ['teams', 'users', 'devices'];
 /** The signing key and the enrolment code stay with their server. */
 const LEFT_OUT = ['settings', 'attempts'];
-const BATCH = 200;
+/** Small, since a row can hold a piece of a photo. */
+const BATCH = 50;
 
 async function tablesOf(backup: Db): Promise<(keyof Tables)[]> {
   const names = (await backup.introspection.getTables()).map(({ name }) => name);

@@ -34,7 +34,10 @@ export class Account {
   }
 
   async delete(password: string): Promise<void> {
+    const session = sessionOf(this.store);
     await this.connection.call('POST', '/auth/delete-account', done, { password });
+    // Signing out alone would keep the team's records, for a sign-in that can no longer come.
+    if (session) await amendSession(this.store, session, { team: null });
     await this.auth.signOut();
   }
 

@@ -32,7 +32,7 @@ export function AccountScreen() {
   const signOut = () =>
     run(async () => {
       const text = session.team
-        ? 'Your own records stay on this device. Sync stops, and changes not yet synced do not reach your team.'
+        ? 'Sync stops until you sign in again, and all records stay on this device. Signing in to another account then removes your teammates’ records, and your waiting changes are never sent.'
         : 'Your records stay on this device.';
       if (!(await ask({ title: 'Sign out?', text, answers: { signOut: 'Sign out' } }))) return;
       await auth.signOut();
