@@ -7,8 +7,11 @@ import { HOME, tabOf } from './panes';
 /** True inside the tabs, where opening a screen replaces whatever was open beside them. */
 export const InTabsContext = createContext(false);
 
-/** The screens open above the tabs, the visible one last. */
-export const OpenScreensContext = createContext<readonly { name: string; params?: object }[]>([]);
+/** The name of the top screen, while any is open above the tabs. */
+export const TopScreenContext = createContext<string | undefined>(undefined);
+
+/** The id of the record that is open beside the tabs. Every row reads it, so it changes as seldom as it can. */
+export const OpenBesideContext = createContext<string | undefined>(undefined);
 
 type Target = {
   [Name in ScreenName]: object extends Screens[Name] ? [Name, Screens[Name]?] : [Name, Screens[Name]];
@@ -39,6 +42,6 @@ export function useGo() {
 
 /** Whether this record's screen is the one open beside its list. */
 export function useIsOpen(id: string): boolean {
-  const [first] = useContext(OpenScreensContext);
-  return useContext(InTabsContext) && (first?.params as { id?: string } | undefined)?.id === id;
+  const beside = useContext(OpenBesideContext);
+  return useContext(InTabsContext) && beside === id;
 }

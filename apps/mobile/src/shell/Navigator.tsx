@@ -13,11 +13,12 @@ import {
   type NativeStackNavigationOptions,
   NativeStackView,
 } from '@react-navigation/native-stack';
-import { type ComponentType, type PropsWithChildren, Suspense, useMemo } from 'react';
+import { type ComponentType, type PropsWithChildren, Suspense } from 'react';
 import { View } from 'react-native';
-import { OpenScreensContext } from '../navigation/go';
+import { OpenBesideContext, TopScreenContext } from '../navigation/go';
 import { HOME } from '../navigation/panes';
 import { isPhone } from '../platform/form-factor';
+import { Hideable } from '../platform/Hideable';
 import { Spinner } from '../ui/Progress';
 import { themedStyles, useStyles, useWide } from '../ui/theme';
 import { Boundary } from './Boundary';
@@ -41,30 +42,32 @@ function AdaptiveStack({ children }: PropsWithChildren) {
   >(StackRouter, { children, initialRouteName: HOME, screenOptions: { headerShown: false } });
   const styles = useStyles(sheets);
   const wide = useWide();
-  const open = useMemo(() => state.routes.slice(1), [state.routes]);
-  const top = open.at(-1);
+  const [, first] = state.routes;
+  const top = first && state.routes.at(-1);
+  const beside = wide ? (first?.params as { id?: string } | undefined)?.id : undefined;
 
   function styleOf(route: State['routes'][number]) {
-    if (route.name !== HOME) return route === top ? styles.detail : styles.hidden;
-    if (!top) return styles.alone;
-    if (!wide) return styles.hidden;
+    if (route.name !== HOME || !top || !wide) return styles.fill;
     return screens[top.name]?.fullWidth ? styles.rail : styles.list;
   }
+  const isShown = (route: State['routes'][number]) => route === (top ?? route) || (wide && route.name === HOME);
 
   return render(
-    <OpenScreensContext value={open}>
-      {isPhone ? (
-        <NativeStackView {...{ state, descriptors, navigation, describe }} />
-      ) : (
-        <View style={styles.split}>
-          {state.routes.map((route) => (
-            <View key={route.key} style={styleOf(route)}>
-              {descriptors[route.key]?.render()}
-            </View>
-          ))}
-        </View>
-      )}
-    </OpenScreensContext>,
+    <TopScreenContext value={top?.name}>
+      <OpenBesideContext value={beside}>
+        {isPhone ? (
+          <NativeStackView {...{ state, descriptors, navigation, describe }} />
+        ) : (
+          <View style={styles.split}>
+            {state.routes.map((route) => (
+              <Hideable key={route.key} hidden={!isShown(route)} style={styleOf(route)}>
+                {descriptors[route.key]?.render()}
+              </Hideable>
+            ))}
+          </View>
+        )}
+      </OpenBesideContext>
+    </TopScreenContext>,
   );
 }
 
@@ -96,9 +99,7 @@ export function Navigator() {
 
 const sheets = themedStyles((theme) => ({
   split: { flex: 1, flexDirection: 'row' },
-  alone: { flex: 1 },
+  fill: { flex: 1 },
   list: { width: RAIL_WIDTH + 420, borderRightWidth: 1, borderColor: theme.line },
   rail: { width: RAIL_WIDTH },
-  detail: { flex: 1 },
-  hidden: { display: 'none' },
 }));

@@ -7,7 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { OpenScreensContext } from '../navigation/go';
+import { TopScreenContext } from '../navigation/go';
 import { TABS } from '../navigation/panes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,10 +21,10 @@ const ICONS = { Engage: Handshake, Plan: ClipboardList, Map: MapIcon, Ready: Act
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(sheets);
   const wide = useWide();
-  const open = useContext(OpenScreensContext);
+  const top = useContext(TopScreenContext);
 
   function show(tab: string) {
-    if (open.length > 0) navigation.dispatch(StackActions.popToTop());
+    if (top) navigation.dispatch(StackActions.popToTop());
     // Merged, so that a tab comes back on the segment that it was left on.
     navigation.navigate(tab, undefined, { merge: true });
   }

@@ -2,14 +2,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ParamListBase, useNavigationState } from '@react-navigation/native';
 import Construction from 'lucide-react-native/icons/construction';
 import Settings from 'lucide-react-native/icons/settings';
-import { Suspense, useContext } from 'react';
+import { Activity, memo, Suspense, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MissionCard } from '../features/mission';
 import type { PaneName, TabName } from '../navigation/feature';
 import { useSlot } from '../navigation/features';
-import { OpenScreensContext, useGo } from '../navigation/go';
+import { TopScreenContext, useGo } from '../navigation/go';
 import { PANES } from '../navigation/panes';
+import { Hideable } from '../platform/Hideable';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Inline, Stack } from '../ui/Layout';
@@ -20,50 +21,84 @@ import { Text } from '../ui/Text';
 import { space, useWide } from '../ui/theme';
 import { Boundary } from './Boundary';
 import { screens } from './screens';
+import { useSettled } from './settled';
 
 /** A tab's header and segments, above whichever pane is chosen. */
 export function TabScreen({ route, navigation }: BottomTabScreenProps<ParamListBase>) {
   const tab = route.name as TabName;
-  const labels = PANES[tab] as Record<PaneName, string>;
-  const names = Object.keys(labels) as PaneName[];
+  const names = Object.keys(PANES[tab]) as PaneName[];
   const asked = (route.params as { pane?: string } | undefined)?.pane;
   const pane = names.find((name) => name === asked) ?? (names[0] as PaneName);
-  const Pane = useSlot('panes').find(([, panes]) => pane in panes)?.[1][pane];
-  const top = useContext(OpenScreensContext).at(-1);
-  const displaced = useWide() && top && screens[top.name]?.fullWidth;
-  // Other tabs stay mounted; hiding them takes their controls out of the keyboard's way.
-  const hidden = !useIsCurrentTab(route.key) || displaced;
+  const top = useContext(TopScreenContext);
+  const displaced = useWide() && top !== undefined && screens[top]?.fullWidth;
+  const current = useNavigationState((state) => state.routes[state.index]?.key === route.key);
+  const choose = useCallback((next: PaneName) => navigation.setParams({ pane: next }), [navigation]);
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={[styles.fill, hidden && styles.hidden]}>
-      <Stack gap="s" style={[styles.head, tab !== 'Map' && column]}>
-        <Header tab={tab} />
-        {tab === 'Plan' && <MissionCard />}
-        {names.length > 1 && (
-          <Segments labels={labels} value={pane} onChange={(next) => navigation.setParams({ pane: next })} />
-        )}
-        <Notices />
-      </Stack>
-      <View key={pane} style={styles.fill}>
+    <Hideable hidden={!current || Boolean(displaced)} style={styles.fill}>
+      <SafeAreaView edges={EDGES} style={styles.fill}>
+        <Activity mode={current ? 'visible' : 'hidden'}>
+          <Head tab={tab} pane={pane} onChoose={choose} />
+        </Activity>
+        {names.map((name) => (
+          <Pane key={name} name={name} shown={current && name === pane} />
+        ))}
+      </SafeAreaView>
+    </Hideable>
+  );
+}
+
+const EDGES = ['top', 'left', 'right'] as const;
+
+/**
+ * React draws a hidden pane while it has nothing else to do, and does not update it on a save, so both changing tab
+ * and saving stay quick. The map is the exception: it loads only when asked for, and hiding it would restart it.
+ */
+const Pane = memo(function Pane({ name, shown }: { name: PaneName; shown: boolean }) {
+  const Content = useSlot('panes').find(([, panes]) => name in panes)?.[1][name];
+  const settled = useSettled();
+  const [visited, setVisited] = useState(false);
+  if (shown && !visited) setVisited(true);
+  const content = useMemo(
+    () => (
+      <View style={styles.fill}>
         <Boundary>
           <Suspense fallback={<Spinner />}>
-            {Pane ? (
-              <Pane />
+            {Content ? (
+              <Content />
             ) : (
-              <EmptyState
-                icon={Construction}
-                title={`${labels[pane]} is not built yet`}
-                text="It is not part of this version."
-              />
+              <EmptyState icon={Construction} title="Not built yet" text="It is not part of this version." />
             )}
           </Suspense>
         </Boundary>
       </View>
-    </SafeAreaView>
+    ),
+    [Content],
   );
-}
+  if (name === 'map') return visited ? content : null;
+  if (!visited && !settled) return null;
+  return <Activity mode={shown ? 'visible' : 'hidden'}>{content}</Activity>;
+});
 
-const useIsCurrentTab = (key: string) => useNavigationState((state) => state.routes[state.index]?.key === key);
+const Head = memo(function Head({
+  tab,
+  pane,
+  onChoose,
+}: {
+  tab: TabName;
+  pane: PaneName;
+  onChoose(pane: PaneName): void;
+}) {
+  const labels = PANES[tab] as Record<PaneName, string>;
+  return (
+    <Stack gap="s" style={[styles.head, tab !== 'Map' && column]}>
+      <Header tab={tab} />
+      {tab === 'Plan' && <MissionCard />}
+      {Object.keys(labels).length > 1 && <Segments labels={labels} value={pane} onChange={onChoose} />}
+      <Notices />
+    </Stack>
+  );
+});
 
 function Header({ tab }: { tab: TabName }) {
   const go = useGo();
@@ -86,7 +121,6 @@ function Notices() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   head: { paddingHorizontal: space.l, paddingBottom: space.xs },
   header: { minHeight: 56, marginTop: space.xs, marginRight: -space.m, marginBottom: -space.xs },
 });

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { InTabsContext } from '../navigation/go';
 import { TABS } from '../navigation/panes';
 import { useWide } from '../ui/theme';
+import { useSettled } from './settled';
 import { TabBar } from './TabBar';
 import { TabScreen } from './TabScreen';
 
@@ -9,12 +10,13 @@ const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const tabBarPosition = useWide() ? 'left' : 'bottom';
+  const settled = useSettled();
   return (
     <InTabsContext value={true}>
       <Tab.Navigator
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition }}
+        screenOptions={{ headerShown: false, lazy: !settled, tabBarPosition }}
       >
         {TABS.map((tab) => (
           <Tab.Screen key={tab} name={tab} component={TabScreen} />

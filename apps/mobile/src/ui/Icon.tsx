@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import type { Ink } from './Text';
 import { useTheme } from './theme';
 
@@ -7,9 +6,7 @@ import { useTheme } from './theme';
 export type Glyph = LucideIcon;
 
 export function Icon({ glyph: Shape, ink = 'text', size = 20 }: { glyph: Glyph; ink?: Ink; size?: number }) {
-  return (
-    <View aria-hidden>
-      <Shape color={useTheme()[ink]} size={size} />
-    </View>
-  );
+  return <Shape aria-hidden color={useTheme()[ink]} size={size} style={FIXED} />;
 }
+
+const FIXED = { flexShrink: 0 };

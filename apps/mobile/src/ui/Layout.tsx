@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -6,22 +6,26 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const spacing = (gap: Props['gap'] = 'none', grow = false) => [
-  gap !== 'none' && { gap: space[gap] },
-  grow && { flex: 1, minWidth: 0 },
-];
-
 /** Children one under another. */
 export function Stack({ gap = 'l', grow, style, ...rest }: Props) {
-  return <View {...rest} style={[spacing(gap, grow), style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */
 export function Inline({ gap = 's', grow, wrap, top, style, ...rest }: Props & { wrap?: boolean; top?: boolean }) {
-  const row = {
-    flexDirection: 'row',
-    alignItems: top ? 'flex-start' : 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  } as const;
-  return <View {...rest} style={[row, spacing(gap, grow), style]} />;
+  return (
+    <View
+      {...rest}
+      style={[styles.row, top && styles.top, wrap && styles.wrap, gaps[gap], grow && styles.grow, style]}
+    />
+  );
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  top: { alignItems: 'flex-start' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1, minWidth: 0 },
+});

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from './Button';
 import { SectionHeading } from './Card';
@@ -16,7 +16,7 @@ export interface MainAction {
 export interface ListProps<Item> {
   items: readonly Item[];
   render(item: Item): ReactElement;
-  keyOf?(item: Item): string;
+  keyOf?(item: Item, index: number): string;
   /** Neighbours with the same heading share a card under it. */
   headingOf?(item: Item): string;
   header?: ReactElement;
@@ -31,7 +31,11 @@ const idOf = (item: unknown) => (item as { id: string }).id;
 /** Rows in cards, drawn only while near the screen, so its length does not matter. */
 export function List<Item>({ items, render, keyOf = idOf, headingOf, header, footer, empty, action }: ListProps<Item>) {
   const styles = useStyles(sheets);
-  const groupAt = (index: number) => (index in items ? (headingOf?.(items[index] as Item) ?? '') : undefined);
+  const groups: string[] = [];
+  function groupAt(index: number) {
+    if (index in items) groups[index] ??= headingOf?.(items[index] as Item) ?? '';
+    return groups[index];
+  }
   return (
     <View style={styles.fill}>
       <FlatList
@@ -42,20 +46,10 @@ export function List<Item>({ items, render, keyOf = idOf, headingOf, header, foo
         ListFooterComponent={footer}
         ListEmptyComponent={empty}
         renderItem={({ item, index }) => {
-          const group = groupAt(index);
+          const group = groupAt(index) ?? '';
           const first = group !== groupAt(index - 1);
-          return (
-            <View>
-              {first && Boolean(group) && (
-                <View style={[styles.heading, index > 0 && styles.laterHeading]}>
-                  <SectionHeading title={group ?? ''} />
-                </View>
-              )}
-              <ListCell first={first} last={group !== groupAt(index + 1)}>
-                {render(item)}
-              </ListCell>
-            </View>
-          );
+          const last = group !== groupAt(index + 1);
+          return <Entry {...{ item, render, first, last }} heading={first ? group : ''} spaced={first && index > 0} />;
         }}
       />
       {action && items.length > 0 && <FloatingAction {...action} />}
@@ -63,12 +57,38 @@ export function List<Item>({ items, render, keyOf = idOf, headingOf, header, foo
   );
 }
 
+interface EntryProps<Item> extends Pick<ListProps<Item>, 'render'> {
+  item: Item;
+  heading: string;
+  spaced: boolean;
+  first: boolean;
+  last: boolean;
+}
+
+/** With a `render` that keeps its identity, a save draws only the row that changed. */
+const Entry = memo(function Entry<Item>({ item, render, heading, spaced, first, last }: EntryProps<Item>) {
+  const styles = useStyles(sheets);
+  return (
+    <>
+      {heading !== '' && (
+        <View style={[styles.heading, spaced && styles.laterHeading]}>
+          <SectionHeading title={heading} />
+        </View>
+      )}
+      <ListCell first={first} last={last}>
+        {render(item)}
+      </ListCell>
+    </>
+  );
+}) as <Item>(props: EntryProps<Item>) => ReactElement;
+
 /** The margins and windowing that every long list has. */
 export function useListLayout(action?: MainAction) {
   const styles = useStyles(sheets);
   return {
-    initialNumToRender: 10,
-    windowSize: 5,
+    initialNumToRender: 8,
+    maxToRenderPerBatch: 6,
+    windowSize: 3,
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: [styles.content, action && styles.clearOfAction],
     ListHeaderComponentStyle: styles.header,

@@ -59,29 +59,26 @@ export function Row(props: RowProps) {
       {trailing}
     </>
   );
+  const style = [styles.row, control ? styles.beside : current && styles.current];
+  const role = checked === undefined ? 'button' : 'checkbox';
+  const row = onPress ? (
+    <Touchable role={role} aria-checked={checked} onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!control) return row;
   return (
-    <Inline gap="none" style={current && styles.current}>
-      {onPress ? (
-        <Touchable
-          role={checked === undefined ? 'button' : 'checkbox'}
-          aria-checked={checked}
-          onPress={() => onPress()}
-          style={styles.row}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.row}>{content}</View>
-      )}
-      {control && <View style={styles.control}>{control}</View>}
+    <Inline gap="none" style={[styles.withControl, current && styles.current]}>
+      {row}
+      {control}
     </Inline>
   );
 }
 
 const sheets = themedStyles((theme) => ({
   row: {
-    flex: 1,
-    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: space.m,
@@ -91,6 +88,7 @@ const sheets = themedStyles((theme) => ({
   },
   top: { alignSelf: 'flex-start' },
   footer: { marginTop: 6 },
-  control: { paddingRight: space.xs },
+  beside: { flex: 1, minWidth: 0 },
+  withControl: { paddingRight: space.xs },
   current: { backgroundColor: theme.accentTint },
 }));

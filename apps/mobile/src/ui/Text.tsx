@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { font } from './fonts';
-import { useTheme } from './theme';
+import { themedStyles, useStyles } from './theme';
 
 export const typeScale = StyleSheet.create({
   display: { fontFamily: font.bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.8 },
@@ -13,7 +13,10 @@ export const typeScale = StyleSheet.create({
   caption: { fontFamily: font.semibold, fontSize: 12, lineHeight: 16 },
 });
 
-export type Ink = 'text' | 'muted' | 'accent' | 'onAccent' | 'warning' | 'danger' | 'info';
+const INKS = ['text', 'muted', 'accent', 'onAccent', 'warning', 'danger', 'info'] as const;
+export type Ink = (typeof INKS)[number];
+
+const inks = themedStyles((theme) => Object.fromEntries(INKS.map((ink) => [ink, { color: theme[ink] }])));
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -26,9 +29,9 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', ink = 'text', centred, grow, figures, style, ...rest }: Props) {
-  const color = useTheme()[ink];
+  const colour = useStyles(inks)[ink];
   const options = [centred && styles.centred, grow && styles.grow, figures && styles.figures];
-  return <NativeText {...rest} style={[styles.base, typeScale[variant], { color }, options, style]} />;
+  return <NativeText {...rest} style={[styles.base, typeScale[variant], colour, options, style]} />;
 }
 
 const styles = StyleSheet.create({

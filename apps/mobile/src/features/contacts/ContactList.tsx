@@ -1,3 +1,4 @@
+import type { Stored } from '@ca/core/records/catalog';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -9,6 +10,10 @@ import { List } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { RecordRow, SyncBadge, useMatches } from '../records';
+
+const rowOf = (contact: Stored<'contact'>) => (
+  <RecordRow record={contact} leading={<Avatar of={contact.name} />} trailing={<SyncBadge record={contact} />} />
+);
 
 export function ContactList() {
   const go = useGo();
@@ -22,9 +27,7 @@ export function ContactList() {
       header={
         contacts.length > 0 ? <SearchField label="Search contacts" value={query} onChange={setQuery} /> : undefined
       }
-      render={(contact) => (
-        <RecordRow record={contact} leading={<Avatar of={contact.name} />} trailing={<SyncBadge record={contact} />} />
-      )}
+      render={rowOf}
       empty={
         contacts.length > 0 ? (
           <Text ink="muted">Nobody matches that search.</Text>

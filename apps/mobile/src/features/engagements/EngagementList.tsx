@@ -5,7 +5,7 @@ import { refsTo } from '@ca/core/records/fields';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useList, useRecord, useStore } from '../../state/store';
 import { Avatar } from '../../ui/Avatar';
@@ -34,7 +34,7 @@ export function EngagementList() {
         ) : undefined
       }
       headingOf={(engagement) => placeInTime(engagement, now).period}
-      render={(engagement) => <EngagementRow engagement={engagement} when={placeInTime(engagement, now).when} />}
+      render={rowOf}
       empty={
         all.length > 0 ? (
           <EmptyState
@@ -58,13 +58,10 @@ export function EngagementList() {
   );
 }
 
-const EngagementRow = memo(function EngagementRow({
-  engagement,
-  when,
-}: {
-  engagement: Stored<'engagement'>;
-  when: string;
-}) {
+const rowOf = (engagement: Stored<'engagement'>) => <EngagementRow engagement={engagement} />;
+
+function EngagementRow({ engagement }: { engagement: Stored<'engagement'> }) {
+  const { when } = placeInTime(engagement, useStore().clock.now());
   const names = useLinkTitles(refsTo('contact', ...engagement.contactIds));
   const first = useRecord('contact', engagement.contactIds[0]);
   const subject = titleOf(engagement);
@@ -78,7 +75,7 @@ const EngagementRow = memo(function EngagementRow({
       footer={<Badges engagement={engagement} />}
     />
   );
-});
+}
 
 function Filters({ filter, onChange }: { filter: EngagementFilter; onChange(change: EngagementFilter): void }) {
   const [picking, setPicking] = useState(false);

@@ -3,7 +3,7 @@ import { draftTable } from '@ca/core/store/drafts';
 import type { Store } from '@ca/core/store/store';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useContext, useState } from 'react';
-import { OpenScreensContext, useGo } from '../../navigation/go';
+import { TopScreenContext, useGo } from '../../navigation/go';
 import { useQuery } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Rows } from '../../ui/Card';
@@ -32,7 +32,7 @@ const newestFirst = (store: Store) => [...store.rows(draftTable)].sort(([, a], [
 
 /** Offers drafts back. It is quiet while a screen is open, since that may be the draft's own editor. */
 export function DraftsNotice() {
-  return useContext(OpenScreensContext).length > 0 ? null : <Offer />;
+  return useContext(TopScreenContext) ? null : <Offer />;
 }
 
 function Offer() {

@@ -2,7 +2,7 @@ import { summaryOf, typeOf } from '@ca/core/records/catalog';
 import { matchingLine } from '@ca/core/search/record-index';
 import { joinPresent } from '@ca/core/text';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { IconButton } from '../../ui/Button';
@@ -29,17 +29,27 @@ export function Search() {
         <SearchField label="Search all records" autoFocus value={query} onChange={setQuery} />
         {state.done < 1 && <ProgressBar label="Reading the records" fraction={state.done} />}
       </Stack>
-      <Results query={useDeferredValue(query.trim())} state={state} />
+      <Results query={useDeferredValue(/^\w$/.test(query.trim()) ? '' : query.trim())} state={state} />
     </Screen>
   );
 }
 
+/** A screenful is shown while the user types, and the rest when they pause. */
+const AT_ONCE = 8;
+
 const Results = memo(function Results({ query, state }: { query: string; state: ReturnType<typeof useIndex> }) {
   const results = useMemo(() => state.index.search(query), [state, query]);
+  const [settled, setSettled] = useState<typeof results>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(results), 500);
+    return () => clearTimeout(timer);
+  }, [results]);
   const nothing = query !== '' && state.done === 1;
   return (
     <List
-      items={results}
+      items={settled === results ? results : results.slice(0, AT_ONCE)}
+      // By place, so that a keystroke changes the rows' text instead of rebuilding them.
+      keyOf={(_, place) => String(place)}
       render={(record) => {
         // A promise's own line says whether it is only a request.
         const noun = record.kind !== 'promise' && typeOf(record.kind).noun;

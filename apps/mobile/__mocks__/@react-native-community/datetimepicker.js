@@ -1,0 +1,1 @@
+module.exports = { __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: { open: jest.fn() } };
