@@ -26,7 +26,7 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 /** The apostrophe that `writeCsv` and others put before a formula's sign, and the `="007"` that keeps zeros. */
 const unguard = (cell: string) => cell.replace(/^'(?='*[=+\-@])/, '').replace(/^="([^"]*)"$/, '$1');
 
-export function toRow(raw: string[], number: number): Row | null {
+function toRow(raw: string[], number: number): Row | null {
   checkCount(raw.length, 'columns', LIMITS.columns);
   if (raw.some((cell) => cell.length > LIMITS.cellLength)) {
     throw new UserError(`Row ${number} has a cell of more than 100,000 characters. Is a closing quote missing?`);
@@ -85,6 +85,17 @@ export const isOldWorkbook = (bytes: Uint8Array) => [0xd0, 0xcf, 0x11, 0xe0].eve
 /** Every visible sheet of a workbook, or the one of a text file. For a file that may have no header. */
 export async function readSheets(bytes: Uint8Array, recognise?: Recognise): Promise<Sheet[]> {
   checkFileSize(bytes.length);
-  if (isZip(bytes) || isOldWorkbook(bytes)) return (await import('./workbook')).readWorkbook(bytes);
-  return [readDelimited(ensureString(bytes), recognise)];
+  if (!isZip(bytes) && !isOldWorkbook(bytes)) return [readDelimited(ensureString(bytes), recognise)];
+  const { readWorkbook } = await import('./workbook');
+  return readWorkbook(bytes).map(({ name, grid }) => {
+    const rows = grid.flatMap(
+      (cells, at) =>
+        toRow(
+          Array.from(cells, (cell) => cell ?? ''),
+          at + 1,
+        ) ?? [],
+    );
+    checkCount(rows.length - HEADER_ROWS, 'rows');
+    return { name, separator: null, rows };
+  });
 }
