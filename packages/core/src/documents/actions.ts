@@ -73,7 +73,7 @@ export function appendToAnnex(tx: Transaction, { documentId, section, text, sour
   const id = documentId ?? openAnnexes(tx.store)[0]?.id ?? createAnnex(tx);
   if (!findParagraph(draftDocument(tx, id), section)) throw new UserError('This annex has no such paragraph.');
   changeSection(tx, id, section, (now) => ({
-    body: joinTexts(now.body, text.trim()),
+    body: joinTexts([now.body, text.trim()]),
     // The older citation stays, since the older text still rests on it.
     sources: distinctSources([...sources.map(sourceOf), ...now.sources]),
     filled: false,

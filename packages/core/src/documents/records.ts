@@ -32,6 +32,8 @@ export const section = v.object({
   sources: listOf(source, SOURCE_LIMIT),
   /** The body is just as "Fill from records" wrote it, so writing it again loses nothing. */
   filled: v.optional(v.boolean(), false),
+  /** Records that the user unticked, which the next fill must not bring back. */
+  leftOut: listOf(id, SOURCE_LIMIT),
 });
 export type Section = v.InferOutput<typeof section>;
 

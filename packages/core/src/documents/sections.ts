@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import type { Stored } from '../records/catalog';
+import { refsTo } from '../records/fields';
 import type { Store } from '../store/store';
-import { type Section, type Source, section } from './records';
+import { type Marking, type Section, type Source, section } from './records';
 
 type Document = Stored<'document'>;
 
@@ -31,11 +32,19 @@ export const distinctSources = (sources: Source[]) => [...new Map(sources.map((s
 /** A record that this device never had, such as a teammate's private one, is not known to have changed. */
 export function hasChanged(store: Store, source: Source): boolean {
   const record = store.find(source);
-  if (record) return record.deleted || record.updatedAt !== source.updatedAt;
+  if (record) return record.updatedAt !== source.updatedAt;
   return store.baseOf(source.kind as Stored['kind'], source.id) !== undefined;
 }
 
-export const holdsSample = (document: Document) =>
-  document.sample || Object.values(document.sections).some(({ sources }) => sources.some((source) => source.sample));
+export const sourcesOf = (document: Document) => Object.values(document.sections).flatMap(({ sources }) => sources);
 
-export const joinTexts = (...texts: string[]) => texts.filter(Boolean).join('\n\n');
+export function holdsSample(store: Store, document: Document): boolean {
+  const { areaId, pins = [] } = document.annex ?? {};
+  const drawn = [...refsTo('overlay', areaId ?? null), ...pins].map((link) => store.find(link));
+  return [document, ...sourcesOf(document), ...drawn].some((each) => each?.sample);
+}
+
+export const highestMarking = (document: Document): Marking =>
+  Object.values(document.sections).some(({ body, marking }) => body && marking === 'CUI') ? 'CUI' : document.marking;
+
+export const joinTexts = (texts: string[]) => texts.filter(Boolean).join('\n\n');
