@@ -3,9 +3,9 @@ import type { Store } from '../../store/store';
 import { count } from '../../text';
 import { ANNEX_FORMATS } from '../records';
 import { hasChanged, highestMarking, sectionOf } from '../sections';
-import { isWritten } from './build';
+import { isWritten, standingText } from './build';
 import { hasDraft } from './fill';
-import { detailsOf, findParagraph, PARAGRAPHS, paragraphsOf } from './paragraphs';
+import { type AnnexParagraph, detailsOf, findParagraph, PARAGRAPHS, paragraphsOf } from './paragraphs';
 import { sketchRecords } from './sketch';
 
 type Annex = Stored<'document'>;
@@ -65,4 +65,20 @@ export function checkAnnex(store: Store, annex: Annex): Problem[] {
     problems.push({ title: 'Sketch', detail: 'Drawn from fictional sample records.' });
   }
   return problems;
+}
+
+export type ParagraphState = 'empty' | 'partly' | 'written' | 'changed';
+
+/** How far each paragraph has come, for the outline. */
+export function paragraphStates(store: Store, annex: Annex) {
+  const hasText = (of: AnnexParagraph) => Boolean(sectionOf(annex, of.key).body || standingText(annex, of));
+  const complete = (of: AnnexParagraph): boolean =>
+    of.children.length > 0 ? of.children.every(complete) : hasText(of);
+  function stateOf(of: AnnexParagraph): ParagraphState {
+    if (sectionOf(annex, of.key).sources.some((source) => hasChanged(store, source))) return 'changed';
+    if (complete(of) && (isWritten(annex, of) || !(of.required || of.refersTo))) return 'written';
+    if (of.refersTo && sectionOf(annex, of.refersTo).body) return 'written';
+    return isWritten(annex, of) ? 'partly' : 'empty';
+  }
+  return paragraphsOf(annex).map((paragraph) => ({ paragraph, state: stateOf(paragraph) }));
 }

@@ -1,0 +1,80 @@
+import { DOCUMENT_FORMS } from '@ca/core/documents/records';
+import { distinctSources, orderedSections, sourcesOf } from '@ca/core/documents/sections';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Eye from 'lucide-react-native/icons/eye';
+import FileInput from 'lucide-react-native/icons/file-input';
+import { useMemo, useState } from 'react';
+import { useGo } from '../../navigation/go';
+import { useRecord, useStore } from '../../state/store';
+import { Button } from '../../ui/Button';
+import { Card, Prose } from '../../ui/Card';
+import { Inline } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { Detail } from '../records';
+import { Annex } from './Annex';
+import { type Doc, useAccess, useSetStatus } from './hooks';
+import { InsertIntoAnnex } from './InsertIntoAnnex';
+import { Sources } from './Sources';
+import { StatusBanners } from './Status';
+
+export function DocumentScreen({ id, section }: { id: string; section?: string }) {
+  const go = useGo();
+  const doc = useRecord('document', id);
+  if (doc?.form === 'annexK') return <Annex annex={doc} section={section} />;
+  return (
+    <Detail
+      kind="document"
+      id={id}
+      title={doc && DOCUMENT_FORMS[doc.form]}
+      onEdit={doc?.status === 'draft' ? () => go.to('editDocument', { id }) : undefined}
+      footer={
+        <Button kind="primary" icon={Eye} label="Preview and export" onPress={() => go.to('previewDocument', { id })} />
+      }
+    >
+      {(found) => <TitledSections doc={found} />}
+    </Detail>
+  );
+}
+
+function TitledSections({ doc }: { doc: Doc }) {
+  const store = useStore();
+  const { editable } = useAccess(doc);
+  const setStatus = useSetStatus(doc);
+  const [inserting, setInserting] = useState(false);
+  const sections = orderedSections(doc);
+  const sources = useMemo(() => distinctSources(sourcesOf(doc)), [doc]);
+  const text = sections.flatMap(({ body }) => body || []).join('\n\n');
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="heading">
+        {doc.title}
+      </Text>
+      <StatusBanners doc={doc} />
+      {sections.map(({ key, heading, body }) =>
+        heading ? (
+          <Prose key={key} title={heading} text={body || 'None.'} />
+        ) : (
+          <Card key={key}>
+            <Text selectable>{body}</Text>
+          </Card>
+        ),
+      )}
+      <Inline wrap>
+        {doc.form === 'note' && text !== '' && (
+          <Button icon={FileInput} label="Insert into Annex K" onPress={() => setInserting(true)} />
+        )}
+        {doc.form === 'report' && editable && (
+          <Button icon={BadgeCheck} label="Mark final" onPress={() => setStatus('final')} />
+        )}
+      </Inline>
+      <Sources sources={sources} />
+      {inserting && (
+        <InsertIntoAnnex
+          text={text}
+          sources={[doc, ...sources.flatMap((source) => store.find(source) ?? [])]}
+          onClose={() => setInserting(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { DocumentPreview } from './DocumentPreview';
+export { InsertIntoAnnex } from './InsertIntoAnnex';
+export { SectionsEditor } from './SectionsEditor';
