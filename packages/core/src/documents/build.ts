@@ -18,20 +18,30 @@ export function bodyBlocks(body: string): Block[] {
   });
 }
 
-function titledSections(document: Stored<'document'>): Block[] {
+/** The bytes of a document's photos, by file id. */
+export type PhotoFiles = ReadonlyMap<string, Uint8Array>;
+
+function titledSections(document: Stored<'document'>, files: PhotoFiles): Block[] {
   const sections = orderedSections(document).flatMap((section) => [
     ...(section.heading ? [heading(section.heading)] : []),
     ...bodyBlocks(section.body || 'None.'),
   ]);
-  return [title(document.title), ...sections];
+  const photos = document.photos.map(({ id, width, height, caption }, index): Block => {
+    const bytes = files.get(id);
+    const label = joinPresent([`Photo ${index + 1}`, caption], '. ');
+    return bytes
+      ? { type: 'image', format: 'jpg', bytes, width, height, caption: label }
+      : paragraph(`${label} (not on this device)`);
+  });
+  return [title(document.title), ...sections, ...photos];
 }
 
 /** Any stored document, ready to preview or export. */
-export function modelOf(store: Store, document: Stored<'document'>): DocumentModel {
+export function modelOf(store: Store, document: Stored<'document'>, files: PhotoFiles = new Map()): DocumentModel {
   const parts =
     document.form === 'annexK'
       ? annexParts(store, document)
-      : [{ blocks: titledSections(document), runningTitle: document.title }];
+      : [{ blocks: titledSections(document, files), runningTitle: document.title }];
   const draft = document.status === 'draft' && document.form !== 'note';
   return {
     title: document.title,

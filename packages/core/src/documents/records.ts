@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ZONE_LETTERS } from '../dates';
 import { declareRecord } from '../records/declare';
 import { id, instant, line, listOf, maybe, oneOf, prose, ref, refsTo, required } from '../records/fields';
+import { PHOTO_LIMIT, photo } from '../sites/records';
 import { joinPresent } from '../text';
 
 export const DOCUMENT_FORMS = { annexK: 'Annex K', note: 'Note', report: 'Report' } as const;
@@ -79,6 +80,8 @@ const document = declareRecord({
     status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
     marking: v.optional(oneOf(MARKINGS), 'U'),
     annex: maybe(annexDetails),
+    /** A report's own copies, printed after its sections. */
+    photos: listOf(photo, PHOTO_LIMIT),
     sections: v.optional(v.record(id, section), () => ({})),
   }),
   keyed: 'sections',
@@ -90,6 +93,7 @@ const document = declareRecord({
     ...refsTo('overlay', d.annex?.areaId ?? null),
     ...(d.annex?.pins ?? []),
   ],
+  files: (d) => d.photos.map((each) => each.id),
   sortKey: (d) => d.updatedAt,
   descending: true,
 });

@@ -31,7 +31,7 @@ const site = declareRecord({
 
 const figure = v.pipe(v.number(), v.minValue(0, 'Use 0 or more'), v.maxValue(1e9, 'That is too large'));
 
-const photo = v.object({ id, width: v.number(), height: v.number(), caption: line() });
+export const photo = v.object({ id, width: v.number(), height: v.number(), caption: line() });
 export type SitePhoto = v.InferOutput<typeof photo>;
 
 const assessment = declareRecord({

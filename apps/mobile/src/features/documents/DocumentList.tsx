@@ -19,6 +19,12 @@ import { RecordRow, SyncBadge, useMatches } from '../records';
 
 const STARTS = [
   { title: 'Annex K', detail: 'The civil affairs annex to a plan or order', icon: FileText, screen: 'annexDetails' },
+  {
+    title: 'Report',
+    detail: 'SITREP, estimate, crosswalk or continuity book, built from records',
+    icon: FileText,
+    screen: 'newReport',
+  },
   { title: 'Note', detail: 'Anything else worth keeping', icon: StickyNote, screen: 'editDocument' },
 ] as const;
 

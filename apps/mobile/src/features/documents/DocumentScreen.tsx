@@ -11,6 +11,7 @@ import { Card, Prose } from '../../ui/Card';
 import { Inline } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Detail } from '../records';
+import { Photo } from '../sites';
 import { Annex } from './Annex';
 import { type Doc, useAccess, useSetStatus } from './hooks';
 import { InsertIntoAnnex } from './InsertIntoAnnex';
@@ -59,6 +60,9 @@ function TitledSections({ doc }: { doc: Doc }) {
           </Card>
         ),
       )}
+      {doc.photos.map((photo) => (
+        <Photo key={photo.id} photo={photo} of={doc} />
+      ))}
       <Inline wrap>
         {doc.form === 'note' && text !== '' && (
           <Button icon={FileInput} label="Insert into Annex K" onPress={() => setInserting(true)} />

@@ -1,4 +1,4 @@
-import { modelOf } from '@ca/core/documents/build';
+import { modelOf, type PhotoFiles } from '@ca/core/documents/build';
 import type { ParagraphValues } from '@ca/core/documents/editing';
 import { sectionOf } from '@ca/core/documents/sections';
 import { KINDS } from '@ca/core/records/catalog';
@@ -28,6 +28,22 @@ function usePausedDraft(id: string, section?: string) {
   return draft && paused;
 }
 
+function usePhotoFiles({ photos }: Doc): PhotoFiles | undefined {
+  const store = useStore();
+  const [files, setFiles] = useState<PhotoFiles>();
+  useEffect(() => {
+    if (photos.length === 0) return;
+    // One that cannot be read is named as missing on the page.
+    const read = ({ id }: { id: string }) =>
+      store.readFile(id).then(
+        (bytes) => (bytes ? [[id, bytes] as const] : []),
+        () => [],
+      );
+    void Promise.all(photos.map(read)).then((found) => setFiles(new Map(found.flat())));
+  }, [store, photos]);
+  return files;
+}
+
 interface Props {
   doc: Doc;
   /** The paragraph being edited beside it. */
@@ -42,14 +58,18 @@ export function StoredPreview({ doc, section, openParagraph, saveFirst }: Props)
   const store = useStore();
   const check = useAnnexCheck(doc.id, openParagraph);
   const typing = usePausedDraft(doc.id, section);
+  const photos = usePhotoFiles(doc);
   const last = useRef<ReturnType<typeof modelOf>>(undefined);
 
   // An equal model keeps its identity, so that it is not laid out again.
-  const settledModel = useCallback((from: Store, of: Doc) => {
-    const built = modelOf(from, of);
-    if (!last.current || !deepEqual(last.current, built)) last.current = built;
-    return last.current;
-  }, []);
+  const settledModel = useCallback(
+    (from: Store, of: Doc) => {
+      const built = modelOf(from, of, photos);
+      if (!last.current || !deepEqual(last.current, built)) last.current = built;
+      return last.current;
+    },
+    [photos],
+  );
   const model = useQuery(
     KINDS,
     useCallback(

@@ -1,19 +1,21 @@
 import { formatDate } from '@ca/core/dates';
 import { type Brief as BriefData, briefFor } from '@ca/core/engagements/brief';
-import { gistOf } from '@ca/core/engagements/brief-document';
+import { briefDocument, gistOf } from '@ca/core/engagements/brief-document';
 import { cellName } from '@ca/core/records/finding';
 import type { Store } from '@ca/core/store/store';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useCallback } from 'react';
+import Printer from 'lucide-react-native/icons/printer';
+import { useCallback, useMemo } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useQuery, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Prose, Rows, Section } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { ContactHeader } from '../contacts';
+import { DocumentPreview } from '../documents';
 import { PromiseRow } from '../promises';
 import { Missing, RecordRow, RecordsSection } from '../records';
 import { AssessmentRow } from '../sites';
@@ -39,6 +41,7 @@ export function Brief({ id }: { id: string }) {
   return (
     <Screen
       title="Meeting brief"
+      actions={<IconButton label="Print" icon={Printer} onPress={() => go.to('printBrief', { id })} />}
       footer={
         store.mayEdit(brief.engagement) && (
           <Button kind="primary" icon={PencilLine} label="Start notes" onPress={start} />
@@ -46,6 +49,18 @@ export function Brief({ id }: { id: string }) {
       }
     >
       <Content brief={brief} />
+    </Screen>
+  );
+}
+
+export function PrintBrief({ id }: { id: string }) {
+  const store = useStore();
+  const brief = useBrief(id);
+  const model = useMemo(() => brief && briefDocument(store, brief), [store, brief]);
+  if (!model) return <Missing kind="engagement" id={id} />;
+  return (
+    <Screen fill title="Print the brief">
+      <DocumentPreview model={model} />
     </Screen>
   );
 }

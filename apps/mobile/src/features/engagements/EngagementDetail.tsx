@@ -1,10 +1,11 @@
 import { ENGAGEMENT_NAMES } from '@ca/core/records/engagement';
 import { refsTo } from '@ca/core/records/fields';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useGo } from '../../navigation/go';
 import { useRecord } from '../../state/store';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Inline } from '../../ui/Layout';
 import { PromisesSection } from '../promises';
@@ -26,6 +27,13 @@ export function EngagementDetail({ id }: { id: string }) {
       title={type && ENGAGEMENT_NAMES[type]}
       onEdit={() => go.to('editEngagement', { id })}
       footer={brief}
+      actions={
+        <IconButton
+          label="Write report"
+          icon={FileOutput}
+          onPress={() => go.to('newReport', { type: 'engagement', about: id })}
+        />
+      }
     >
       {(engagement) => (
         <>

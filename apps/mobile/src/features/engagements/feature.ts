@@ -1,5 +1,5 @@
 import type { Feature } from '../../navigation/feature';
-import { Brief } from './Brief';
+import { Brief, PrintBrief } from './Brief';
 import { EngagementDetail } from './EngagementDetail';
 import { EngagementEditor } from './EngagementEditor';
 import { EngagementList } from './EngagementList';
@@ -9,6 +9,7 @@ declare module '../../navigation/feature' {
     engagement: { id: string };
     editEngagement: { id?: string; contactId?: string; step?: 'notes' };
     brief: { id: string };
+    printBrief: { id: string };
   }
 }
 
@@ -17,6 +18,7 @@ export const engagements: Feature = {
   screens: {
     engagement: { path: 'engagements/:id', component: EngagementDetail, pane: 'engagements' },
     brief: { path: 'engagements/:id/brief', component: Brief, pane: 'engagements' },
+    printBrief: { path: 'engagements/:id/brief/print', component: PrintBrief, pane: 'engagements' },
     editEngagement: { path: 'edit/engagement/:id?', component: EngagementEditor, pane: 'engagements' },
   },
 };

@@ -5,6 +5,7 @@ import { cellName } from '@ca/core/records/finding';
 import { addFindings, suggestedFindings } from '@ca/core/sites/findings';
 import { assessmentLines, type Line, previousVisit, UNKNOWN, waterSupply } from '@ca/core/sites/reading';
 import type { Store } from '@ca/core/store/store';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
 import { useGo } from '../../navigation/go';
@@ -25,7 +26,18 @@ type Assessment = Stored<'assessment'>;
 export function AssessmentDetail({ id }: { id: string }) {
   const go = useGo();
   return (
-    <Detail kind="assessment" id={id} onEdit={() => go.to('editAssessment', { id })}>
+    <Detail
+      kind="assessment"
+      id={id}
+      onEdit={() => go.to('editAssessment', { id })}
+      actions={
+        <IconButton
+          label="Write report"
+          icon={FileOutput}
+          onPress={() => go.to('newReport', { type: 'assessment', about: id })}
+        />
+      }
+    >
       {(assessment) => (
         <>
           <Rows>

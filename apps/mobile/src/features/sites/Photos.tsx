@@ -22,7 +22,7 @@ const LONGEST_SIDE = 1280;
 
 type Draft = Omit<SitePhoto, 'caption'> & { caption?: string };
 
-export function Photo({ photo, of }: { photo: Draft; of?: Stored<'assessment'> }) {
+export function Photo({ photo, of }: { photo: Draft; of?: Stored }) {
   const store = useStore();
   const [uri, setUri] = useState<string | null>();
   useEffect(

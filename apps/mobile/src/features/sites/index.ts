@@ -1,1 +1,2 @@
 export { AssessmentRow, AssessmentsSection } from './AssessmentRow';
+export { Photo } from './Photos';

@@ -1,0 +1,38 @@
+import { createDocument } from '../documents/actions';
+import { UserError } from '../errors';
+import { KINDS, type Stored, typeOf } from '../records/catalog';
+import { keepPhoto } from '../sites/photos';
+import type { SitePhoto } from '../sites/records';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import type { Report } from './writing';
+
+/**
+ * Saves a report as a private draft, and returns its id. It holds copies of the text and photos,
+ * so what was sent stays as it was whatever becomes of the records.
+ */
+export async function saveReport(store: Store, report: Report, photos: readonly SitePhoto[] = []): Promise<string> {
+  const copies: SitePhoto[] = [];
+  for (const photo of photos) {
+    const bytes = await store.readFile(photo.id);
+    if (!bytes) throw new UserError('A photo is not on this device yet. Fetch it in the assessment first.');
+    copies.push({ ...photo, id: await keepPhoto(store, bytes) });
+  }
+  return store.transact((tx) => {
+    const id = createDocument(tx, { form: 'report', ...report });
+    tx.update('document', id, { photos: copies });
+    return id;
+  });
+}
+
+/** The team's records that certain people own, the trash included. */
+export function ownedBy(store: Store, isOwner: (userId: string) => boolean): Stored[] {
+  const kinds = KINDS.filter((kind) => typeOf(kind).shareable);
+  return kinds
+    .flatMap((kind): Stored[] => [...store.list(kind), ...store.trash(kind)])
+    .filter((record) => record.shared && isOwner(record.ownerId));
+}
+
+export function transferRecords(tx: Transaction, records: readonly Stored[], ownerId: string): void {
+  for (const { kind, id } of records) tx.setOwner(kind, id, ownerId);
+}

@@ -1,0 +1,100 @@
+import { expect, test } from 'vitest';
+import { newDevice } from '../../test/device';
+import { setStatus } from '../documents/actions';
+import { modelOf } from '../documents/build';
+import { loadSample } from '../sample/load';
+import { keepPhoto } from '../sites/photos';
+import { ownedBy, saveReport, transferRecords } from './actions';
+import { continuityBook, crosswalk, runningEstimate } from './picture';
+import { sitrep } from './sitrep';
+import { assessmentReport, engagementReport } from './visits';
+import { scopeOf } from './writing';
+
+async function sample() {
+  const { store } = await newDevice();
+  await store.transact(loadSample);
+  return { store, scope: scopeOf(store, true) };
+}
+
+const section = (report, heading) => report.sections.find((each) => each.heading?.includes(heading)).body;
+
+test('a SITREP holds its period only, what comes next, and what is going wrong', async () => {
+  const { scope } = await sample();
+  const report = sitrep(scope, { from: '2027-01-05', to: '2027-01-06' });
+  expect(section(report, 'Done')).toMatch(/with Tomas Berin at EAST PUMP STATION \(41LPL\d{10}\)/);
+  expect(section(report, 'Done')).not.toContain('Samira Kel');
+  expect(section(report, 'Planned')).toContain('Agree on fuel');
+  expect(section(report, 'Findings').split('\n')).toHaveLength(3);
+  expect(section(report, 'Issues')).toMatch(
+    /Overdue promise: Engineer survey.*Blocked task: Order a replacement motor.*out of service/s,
+  );
+});
+
+test('no report shows a request as a promise', async () => {
+  const { store, scope } = await sample();
+  const reports = [
+    sitrep(scope, { from: '2027-01-06', to: '2027-01-06' }),
+    continuityBook(scope),
+    engagementReport(store, store.get('engagement', 'sample-first-call')),
+  ];
+  for (const { sections } of reports) {
+    expect(sections.filter(({ body }) => body.includes('A tanker of diesel')).map(({ heading }) => heading)).toEqual([
+      expect.stringContaining('Requests, not promised'),
+    ]);
+  }
+});
+
+test('a real report draws on no sample record', async () => {
+  const { store } = await sample();
+  await store.transact((tx) =>
+    tx.create('finding', { text: 'Wells | pumps\nare dry', ascope: 'areas', asOf: '2027-01-06' }),
+  );
+  for (const build of [crosswalk, runningEstimate, continuityBook]) {
+    const { sections } = build(scopeOf(store, false));
+    expect(sections.flatMap(({ sources = [] }) => sources).filter((record) => record.sample)).toEqual([]);
+    expect(sections.map(({ body }) => body).join()).toContain('Wells / pumps are dry');
+  }
+});
+
+test('a final report keeps its text and photos when the assessment is changed and purged', async () => {
+  const { store } = await sample();
+  const visitId = 'sample-visit-eastPump-1';
+  const photos = [{ id: await keepPhoto(store, Uint8Array.of(7)), width: 4, height: 3, caption: 'The motor' }];
+  await store.transact((tx) => tx.update('assessment', visitId, { photos }));
+  const id = await saveReport(store, assessmentReport(store, store.get('assessment', visitId)), photos);
+  await store.transact((tx) => setStatus(tx, id, 'final'));
+  const sent = modelOf(store, store.get('document', id));
+  await store.transact((tx) => tx.purge('assessment', visitId));
+  expect(modelOf(store, store.get('document', id))).toEqual(sent);
+  expect(sent.parts[0].blocks.find(({ type }) => type === 'table').rows).toContainEqual([
+    'Water supplied a day',
+    '0 litres',
+    '40,000 litres',
+  ]);
+  expect(await store.readFile(store.get('document', id).photos[0].id)).toEqual(Uint8Array.of(7));
+});
+
+test('only a lead transfers records, and private ones stay', async () => {
+  const { store } = await newDevice();
+  const me = store.identity.userId;
+  await store.transact((tx) =>
+    [true, true, false].map((shared) => tx.create('contact', { name: 'Someone' }, { shared })),
+  );
+  const transfer = () =>
+    store.transact((tx) =>
+      transferRecords(
+        tx,
+        ownedBy(store, (owner) => owner === me),
+        'successor',
+      ),
+    );
+  await expect(transfer()).rejects.toThrow('may not');
+  await store.transact((tx) => tx.setIdentity({ role: 'lead' }));
+  await transfer();
+  expect(
+    store
+      .list('contact')
+      .map(({ ownerId }) => ownerId)
+      .sort(),
+  ).toEqual([me, 'successor', 'successor'].sort());
+});
