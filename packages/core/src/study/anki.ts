@@ -1,0 +1,61 @@
+import { Parser } from 'htmlparser2';
+import { readDelimited, type Sheet } from '../interchange/table/sheets';
+
+const SEPARATORS = new Map(
+  Object.entries({ comma: ',', semicolon: ';', tab: '\t', space: ' ', pipe: '|', colon: ':' }),
+);
+const SETTING = /^#(separator|html|columns|tags|deck|notetype|if matches|(?:tags|deck|notetype|guid) column):(.*)$/i;
+const BREAKS = new Set(['br', 'div', 'p', 'li', 'tr']);
+const UNSEEN = new Set(['style', 'script']);
+const MARKUP = /<(br ?\/?|\/(div|p|b|i|u|span|li))>|&nbsp;/i;
+
+export const hasMarkup = (text: string) => MARKUP.test(text);
+
+export function textOfHtml(html: string): string {
+  let text = '';
+  let hidden = false;
+  const edge = (tag: string, opens: boolean) => {
+    if (UNSEEN.has(tag)) hidden = opens;
+    if (BREAKS.has(tag) && !text.endsWith('\n')) text += '\n';
+  };
+  new Parser({
+    onopentagname: (tag) => edge(tag, true),
+    onclosetag: (tag) => edge(tag, false),
+    ontext(piece) {
+      if (!hidden) text += piece;
+    },
+  }).end(html);
+  return text
+    .replaceAll('\u00a0', ' ')
+    .replace(/\[sound:[^[\]]*\]/g, '')
+    .trim();
+}
+
+const CLOZE = /\{\{c\d+::([^{}]*)\}\}/g;
+
+/** A cloze note as one card: the text with its gaps, and what fills them. */
+export function clozeSides(text: string): [q: string, a: string] | undefined {
+  const gaps = [...text.matchAll(CLOZE)].map(([, gap = '']) => gap.split('::')[0]);
+  if (gaps.length === 0) return undefined;
+  return [text.replace(CLOZE, (_, gap: string) => `[${gap.split('::')[1] ?? '…'}]`), gaps.join('; ')];
+}
+
+/** The notes' own fields, without the columns that Anki adds. Undefined when the text has none of its header lines. */
+export function readAnki(lines: readonly string[]): { sheet: Sheet; html?: boolean } | undefined {
+  const firstNote = lines.findIndex((line) => line.trim() && !line.startsWith('#'));
+  const header = firstNote < 0 ? lines : lines.slice(0, firstNote);
+  const settings = new Map<string, string>();
+  for (const [, name = '', value = ''] of header.map((line) => SETTING.exec(line) ?? [])) {
+    if (name) settings.set(name.toLowerCase(), value);
+  }
+  if (settings.size === 0) return undefined;
+  // A spreadsheet pads these lines with separators when it saves the file again.
+  const word = (name: string) => /\w+/.exec(settings.get(name) ?? '')?.[0].toLowerCase();
+  const separator = SEPARATORS.get(word('separator') ?? '') ?? settings.get('separator')?.[0];
+  // Blank lines stand in for the header, so that a row's number is still its line's.
+  const body = lines.map((line, index) => (index < header.length ? '' : line)).join('\n');
+  const sheet = readDelimited(separator ? `sep=${separator}\n${body}` : body);
+  const added = ['tags', 'deck', 'notetype', 'guid'].map((name) => Number(word(`${name} column`)) - 1);
+  const rows = sheet.rows.map((row) => ({ ...row, cells: row.cells.filter((_, index) => !added.includes(index)) }));
+  return { sheet: { ...sheet, rows }, html: settings.has('html') ? word('html') === 'true' : undefined };
+}

@@ -1,0 +1,146 @@
+import { ensureString } from 'ensure-string';
+import * as v from 'valibot';
+import { UserError } from '../errors';
+import { checkCount, checkFileSize } from '../interchange/limits';
+import { mapColumns, recogniser } from '../interchange/table/header';
+import { tableOf, textAt } from '../interchange/table/read';
+import {
+  HEADER_ROWS,
+  isOldWorkbook,
+  type Row,
+  readDelimited,
+  readSheets,
+  type Sheet,
+} from '../interchange/table/sheets';
+import { isZip } from '../interchange/zip';
+import { clozeSides, hasMarkup, readAnki, textOfHtml } from './anki';
+import type { CardText } from './decks';
+import { CARD_LIMIT, cardSchema } from './records';
+
+const COLUMNS = {
+  q: { names: ['question', 'questions', 'front', 'term', 'terms', 'q', 'prompt', 'word'] },
+  a: { names: ['answer', 'answers', 'back', 'definition', 'definitions', 'a', 'meaning', 'response'] },
+  source: { names: ['source', 'reference', 'ref'] },
+};
+
+export interface DeckFile {
+  cards: CardText[];
+  /** The rows with only one side, such as a title or a card that is a picture. */
+  skipped: number[];
+}
+
+/** Cells are the question, the answer and perhaps the source. */
+function toCards(rows: readonly Row[], html = false): DeckFile {
+  checkCount(rows.length, 'cards', CARD_LIMIT);
+  const file: DeckFile = { cards: [], skipped: [] };
+  const sides = v.omit(cardSchema, ['id']);
+  for (const { number, cells } of rows) {
+    const [front = '', back = '', source = ''] = cells.map((cell) => (html ? textOfHtml(cell) : cell.trim()));
+    const [q, a] = clozeSides(front) ?? [front, back];
+    const card = v.safeParse(sides, { q, a, source });
+    if (card.success) file.cards.push(card.output);
+    else if (!q || !a) file.skipped.push(number);
+    else throw new UserError(`Row ${number}: ${card.issues[0].message}.`);
+  }
+  if (file.cards.length > 0) return file;
+  throw new UserError('No cards were found. Give each a line: the question, a tab or comma, then the answer.');
+}
+
+const isHeader = ({ cells }: Row) => {
+  const { q, a } = mapColumns(COLUMNS, cells);
+  return q !== undefined && a !== undefined;
+};
+
+function underHeader(sheet: Sheet): Row[] | undefined {
+  if (!sheet.rows.slice(0, HEADER_ROWS).some(isHeader)) return undefined;
+  const table = tableOf(sheet, COLUMNS);
+  return table.rows.map((row) => {
+    try {
+      return { ...row, cells: (['q', 'a', 'source'] as const).map((key) => textAt(table, row, key)) };
+    } catch (cause) {
+      throw cause instanceof UserError ? new UserError(`Row ${row.number}: ${cause.message}`) : cause;
+    }
+  });
+}
+
+/** The first two columns, after any that is empty or only numbers the cards. */
+function firstTwo(rows: readonly Row[]): Row[] {
+  const full = rows.filter(({ cells }) => cells.filter(Boolean).length > 1);
+  const spare = (column: number) =>
+    full.every(({ cells }) => /^\d*\.?$/.test(cells[column] ?? '') && cells[column + 2]);
+  let first = 0;
+  while (full.length > 0 && spare(first)) first++;
+  return rows.map((row) => ({ ...row, cells: row.cells.slice(first, first + 2) }));
+}
+
+/**
+ * Quizlet quotes nothing. Cards end at a line break or a semicolon, and a piece with no separator in it carries on the
+ * answer before. Its comma has no space after it, which tells it from the commas of a sentence.
+ */
+function readQuizlet(lines: readonly string[], separator: RegExp): Row[] {
+  const filled = lines.filter((line) => line.trim());
+  const oneLine = filled.length === 1 && (filled[0] as string).split(separator).length > 2;
+  const rows: Row[] = [];
+  for (const [index, piece] of (oneLine ? (filled[0] as string).split(';') : lines).entries()) {
+    const cells = piece.split(separator);
+    const last = rows.at(-1)?.cells;
+    if (!piece.trim()) continue;
+    if (cells.filter((cell) => cell.trim()).length > 2) {
+      throw new UserError(
+        `Row ${index + 1} has more than two parts. Put a tab between question and answer, and nowhere else.`,
+      );
+    }
+    if (cells.length === 1 && last?.[1]) last[1] += (oneLine ? ';' : '\n') + piece;
+    else rows.push({ number: index + 1, cells: cells.slice(0, 2) });
+  }
+  return rows;
+}
+
+/** Undefined when a quote is only a quote, as in Quizlet's text. */
+function asTable(text: string): Sheet | undefined {
+  try {
+    return readDelimited(text, recogniser(COLUMNS));
+  } catch (error) {
+    if (error instanceof UserError && text.includes('\t') && !text.includes('\0')) return undefined;
+    throw error;
+  }
+}
+
+function rowsIn(text: string, lines: readonly string[]): Row[] {
+  const sheet = asTable(text);
+  const headed = sheet && underHeader(sheet);
+  if (headed) return headed;
+  const tabbed = lines.filter((line) => line.includes('\t')).length * 4 >= lines.filter(Boolean).length;
+  const widths = new Set(sheet?.rows.map(({ cells }) => cells.length));
+  const quoting = /(^|[\t,;|])"/m.test(text);
+  const regular = quoting || (widths.size === 1 && (widths.has(2) || (lines.length > 1 && !/[^\s,], \S/.test(text))));
+  if (sheet && sheet.rows.length > 1 && (tabbed ? sheet.separator === '\t' && widths.size === 1 : regular)) {
+    const uneven = sheet.rows.find(({ cells }) => widths.size > 1 && cells.slice(2).some(Boolean));
+    if (uneven)
+      throw new UserError(
+        `Row ${uneven.number} has more than two cells. Put quotes around a side that holds “${sheet.separator}”.`,
+      );
+    return firstTwo(sheet.rows);
+  }
+  if (tabbed) return readQuizlet(lines, /\t/);
+  return sheet?.separator === ',' || lines.length === 1
+    ? readQuizlet(lines, /,(?!\s|\d{3}\b)/)
+    : firstTwo(sheet?.rows ?? []);
+}
+
+/** Reads CSV, a workbook, or the text that Anki or Quizlet exports. */
+export async function readDeck(bytes: Uint8Array): Promise<DeckFile> {
+  checkFileSize(bytes.length);
+  if (isZip(bytes) || isOldWorkbook(bytes)) {
+    const sheets = await readSheets(bytes);
+    return toCards(sheets.flatMap((sheet) => underHeader(sheet) ?? firstTwo(sheet.rows)));
+  }
+  const text = ensureString(bytes);
+  const lines = text.trimEnd().split(/\r\n?|\n/);
+  const anki = readAnki(lines);
+  if (!anki) return toCards(rowsIn(text, lines), hasMarkup(text));
+  return toCards(
+    anki.sheet.rows.map((row) => ({ ...row, cells: row.cells.slice(0, 2) })),
+    anki.html ?? hasMarkup(text),
+  );
+}
