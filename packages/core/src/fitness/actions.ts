@@ -36,7 +36,7 @@ export function saveTest(tx: Transaction, input: Input<'fitnessTest'>, table: Sc
 }
 
 /** Scores the tests that were waiting for a table, those in the trash too. Returns how many. */
-function scoreWaiting(tx: Transaction, table: ScoringTable): number {
+export function scoreWaiting(tx: Transaction, table: ScoringTable): number {
   let scored = 0;
   for (const test of [...tx.store.list('fitnessTest'), ...tx.store.trash('fitnessTest')]) {
     const score = test.test === table.test && !test.score && scoreAttempt(table, test);

@@ -15,7 +15,7 @@ import {
 import { isZip } from '../interchange/zip';
 import { clozeSides, hasMarkup, readAnki, textOfHtml } from './anki';
 import type { CardText } from './decks';
-import { CARD_LIMIT, cardSchema } from './records';
+import { CARD_LIMIT, cardText } from './records';
 
 const COLUMNS = {
   q: { names: ['question', 'questions', 'front', 'term', 'terms', 'q', 'prompt', 'word'] },
@@ -33,11 +33,10 @@ export interface DeckFile {
 function toCards(rows: readonly Row[], html = false): DeckFile {
   checkCount(rows.length, 'cards', CARD_LIMIT);
   const file: DeckFile = { cards: [], skipped: [] };
-  const sides = v.omit(cardSchema, ['id']);
   for (const { number, cells } of rows) {
     const [front = '', back = '', source = ''] = cells.map((cell) => (html ? textOfHtml(cell) : cell.trim()));
     const [q, a] = clozeSides(front) ?? [front, back];
-    const card = v.safeParse(sides, { q, a, source });
+    const card = v.safeParse(cardText, { q, a, source });
     if (card.success) file.cards.push(card.output);
     else if (!q || !a) file.skipped.push(number);
     else throw new UserError(`Row ${number}: ${card.issues[0].message}.`);

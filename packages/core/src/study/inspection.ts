@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { SECOND } from '../clock';
 import { UserError } from '../errors';
 import type { Stored, Values } from '../records/catalog';
@@ -8,10 +9,18 @@ export type Checklist = Values<'checklist'> & Sourced & { id: string };
 type Run = Stored<'inspection'>;
 export type Step = Run['steps'][number];
 
-export interface RunSettings {
-  jumpers: number;
-  limitSeconds: number | null;
-}
+const JUMPERS = 'Use 1 to 10 jumpers';
+
+export const runSettings = v.object({
+  jumpers: v.pipe(v.number(JUMPERS), v.integer(JUMPERS), v.minValue(1, JUMPERS), v.maxValue(10, JUMPERS)),
+  limitSeconds: v.nullable(
+    v.pipe(v.number('Correct the time limit'), v.minValue(1, 'Use 0:01 or more, or leave it blank')),
+  ),
+});
+export type RunSettings = v.InferOutput<typeof runSettings>;
+
+/** Of the Jumpmaster Course's JMPI test, by its undated grading memorandum. */
+export const TEST_CONDITIONS: RunSettings = { jumpers: 3, limitSeconds: 300 };
 
 /** Copies the items, once for each jumper, and starts the clock. */
 export function startRun(tx: Transaction, list: Checklist, settings: RunSettings, options?: CreateOptions): string {
@@ -28,10 +37,7 @@ export function startRun(tx: Transaction, list: Checklist, settings: RunSettings
 export const elapsed = (run: Run, now: number) =>
   run.seconds ?? Math.max(0, Math.floor((now - Date.parse(run.startedAt)) / SECOND));
 
-export const secondsOver = (run: Run, now: number) =>
-  run.limitSeconds === null ? 0 : Math.max(0, elapsed(run, now) - run.limitSeconds);
-
-export const jumpersIn = (run: Run) => run.steps.at(-1)?.jumper ?? 1;
+export const jumpersIn = ({ steps }: Pick<Run, 'steps'>) => steps.at(-1)?.jumper ?? 1;
 
 /** -1 when every item has an answer. */
 export const firstUnanswered = (steps: readonly Step[]) => steps.findIndex((step) => step.pass === null);

@@ -6,26 +6,29 @@ import { count, fold } from '../text';
 
 export const CARD_LIMIT = 10_000;
 const SIDE_LIMIT = 5000;
+export const NOTE_LIMIT = 1000;
 
-export const cardSchema = v.object({
-  id,
+export const cardText = v.object({
   q: required('Enter a question', SIDE_LIMIT),
   a: required('Enter an answer', SIDE_LIMIT),
   /** Empty when it is the deck's. */
   source: line(),
 });
-export type Card = v.InferOutput<typeof cardSchema>;
+const card = v.object({ id, ...cardText.entries });
+export type Card = v.InferOutput<typeof card>;
 
 /** Where the material comes from, and the date of that edition. */
 const provenance = { source: line(), sourceDate: maybe(day) };
 
+export const deckDetails = v.object({ title: required('Enter a title'), ...provenance });
+
 const deck = declareRecord({
   noun: 'Deck',
   shareable: false,
-  schema: v.object({ title: required('Enter a title'), ...provenance, cards: listOf(cardSchema, CARD_LIMIT) }),
+  schema: v.object({ ...deckDetails.entries, cards: listOf(card, CARD_LIMIT) }),
   title: (d) => d.title,
   summary: (d) => count(d.cards.length, 'card'),
-  text: (d) => d.cards.flatMap((card) => [card.q, card.a]),
+  text: (d) => d.cards.flatMap(({ q, a }) => [q, a]),
   sortKey: (d) => fold(d.title),
 });
 
@@ -81,7 +84,7 @@ const inspection = declareRecord({
     /** From the start until every item had an answer. */
     seconds: maybe(v.number()),
     /** A copy of the checklist for each jumper, so that a later edit does not rewrite history. */
-    steps: v.array(v.object({ ...item, jumper: v.number(), pass: maybe(v.boolean()), note: line(1000) })),
+    steps: v.array(v.object({ ...item, jumper: v.number(), pass: maybe(v.boolean()), note: line(NOTE_LIMIT) })),
     /** Null until it is finished. */
     outcome: maybe(oneOf(OUTCOMES)),
   }),

@@ -1,0 +1,36 @@
+import type { Deck } from '@ca/core/study/decks';
+import type { Checklist } from '@ca/core/study/inspection';
+import { STARTER_CHECKLISTS, STARTER_DECKS } from '@ca/core/study/starters/all';
+import { useRecord } from '../../state/store';
+import { DateField } from '../../ui/DateField';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+export const useDeck = (id: string): Deck | undefined =>
+  useRecord('deck', id) ?? STARTER_DECKS.find((deck) => deck.id === id);
+
+export const useChecklist = (id: string | undefined): Checklist | undefined =>
+  useRecord('checklist', id) ?? STARTER_CHECKLISTS.find((list) => list.id === id);
+
+export const isBuiltIn = (material: Deck | Checklist) => !('kind' in material);
+
+export const groupOf = (material: Deck | Checklist) => (isBuiltIn(material) ? 'Built in' : 'Yours');
+
+export function SourceNote({ text }: { text: string }) {
+  return (
+    <Text variant="small" ink="muted">
+      {text}
+    </Text>
+  );
+}
+
+type Binding<Value> = { value: Value | undefined; error?: string; onChange(value: Value): void };
+
+export function SourceFields({ source, date }: { source: Binding<string>; date: Binding<string | null> }) {
+  return (
+    <>
+      <TextField label="Source" placeholder="Publication or handout" {...source} />
+      <DateField label="Date of the source" optional {...date} />
+    </>
+  );
+}
