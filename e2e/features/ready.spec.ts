@@ -1,0 +1,62 @@
+import { expect, test } from '../support/app';
+import { enterAcft } from '../support/ready';
+
+test('a planned workout is logged in one tap and becomes a best', async ({ app }) => {
+  await app.tab('Ready');
+  await app.tap('New workout');
+  await app.fill({ Date: '2099-01-02', 'Exercise 1': 'Squat', Sets: '3', Reps: '5', Load: '2x5' });
+  await app.tap('Save');
+  await expect(app.text('Use digits only')).toBeVisible();
+  await app.fill({ Load: '225' });
+  await app.expectAccessible();
+  await app.tap('Save');
+  await app.tap('Log the plan for 2 Jan 2099');
+  await app.tap('Personal bests');
+  await expect(app.row('Heaviest')).toContainText('225 lb × 5');
+});
+
+test('a test saved with no table is scored when one is imported', async ({ app }) => {
+  await app.tap('Settings');
+  await app.row('ACFT scoring table').click();
+  const exported = await app.download('Export CSV');
+  await app.expectAccessible();
+  await app.tap('Remove table');
+  await app.tap('Remove');
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tab('Ready', 'ACFT');
+  await expect(app.text('Load a scoring table')).toBeVisible();
+  await enterAcft(app);
+  await app.tap('Save');
+  await expect(app.row('12 Jun 2026')).toContainText('Not scored');
+  await app.tap('Open the scoring table');
+  await app.upload('Import a table', exported);
+  await expect(app.text('1 waiting test scored')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.row('12 Jun 2026')).toContainText('436 of 600');
+});
+
+test('a pasted deck is studied and quizzed, and a validation is logged', async ({ app }) => {
+  await app.tab('Ready', 'Airborne');
+  await app.tap('Import a deck');
+  await app.fill({ 'Or paste Quizlet’s export': 'Sky\tBlue' });
+  await app.tap('Read the pasted text');
+  await app.tap('Import 1 card');
+  await app.tap('Quiz');
+  await app.tap('Show answer');
+  await app.tap('I missed it');
+  await expect(app.text('0 of 1 correct')).toBeVisible();
+  await app.tap('Review missed cards');
+  await app.tap('Show answer');
+  await app.expectAccessible();
+  await app.tap('Good, next in 10 minutes');
+  await app.tap('Done');
+  await app.tap('Back');
+  await app.choose('Validations');
+  await app.tap('Log attempt');
+  await app.fill({ 'What was validated': 'JMPI', Date: '2020-01-01', 'Days until a go expires': '30' });
+  await app.choose('Go');
+  await app.tap('Save');
+  await expect(app.row('JMPI')).toContainText('Expired');
+  await app.expectAccessible();
+});

@@ -1,0 +1,168 @@
+import { readFileSync } from 'node:fs';
+import { utils, write } from '@e965/xlsx';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { UserError } from '../errors';
+import { readRaw } from './cells';
+import { formatSeconds, isAlternate } from './events';
+import { OFFICIAL_TABLES } from './official';
+import { scoreRoster } from './roster';
+import { readScoringTable, tableAsCsv, tableAsJson } from './table-file';
+
+const bytes = (text) => new TextEncoder().encode(text);
+function workbook(rows) {
+  const book = utils.book_new();
+  utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'Sheet1');
+  return new Uint8Array(write(book, { type: 'array', bookType: 'xlsx' }));
+}
+
+test.each([
+  ['run2mi', '16:30', 990],
+  ['run2mi', '990', 990],
+  ['run2mi', '1,050', 1050],
+  ['run2mi', '00:16:30', 990],
+  ['run2mi', '0:16:00', 960],
+  ['run2mi', '16:30:00', 990],
+  ['run2mi', '4:30:00 PM', 990],
+  ['run2mi', '12:16:30 AM', 990],
+  ['run2mi', '16:30.0', 990],
+  ['run2mi', '1:00:00', 3600],
+  ['sdc', '1:41:00', 101],
+  ['plk', '0:02:00', 120],
+  ['plk', ':45', 45],
+  ['plk', '239', 239],
+  ['spt', '12,5', 12.5],
+  ['spt', '10.400', 10.4],
+  ['mdl', '300 lbs', 300],
+  ['hrp', 'N/A', null],
+])('reads %s %s as %s', (event, text, value) => expect(readRaw(event, text)).toBe(value));
+
+test.each([
+  ['run2mi', '16.30'],
+  ['run2mi', '16'],
+  ['run2mi', '16:75'],
+  ['run2mi', '0.011458'],
+  ['run2mi', '61:00'],
+  ['plk', '0:45:00'],
+  ['plk', '2.00'],
+  ['mdl', '136 kg'],
+  ['hrp', '-3'],
+])('refuses %s %s', (event, text) => expect(() => readRaw(event, text)).toThrow(UserError));
+
+describe('a scoring table', () => {
+  const official = readFileSync(new URL('fixtures/acft-2022.csv', import.meta.url), 'utf8');
+  const rows = official
+    .trim()
+    .split(/\r?\n/)
+    .map((line) => line.split(','));
+  const graded = OFFICIAL_TABLES.acft.scales.filter(({ event }) => !isAlternate(event));
+  const read = (file, test = 'acft') =>
+    readScoringTable(typeof file === 'string' ? bytes(file) : file, test, 'unit.csv');
+  const withTimes = (format) =>
+    rows
+      .map(([event, band, sex, raw, points]) => [
+        event,
+        band,
+        sex,
+        /sdc|plk|run/.test(event) ? format(+raw) : raw,
+        points,
+      ])
+      .join('\n');
+
+  test.each([
+    ['as published', official],
+    ['with a byte-order mark and a title', `\uFEFFACFT scales\r\n\r\n${official}`],
+    ['with semicolons and decimal commas', official.replaceAll(',', ';').replaceAll('.', ',')],
+    [
+      'in the printed words',
+      official
+        .replaceAll('62+', 'Over 62')
+        .replaceAll('-', '–')
+        .replaceAll(',M,', ',Male,')
+        .replaceAll('run2mi', '2MR'),
+    ],
+    ['with times as m:ss', withTimes(formatSeconds)],
+    ['as a workbook', workbook(rows.map((row) => row.map((cell) => (Number.isNaN(+cell) ? cell : +cell))))],
+  ])('is read %s', async (_, file) => expect((await read(file)).scales).toEqual(graded));
+
+  test.each(['acft', 'aft'])('survives export and import: %s', async (name) => {
+    const table = OFFICIAL_TABLES[name];
+    expect(await read(tableAsJson(table), name)).toEqual(table);
+    expect((await read(tableAsCsv(table), name)).scales).toEqual(table.scales);
+  });
+
+  test.each([
+    [official.replace('330,99', '330,199'), /Row 3: .*0 to 100/],
+    [official.replace('330,99', '33,99'), /Row 3: 33 lb earns 99 points, but the better 320 lb in row 4/],
+    [official.replace('mdl,17-21,M,330', 'squat,17-21,M,330'), /Row 3: “squat” is not an event/],
+    [official.replace('mdl,17-21,M,330', 'mdl,17-25,M,330'), /overlap/],
+    [official.slice(0, official.indexOf('run2mi')), /no rows for the two-mile run/],
+    [withTimes((seconds) => formatSeconds(seconds).replace(':', '')), /without the colon/],
+    [official.replace('points', 'grade'), /no column headed “points”/],
+    ['{"version":"x","rows":[{"event":"mdl"}]}', /Row 1: It needs “raw”/],
+    ['{"version":', /not a scoring table/],
+  ])('is refused with its row and cause: %#', (file, cause) => expect(read(file)).rejects.toThrow(cause));
+
+  test('is refused for the other test', () => expect(read(official, 'aft')).rejects.toThrow(/AFT has no power throw/));
+});
+
+describe('a roster', () => {
+  const HEADER = 'name,age,sex,mdl,spt,hrp,sdc,plk,run2mi';
+  const score = async (file, options) =>
+    (await scoreRoster(typeof file === 'string' ? bytes(file) : file, OFFICIAL_TABLES, options)).rows;
+  const SCORES = [99, 60, 60, 60, 100, 60, 439, 'pass'];
+  const time = (seconds, z) => ({ t: 'n', v: seconds / 86_400, z });
+
+  test('keeps its columns and gains the points, total and result', async () => {
+    const rows = await score(
+      `${HEADER}\n"Orlu, N",20,M,330,6.0,10,2:28,220,22:00\nKel,20,M,330,,10,148,3:40,1320\nVanu`,
+    );
+    expect(rows[0].join()).toBe(
+      `${HEADER},mdl_points,spt_points,hrp_points,sdc_points,plk_points,run2mi_points,total,result`,
+    );
+    expect(rows[1]).toEqual(['Orlu, N', '20', 'M', '330', '6.0', '10', '2:28', '220', '22:00', ...SCORES]);
+    expect(rows[2].slice(9)).toEqual([99, null, 60, 60, 100, 60, 379, 'incomplete']);
+    expect(rows[3].at(-1)).toBe('incomplete');
+  });
+
+  test.each([
+    [
+      'ordinary names',
+      'Team 4\n\nSoldier;Age;Gender;Deadlift (lb);Standing Power Throw;Hand-Release Push-Ups;Sprint-Drag-Carry;Plank time;2-Mile Run\nA;20;male;330;6,0;10;2:28;3:40;22:00',
+    ],
+    [
+      'times that Excel took for hours',
+      workbook([
+        HEADER.split(','),
+        ['A', 20, 'M', 330, 6, 10, time(148 * 60, 'h:mm'), time(220, 'mm:ss'), time(1320 * 60, '[h]:mm:ss')],
+      ]),
+    ],
+    ['old scores', `${HEADER},mdl_points,total,result\nA,20,M,330,6,10,148,220,1320,1,2,fail`],
+  ])('is read with %s', async (_, file) => expect((await score(file))[1].slice(9)).toEqual(SCORES));
+
+  test('without the throw is an AFT, and may have an alternate event', async () => {
+    const rows = await score('age,sex,mdl,hrp,sdc,plk,run2mi,walk\n20,M,330,60,80,220,,30:00');
+    expect(rows[1].slice(8)).toEqual([98, 100, 100, 100, null, 60, 458, 'pass']);
+  });
+
+  test('lists every row that cannot be read', () =>
+    expect(score(`${HEADER}\nA,,M,330\nB,20,X,330\nC,20,M,330,6,10,148,220,16.30`)).rejects.toThrow(
+      /3 rows.*\nRow 2, age.*\nRow 3, sex.*\nRow 4, run2mi/,
+    ));
+
+  test('in kilograms is refused', () => expect(score('age,sex,Deadlift (kg)\n20,M,150')).rejects.toThrow(/in lb/));
+});
+
+test('any text gives a result or a message', async () => {
+  const cell = fc.oneof(fc.string(), fc.constantFrom('mdl', 'sdc', '17-21', '20', 'M', '1:41', '60', '', '"'));
+  const body = fc.array(fc.array(cell, { maxLength: 6 }), { maxLength: 4 }).map((rows) => rows.join('\n'));
+  const allowed = (error) => expect(error).toBeInstanceOf(UserError);
+  await fc.assert(
+    fc.asyncProperty(body, fc.json(), async (text, json) => {
+      await readScoringTable(bytes(`event,ageBand,sex,raw,points\n${text}`), 'acft', 'a').catch(allowed);
+      await readScoringTable(bytes(json), 'acft', 'a').catch(allowed);
+      await scoreRoster(bytes(`age,sex,mdl,sdc\n${text}`), OFFICIAL_TABLES).catch(allowed);
+    }),
+    { seed: 5, numRuns: 300 },
+  );
+});
