@@ -59,7 +59,7 @@ export function readRaw(event: EventName, text: string): number | null {
   const { unit } = EVENTS[event];
   const bare = text.replace(UNIT_SUFFIX[unit], '').trim();
   // A throw is never in the thousands, so its mark is a decimal one.
-  const value = unit === 's' ? readTime(event, bare) : readNumber(event === 'spt' ? bare.replace(',', '.') : bare);
+  const value = unit === 's' ? readTime(event, bare) : readNumber(event === 'spt' ? bare.replace(',', '.') : bare, '.');
   return checked(rawSchema(event), value, text);
 }
 

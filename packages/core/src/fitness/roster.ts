@@ -51,11 +51,11 @@ function eventColumn(event: EventName): Column {
   };
 }
 
-const COLUMNS = {
+const COLUMNS: Record<Key, Column> = {
   age: { names: ['age', 'age years', 'age at test', 'age on test date'], required: true },
   sex: { names: ['sex', 'gender', 'sex category', 'M/F'], required: true },
-  ...Object.fromEntries(EVENT_NAMES.map((event) => [event, eventColumn(event)])),
-} as Record<Key, Column>;
+  ...(Object.fromEntries(EVENT_NAMES.map((event) => [event, eventColumn(event)])) as Record<EventName, Column>),
+};
 
 /** Brackets that say a column holds something other than the result in the table's unit. */
 const OTHER_UNIT = /[([]\s*(kgs?|kilo\w*|ft|feet|cm|yds?|yards|points|pts)\s*[)\]]/i;

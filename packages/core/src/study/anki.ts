@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { readDelimited, type Sheet } from '../interchange/table/sheets';
+import { type Row, readDelimited } from '../interchange/table/sheets';
 
 const SEPARATORS = new Map(
   Object.entries({ comma: ',', semicolon: ';', tab: '\t', space: ' ', pipe: '|', colon: ':' }),
@@ -41,7 +41,7 @@ export function clozeSides(text: string): [q: string, a: string] | undefined {
 }
 
 /** The notes' own fields, without the columns that Anki adds. Undefined when the text has none of its header lines. */
-export function readAnki(lines: readonly string[]): { sheet: Sheet; html?: boolean } | undefined {
+export function readAnki(lines: readonly string[]): { rows: Row[]; headings: string[]; html?: boolean } | undefined {
   const firstNote = lines.findIndex((line) => line.trim() && !line.startsWith('#'));
   const header = firstNote < 0 ? lines : lines.slice(0, firstNote);
   const settings = new Map<string, string>();
@@ -56,6 +56,8 @@ export function readAnki(lines: readonly string[]): { sheet: Sheet; html?: boole
   const body = lines.map((line, index) => (index < header.length ? '' : line)).join('\n');
   const sheet = readDelimited(separator ? `sep=${separator}\n${body}` : body);
   const added = ['tags', 'deck', 'notetype', 'guid'].map((name) => Number(word(`${name} column`)) - 1);
-  const rows = sheet.rows.map((row) => ({ ...row, cells: row.cells.filter((_, index) => !added.includes(index)) }));
-  return { sheet: { ...sheet, rows }, html: settings.has('html') ? word('html') === 'true' : undefined };
+  const own = (cells: string[]) => cells.filter((_, index) => !added.includes(index));
+  const rows = sheet.rows.map((row) => ({ ...row, cells: own(row.cells) }));
+  const headings = own(settings.get('columns')?.split(sheet.separator ?? '\t') ?? []);
+  return { rows, headings, html: settings.has('html') ? word('html') === 'true' : undefined };
 }

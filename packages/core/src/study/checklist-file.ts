@@ -11,7 +11,7 @@ type Item = Values<'checklist'>['items'][number];
 
 const COLUMNS = {
   text: { names: ['text', 'description', 'check', 'inspection item', 'checklist item', 'item', 'station', 'step'] },
-  critical: { names: ['critical', 'is critical', 'critical item', 'major', 'severity', 'deficiency'] },
+  critical: { names: ['critical', 'crit', 'is critical', 'critical item', 'major', 'severity', 'deficiency'] },
 };
 
 const YES = /^(y|yes|true|1|x|✓|critical|major)$/i;

@@ -138,8 +138,8 @@ export async function readDeck(bytes: Uint8Array): Promise<DeckFile> {
   const lines = text.trimEnd().split(/\r\n?|\n/);
   const anki = readAnki(lines);
   if (!anki) return toCards(rowsIn(text, lines), hasMarkup(text));
-  return toCards(
-    anki.sheet.rows.map((row) => ({ ...row, cells: row.cells.slice(0, 2) })),
-    anki.html ?? hasMarkup(text),
-  );
+  const { q, a, source = -1 } = mapColumns(COLUMNS, anki.headings);
+  const places = q === undefined || a === undefined ? [0, 1] : [q, a, source];
+  const notes = anki.rows.map((row) => ({ ...row, cells: places.map((place) => row.cells[place] ?? '') }));
+  return toCards(notes, anki.html ?? hasMarkup(text));
 }

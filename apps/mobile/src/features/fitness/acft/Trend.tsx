@@ -31,7 +31,7 @@ export function Trend({ test, tests }: { test: TestName; tests: readonly Stored<
       )}
       {tests.length > 1 && (
         <Chips>
-          <PickerChip label="Trend" options={labels} value={of} onChange={setOf} />
+          <PickerChip<typeof of> label="Trend" options={labels} value={of} onChange={setOf} />
         </Chips>
       )}
     </Stack>
