@@ -14,6 +14,7 @@ export const LIMITS = {
   cellLength: 100_000,
   /** Of XML elements or GeoJSON collections. */
   nesting: 100,
+  xmlElements: 3_000_000,
 };
 
 export const megabytes = (bytes: number) => `${Math.ceil(bytes / MEGABYTE)} MB`;

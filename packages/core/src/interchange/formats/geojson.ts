@@ -1,0 +1,104 @@
+import { UserError } from '../../errors';
+import { toMgrs } from '../../geo/mgrs';
+import type { Steps } from '../../library/steps';
+import type { Position } from '../../records/fields';
+import { closedRings, type Geometry, type Item, pointAt, skip, valueText } from '../item';
+import { LIMITS } from '../limits';
+
+type Json = Record<string, unknown>;
+
+const NAMES = ['name', 'callsign', 'title', 'label', 'nom', 'nombre'];
+const NOTES = ['notes', 'description', 'remarks'];
+const COLOURS = ['stroke', 'marker-color'];
+
+const object = (value: unknown) => (typeof value === 'object' && value !== null ? value : {}) as Json;
+const list = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+const figure = (value: unknown) => (typeof value === 'number' ? value : Number.NaN);
+const position = (value: unknown): Position => [figure(list(value)[0]), figure(list(value)[1])];
+const path = (value: unknown) => list(value).map(position);
+
+/** Empty for a type that GeoJSON does not have. */
+export function simpleGeometries(value: unknown): Geometry[] {
+  const { type, coordinates, geometries } = object(value);
+  const kind = valueText(type).toLowerCase();
+  if (kind === 'point') return [pointAt(position(coordinates))];
+  if (kind === 'linestring') return [{ shape: 'line', coords: path(coordinates), holes: [] }];
+  if (kind === 'polygon') {
+    const [coords = [], ...holes] = list(coordinates).map(path);
+    return [{ shape: 'polygon', coords, holes }];
+  }
+  if (!kind.startsWith('multi')) return list(geometries).flatMap(simpleGeometries);
+  return list(coordinates).flatMap((part) => simpleGeometries({ type: kind.slice(5), coordinates: part }));
+}
+
+function readFeature(feature: Json, index: number): Item[] {
+  const where = `Feature ${index + 1}`;
+  const rest = new Map(Object.entries(object(feature.properties)).filter(([, value]) => value !== null));
+  function take(wanted: string[]): string {
+    const key = wanted.map((name) => [...rest.keys()].find((each) => each.toLowerCase() === name)).find(Boolean) ?? '';
+    const value = key && valueText(rest.get(key)).trim();
+    if (key) rest.delete(key);
+    return value;
+  }
+  const [name, notes, colour] = [take(NAMES), take(NOTES), take(COLOURS)];
+  // It is worked out again from the position.
+  rest.delete('mgrs');
+  const shared = { where, name, details: { notes }, other: [...rest], colour };
+  if (feature.geometry === null) return [{ ...shared, geometry: null }];
+  const parts = simpleGeometries(feature.geometry ?? feature);
+  if (parts.length === 0) return [skip(where, 'It has no point, line or polygon.', name)];
+  return parts.map((geometry) => ({ ...shared, geometry }));
+}
+
+function tooDeep(value: unknown, left: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return left === 0 || (Array.isArray(value) ? value : Object.values(value)).some((each) => tooDeep(each, left - 1));
+}
+
+function parse(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new UserError(`This file is not valid JSON: ${(cause as Error).message}`, { cause });
+  }
+}
+
+export function readGeoJson(text: string): Item[] {
+  const parsed = parse(text);
+  if (tooDeep(parsed, LIMITS.nesting))
+    throw new UserError(`This file is nested more than ${LIMITS.nesting} levels deep.`);
+  const root = object(parsed);
+  const system = valueText(object(object(root.crs).properties).name);
+  if (system && !/(CRS:?84|4326|4979)$/i.test(system)) {
+    throw new UserError(`This file’s coordinates are in ${system.slice(0, 60)}. Save it in WGS 84 (EPSG:4326).`);
+  }
+  const features = list(root.features ?? (Array.isArray(parsed) ? parsed : [root])).map(object);
+  const known = /^(feature|geometrycollection|(multi)?(point|linestring|polygon))$/i;
+  if (!/^featurecollection$/i.test(valueText(root.type)) && !known.test(valueText(features[0]?.type))) {
+    throw new UserError('This file is JSON, but not GeoJSON.');
+  }
+  return features.flatMap(readFeature);
+}
+
+export function toGeoJson(geometry: Geometry) {
+  if (geometry.shape === 'polygon') return { type: 'Polygon', coordinates: closedRings(geometry) };
+  if (geometry.shape === 'line') return { type: 'LineString', coordinates: geometry.coords };
+  return { type: 'Point', coordinates: geometry.coords[0] as Position };
+}
+
+function featureOf({ name, geometry, details, other = [], colour, layer }: Item) {
+  const point = geometry?.shape === 'point' ? geometry.coords[0] : undefined;
+  const own = { layer, mgrs: point && toMgrs(point), ...details, [point ? 'marker-color' : 'stroke']: colour };
+  const properties = new Map<string, unknown>([
+    ['name', name || null],
+    ...Object.entries(own).filter(([, text]) => text),
+  ]);
+  for (const [heading, value] of other) properties.set(properties.has(heading) ? `${heading} 2` : heading, value);
+  return { type: 'Feature', properties: Object.fromEntries(properties), geometry: geometry && toGeoJson(geometry) };
+}
+
+export function* writeGeoJson(items: readonly Item[]): Steps<Uint8Array> {
+  const lines: string[] = [];
+  for (const item of items) yield lines.push(JSON.stringify(featureOf(item))) / items.length;
+  return new TextEncoder().encode(`{"type":"FeatureCollection","features":[\n${lines.join(',\n')}\n]}\n`);
+}
