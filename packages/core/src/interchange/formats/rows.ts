@@ -10,6 +10,7 @@ import { decimal, type Geometry, type Item, orSkip, pointAt, samePlace, valueTex
 import { checkCount, LIMITS } from '../limits';
 import { type Table, textAt } from '../table/read';
 import type { Row } from '../table/sheets';
+import { headingAt } from '../table/table';
 import { type Cell, writeCsv } from '../table/write';
 import { readWkt, toWkt } from './wkt';
 
@@ -89,9 +90,6 @@ function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
     ),
   };
 }
-
-export const headingAt = (table: Table<string>, at: number) =>
-  table.headings[at] || table.tags[at] || `Column ${at + 1}`;
 
 export function* readRows(table: Table<ColumnKey>, swap: boolean): Steps<Item[]> {
   const items: Item[] = [];

@@ -1,18 +1,10 @@
 import { UserError } from '../../errors';
-import { type Columns, isTagRow, type Mapping, mapColumns, recogniser } from './header';
+import { type Columns, isTagRow, mapColumns, recogniser } from './header';
 import { type DecimalMark, decimalMarkOf, readNumber } from './numbers';
 import { HEADER_ROWS, type Row, readSheets, type Sheet, usualWidth } from './sheets';
+import type { Table } from './table';
 
-export interface Table<Key extends string> {
-  sheet: Sheet;
-  /** One for each column, empty where the file has none. */
-  headings: string[];
-  /** The HXL tag of each column, or none at all. */
-  tags: string[];
-  columns: Mapping<Key>;
-  /** The rows under the header. */
-  rows: Row[];
-}
+export type { Table };
 
 const filled = (row: Row) => row.cells.filter(Boolean).length;
 
