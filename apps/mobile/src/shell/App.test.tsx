@@ -8,6 +8,11 @@ import * as Keychain from 'react-native-keychain';
 import { App } from './App';
 import { screens } from './screens';
 
+// The app runs on real cryptography and storage here, which finish in their own time rather than inside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const SLOW = { timeout: 120_000 };
 const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
 const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);

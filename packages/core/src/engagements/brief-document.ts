@@ -1,5 +1,5 @@
 import { dateTimeGroup, formatDate, formatDateTime } from '../dates';
-import { type Block, type DocumentModel, facts, heading, paragraph, title } from '../documents/model';
+import { type DocumentModel, facts, title } from '../documents/model';
 import { formatMgrs } from '../geo/mgrs';
 import { currentMission } from '../mission/picture';
 import { trackRecord } from '../promises/ledger';
@@ -19,10 +19,7 @@ export function gistOf({ outcome, notes, objectives }: Stored<'engagement'>): st
   return text.length > GIST ? `${text.slice(0, GIST)}…` : text;
 }
 
-function section(name: string, lines: string[]): Block[] {
-  const text = lines.filter(Boolean).join('\n');
-  return text ? [heading(name), paragraph(text)] : [];
-}
+const lines = (texts: string[]) => joinPresent(texts, '\n');
 
 /** The brief on paper, since phones often stay outside. */
 export function briefDocument(store: Store, brief: Brief): DocumentModel {
@@ -43,40 +40,32 @@ export function briefDocument(store: Store, brief: Brief): DocumentModel {
     const who = people.length > 1 && people.find(({ id }) => id === each.contactId)?.name;
     return `${each.text} (${joinPresent([summaryOf(each), who])})`;
   };
+  const visit = (each: Stored<'assessment'>) =>
+    joinPresent([
+      store.get('site', each.siteId)?.name ?? titleOf(each),
+      summaryOf(each),
+      waterSupply(each.answers)?.text,
+    ]);
+  // One table, since headings would push it past a page.
   const blocks = [
     title(name),
     facts({
       [ENGAGEMENT_NAMES[engagement.type]]:
         `${formatDateTime(startAt)} (${dateTimeGroup(startAt, currentMission(store)?.zone)})`,
       Where: joinPresent([place, position && formatMgrs(position)], ', '),
+      Who: lines(people.map(describe)),
       Interpreter: engagement.interpreter,
       'Also attending': engagement.attendees,
+      Objectives: lines([engagement.objectives, ...brief.supports.map(({ text }) => `Supports: ${text}`)]),
+      'Talking points': engagement.talkingPoints,
+      'Do not promise': engagement.doNotPromise,
+      'Open promises': lines(brief.promises.map(pledge)),
+      'Requests, not promised': lines(brief.requests.map(pledge)),
+      'Last meetings': lines(brief.meetings.map((meeting) => `${formatDate(meeting.startAt)}: ${gistOf(meeting)}`)),
+      Sites: lines(brief.visits.map(visit)),
+      'What we learned': lines(brief.findings.map(titleOf)),
+      'Worth asking': lines(brief.questions.map(({ question }) => question)),
     }),
-    ...section('Who', people.map(describe)),
-    ...section('Objectives', [engagement.objectives, ...brief.supports.map(({ text }) => `Supports: ${text}`)]),
-    ...section('Talking points', [engagement.talkingPoints]),
-    ...section('Do not promise', [engagement.doNotPromise]),
-    ...section('Open promises', brief.promises.map(pledge)),
-    ...section('Requests, not promised', brief.requests.map(pledge)),
-    ...section(
-      'Last meetings',
-      brief.meetings.map((meeting) => `${formatDate(meeting.startAt)}: ${gistOf(meeting)}`),
-    ),
-    ...section(
-      'Sites',
-      brief.visits.map((visit) =>
-        joinPresent([
-          store.get('site', visit.siteId)?.name ?? titleOf(visit),
-          summaryOf(visit),
-          waterSupply(visit.answers)?.text,
-        ]),
-      ),
-    ),
-    ...section('What we learned', brief.findings.map(titleOf)),
-    ...section(
-      'Worth asking',
-      brief.questions.map(({ question }) => question),
-    ),
   ];
   return { title: name, notice: engagement.sample ? 'FICTIONAL SAMPLE' : undefined, parts: [{ blocks }] };
 }

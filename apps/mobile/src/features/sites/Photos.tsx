@@ -34,7 +34,7 @@ export function Photo({ photo, of }: { photo: Draft; of?: Stored }) {
     <Stack gap="xs">
       {uri && (
         <Image
-          alt={photo.caption || 'Photo of the site'}
+          aria-label={photo.caption || 'Photo of the site'}
           source={{ uri }}
           style={{ width: '100%', maxWidth: 420 * aspectRatio, aspectRatio, borderRadius: radius.m }}
         />
