@@ -4,8 +4,10 @@ const project = (platform) => ({
   rootDir: __dirname,
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/real-time.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
+    '\\.(ttf|pmtiles|pbf)$': '<rootDir>/test/asset.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },

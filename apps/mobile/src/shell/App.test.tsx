@@ -8,11 +8,6 @@ import * as Keychain from 'react-native-keychain';
 import { App } from './App';
 import { screens } from './screens';
 
-// The app runs on real cryptography and storage here, which finish in their own time rather than inside act().
-beforeEach(() => {
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 const SLOW = { timeout: 120_000 };
 const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
 const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
@@ -50,22 +45,22 @@ test('a phone onboards, logs a meeting, locks, unlocks by biometric and by PIN, 
   // The app's own picker or share sheet backgrounds it briefly, which must not lock it.
   becomes('background');
   becomes('active');
-  expect(screen.getByText('Nadia Orlu')).toBeOnTheScreen();
+  expect(screen.getByText('Planned')).toBeOnTheScreen();
 
   becomes('background');
   const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
   becomes('active');
   later.mockRestore();
   await see('Locked');
-  expect(screen.queryByText('Nadia Orlu')).toBeNull();
+  expect(screen.queryAllByText('Nadia Orlu')).toEqual([]);
   await tap('Use fingerprint or face');
-  await see('Nadia Orlu');
+  await see('Planned');
 
   first.unmount();
   render(<App />);
   await type('PIN', '4821');
   await tap('Unlock');
-  await see('Nadia Orlu');
+  await see('Planned');
 
   await tap('Settings');
   await tap(/Wipe all data/);

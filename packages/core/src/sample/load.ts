@@ -3,6 +3,7 @@ import { entryTable } from '../store/entry';
 import type { Transaction } from '../store/transaction';
 import { addDeployment } from './deployment';
 import { addPromises } from './promises';
+import { addReadySample } from './ready';
 import { addSites } from './sites';
 
 export function removeSample(tx: Transaction): void {
@@ -17,4 +18,5 @@ export function loadSample(tx: Transaction): void {
   addDeployment(tx);
   addPromises(tx);
   addSites(tx);
+  addReadySample(tx);
 }
