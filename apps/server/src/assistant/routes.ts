@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { Refusal } from '@ca/core/accounts/refusals';
-import { LIMITS, provider, question, type ReplyEvent, uploadState } from '@ca/core/assistant/protocol';
+import { BUSY, LIMITS, provider, question, type ReplyEvent, uploadState } from '@ca/core/assistant/protocol';
 import { MINUTE } from '@ca/core/clock';
 import { UserError } from '@ca/core/errors';
 import { id } from '@ca/core/records/fields';
@@ -60,7 +60,7 @@ function registerQuestions(api: Api, uploads: Uploads, services: Services, slots
   function admit(userId: string): AbortController {
     const own = [...underWay.values()].filter((other) => other === userId);
     if (own.length >= AT_ONCE_PER_USER || underWay.size >= slots + MOST_WAITING) {
-      throw new Refusal('rate-limited', 'The assistant is busy. Try again in a minute.', 10);
+      throw new Refusal('rate-limited', BUSY, 10);
     }
     const stop = new AbortController();
     underWay.set(stop, userId);

@@ -15,11 +15,13 @@ export const LIMITS = {
   earlierMessages: 12,
   sources: 200,
   sourceText: 20_000,
+  allSourceText: 1_000_000,
   requestBytes: 4 * MEGABYTE,
 } as const;
 
 export const OFFLINE = 'Assistant needs a connection';
 export const TIMED_OUT = 'Assistant timed out – retry';
+export const BUSY = 'The assistant is busy. Try again in a minute.';
 
 export const ACTIONS = {
   doctrine: 'Doctrine question',
