@@ -92,6 +92,7 @@ describe('a scoring table', () => {
   });
 
   test.each([
+    [official.replace('330,99', ',99'), /Row 3: It has no result/],
     [official.replace('330,99', '330,199'), /Row 3: .*0 to 100/],
     [official.replace('330,99', '33,99'), /Row 3: 33 lb earns 99 points, but the better 320 lb in row 4/],
     [official.replace('mdl,17-21,M,330', 'squat,17-21,M,330'), /Row 3: “squat” is not an event/],

@@ -22,7 +22,9 @@ export function trend(latestFirst: readonly Test[], of: EventName | 'total'): Tr
 /** "up 24 since 12 Jun 2026", against the complete test of the same kind before it. */
 export function changeSinceLast(test: Test, latestFirst: readonly Test[]): string | undefined {
   const earlier = latestFirst.slice(latestFirst.indexOf(test) + 1);
-  const last = earlier.find((other) => other.test === test.test && other.score?.complete);
+  const last = earlier.find(
+    (other) => other.test === test.test && other.sample === test.sample && other.score?.complete,
+  );
   if (!test.score?.complete || !last?.score) return undefined;
   const change = test.score.total - last.score.total;
   const direction = change === 0 ? 'level' : `${change > 0 ? 'up' : 'down'} ${Math.abs(change)}`;

@@ -104,9 +104,10 @@ function readCell({ number, cell }: Line, test: TestName): Cell[] {
     );
   }
   const typed = cell('raw');
-  const raw = readRaw(event, typed);
   // The printed tables have a dash where no result earns that score.
-  if (raw === null) return [];
+  if (/^[-–—]+$/.test(typed)) return [];
+  const raw = readRaw(event, typed);
+  if (raw === null) throw new UserError('It has no result. Enter one, or a dash if none earns these points.');
   const points = checked(pointsSchema, readNumber(cell('points')), cell('points'));
   if (isAlternate(event) && points !== PASS_MARK)
     throw new UserError(`An alternate event’s go time earns ${PASS_MARK}.`);

@@ -29,6 +29,16 @@ test('bests compare pounds with kilograms, ignore spelling, and count a plan onl
   expect(bests()).toEqual(['225 lb × 5']);
 });
 
+test('a race’s best is its fastest time and a hold’s its longest', async () => {
+  const { store } = await newDevice();
+  await store.transact(addReadySample);
+  const timed = personalBests(store.list('workout')).filter(({ name }) => /Plank|run/.test(name));
+  expect(timed.map(({ bests }) => bests.map(({ label, value }) => `${label} ${value}`))).toEqual([
+    ['Longest 2:30'],
+    ['Fastest 16:36'],
+  ]);
+});
+
 test('nothing on the Ready tab can be shared', async () => {
   const { store } = await newDevice();
   await store.transact(addReadySample);

@@ -35,7 +35,10 @@ interface Measure {
 
 const showTime = ({ seconds }: Exercise) => formatSeconds(seconds ?? 0);
 
-// A name does not tell a hold from a race, so both ends of the time are kept.
+// Where the name does not tell a hold from a race, both ends of the time are kept.
+const HOLD = /\b(plank|hold|hang|sit)s?\b/i;
+const RACE = /\b(run|ruck|march|sprint|swim|row|bike|mile|\d+ ?(k|km|m|mi))s?\b/i;
+
 const MEASURES: Measure[] = [
   {
     label: 'Heaviest',
@@ -43,8 +46,12 @@ const MEASURES: Measure[] = [
     show: ({ load, unit, reps }) => `${load} ${unit}${reps ? ` × ${reps}` : ''}`,
   },
   { label: 'Most reps', of: ({ load, reps }) => (load ? null : reps), show: ({ reps }) => String(reps) },
-  { label: 'Shortest', of: ({ seconds }) => seconds && -seconds, show: showTime },
-  { label: 'Longest', of: ({ seconds }) => seconds, show: showTime },
+  { label: 'Fastest', of: ({ name, seconds }) => (HOLD.test(name) ? null : seconds && -seconds), show: showTime },
+  {
+    label: 'Longest',
+    of: ({ name, seconds }) => (RACE.test(name) && !HOLD.test(name) ? null : seconds),
+    show: showTime,
+  },
 ];
 
 /** Each logged exercise's bests, by name. A tie goes to the day on which it was first done. */

@@ -6,6 +6,7 @@ import { tableOf, textAt } from '../interchange/table/read';
 import { type Row, readSheets, type Sheet } from '../interchange/table/sheets';
 import type { Values } from '../records/catalog';
 import { LIST_LIMIT } from '../records/fields';
+import { words } from '../text';
 
 type Item = Values<'checklist'>['items'][number];
 
@@ -27,7 +28,7 @@ function toItem(text: string, flag: string, row: Row): Item[] {
   }
   const worded = text.replace(NUMBERING, '');
   if (!worded && YES.test(flag)) throw new UserError(`Row ${row.number} is critical but says nothing to check.`);
-  return worded
+  return words(worded).length > 0
     ? [{ text: worded.replace(CRITICAL_MARK, '').trim(), critical: YES.test(flag) || CRITICAL_MARK.test(worded) }]
     : [];
 }
@@ -38,8 +39,19 @@ function fromColumns(sheet: Sheet): Item[] | undefined {
   const place = table.columns.text;
   if (place !== undefined) {
     // Under "Item" or "Step" there may be only its number, with the wording beside it.
-    if (table.rows.every(({ cells }) => /^[\d.]*$/.test(cells[place] ?? ''))) table.columns.text = place + 1;
+    const onlyNumbers = table.rows.every(({ cells }) => /^[\d.]*$/.test(cells[place] ?? ''));
+    if (onlyNumbers && table.columns.critical !== place + 1) table.columns.text = place + 1;
     return table.rows.flatMap((row) => toItem(textAt(table, row, 'text'), textAt(table, row, 'critical'), row));
+  }
+  // With no wording beside it, or unlike the flags under it, the cell is a heading and not an item's own flag.
+  const flags = table.columns.critical;
+  if (
+    flags !== undefined &&
+    (flags === 0 ||
+      !YES.test(table.headings[flags] ?? '') ||
+      table.rows.some(({ cells }) => /^(yes|no|true|false)$/i.test(cells[flags] ?? '')))
+  ) {
+    throw new UserError('This file has no column headed “item”. Add or rename it in the header row.');
   }
   const numbered = sheet.rows.every(({ cells }) => /^\d+\.?$/.test(cells[0] ?? '') && cells[1]);
   const rows = sheet.rows.map((row) => ({ ...row, cells: row.cells.slice(numbered ? 1 : 0) }));

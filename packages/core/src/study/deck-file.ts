@@ -51,7 +51,11 @@ const isHeader = ({ cells }: Row) => {
 };
 
 function underHeader(sheet: Sheet): Row[] | undefined {
-  if (!sheet.rows.slice(0, HEADER_ROWS).some(isHeader)) return undefined;
+  if (!sheet.rows.slice(0, HEADER_ROWS).some(isHeader)) {
+    const found = mapColumns(COLUMNS, sheet.rows[0]?.cells ?? []);
+    if (Object.keys(found).length < 2) return undefined;
+    throw new UserError(`This file has no column headed “${'q' in found ? 'answer' : 'question'}”. Add or rename it.`);
+  }
   const table = tableOf(sheet, COLUMNS);
   return table.rows.map((row) => {
     try {

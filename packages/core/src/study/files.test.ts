@@ -65,6 +65,7 @@ describe('a deck', () => {
   test.each([
     ['question,answer\nOne,Red, then green', /Row 2: More cells/],
     ['One,Red,green\nTwo,Blue', /Row 1 has more than two/],
+    ['answer,source\nBlue,Handout', /no column headed “question”/],
     ['Just a sentence', /No cards/],
   ])('is refused when it is unclear: %s', (file, cause) => expect(sides(file)).rejects.toThrow(cause));
 });
@@ -88,6 +89,11 @@ describe('a checklist', () => {
       ['Map', false],
     ]),
   ])('is read from form %#', async (file) => expect(await readChecklist(bytes(file))).toEqual(ITEMS));
+
+  test.each(['item,critical\n,yes', 'What to look at,Critical\nMap,yes', 'critical\nyes'])(
+    'is refused without its wording: %s',
+    (file) => expect(readChecklist(bytes(file))).rejects.toThrow(/nothing to check|no column headed “item”/),
+  );
 
   test('never guesses whether an item is critical', () =>
     expect(readChecklist(bytes('item,critical\nMap,maybe'))).rejects.toThrow(/Row 2: “maybe”/));

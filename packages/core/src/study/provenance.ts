@@ -8,7 +8,7 @@ export interface Sourced {
   caveat?: string;
 }
 
-export const STUDY_AID = 'A study aid. It never decides whether anyone may jump.';
+export const STUDY_AID = 'A study aid only. It gives no jump decision.';
 
 /** The line under every card and checklist. A card's own source takes the place of its deck's. */
 export function sourceLine({ source, sourceDate, caveat }: Sourced, cardSource = ''): string {

@@ -23,17 +23,24 @@ function sample<Item>(items: readonly Item[], size: number, random: () => number
 
 const gist = (text: string) => words(text).join(' ') || text;
 
-/** Wrong options are other cards' answers, those most alike in form first, so that the odd one out is no clue. */
+/** Mostly the share of words that the questions have in common; then whether the answers look alike. */
+function likeness(one: Card, other: Card): number {
+  const [mine, theirs] = [new Set(words(one.q)), new Set(words(other.q))];
+  const shared = [...mine].filter((word) => theirs.has(word)).length / (Math.max(mine.size, theirs.size) || 1);
+  const lengths = Math.min(one.a.length, other.a.length) / Math.max(one.a.length, other.a.length);
+  return 3 * shared + lengths + Number(/\d/.test(one.a) === /\d/.test(other.a));
+}
+
+/** Wrong options are the answers of the most alike cards, so that the odd one out is no clue. */
 export function makeQuiz(cards: readonly Card[], random: () => number, length = QUIZ_LENGTH): Question[] {
   return sample(cards, length, random).map((card) => {
     const alsoRight = new Set(cards.filter(({ q }) => q === card.q).map(({ a }) => gist(a)));
-    const others = new Map(sample(cards, CANDIDATES, random).map(({ a }) => [gist(a), a]));
-    const unlikeness = (answer: string) =>
-      Math.abs(Math.log(answer.length / card.a.length)) + Number(/\d/.test(answer) !== /\d/.test(card.a));
+    const others = new Map(sample(cards, CANDIDATES, random).map((other) => [gist(other.a), other]));
     const wrong = [...others]
-      .flatMap(([key, answer]) => (alsoRight.has(key) ? [] : answer))
-      .sort((a, b) => unlikeness(a) - unlikeness(b))
-      .slice(0, WRONG_OPTIONS);
+      .flatMap(([key, other]) => (alsoRight.has(key) ? [] : { answer: other.a, likeness: likeness(card, other) }))
+      .sort((a, b) => b.likeness - a.likeness)
+      .slice(0, WRONG_OPTIONS)
+      .map(({ answer }) => answer);
     return { card, options: wrong.length > 0 ? sample([card.a, ...wrong], WRONG_OPTIONS + 1, random) : [] };
   });
 }

@@ -1,3 +1,4 @@
+import { ownOrSample } from '@ca/core/sample/own';
 import { type Checklist, mostFailed } from '@ca/core/study/inspection';
 import { sourceLine } from '@ca/core/study/provenance';
 import Copy from 'lucide-react-native/icons/copy';
@@ -45,7 +46,7 @@ export function ChecklistDetail({ id }: { id: string }) {
 
 function Contents({ list }: { list: Checklist }) {
   const runs = useLinkedTo('inspection', list.id);
-  const failures = useMemo(() => mostFailed(runs).slice(0, FEW), [runs]);
+  const failures = useMemo(() => mostFailed(ownOrSample(runs)).slice(0, FEW), [runs]);
   return (
     <>
       <Banner tone={list.caveat ? 'warning' : 'info'} text={sourceLine(list)} />

@@ -1,4 +1,4 @@
-import { count } from '@ca/core/text';
+import { count, joinPresent } from '@ca/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -31,7 +31,11 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
     context: copyId,
     blank: () =>
       original
-        ? { title: `${original.title} (my copy)`, source: original.source, items: original.items }
+        ? {
+            title: `${original.title} (my copy)`,
+            source: joinPresent([original.source, original.caveat?.replace(/\.$/, '')], '. '),
+            items: original.items,
+          }
         : { title: '', items: [blankItem()] },
     onSaved: id ? undefined : (saved) => go.replace('checklist', { id: saved }),
   });

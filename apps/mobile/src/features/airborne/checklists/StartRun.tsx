@@ -19,7 +19,7 @@ import { Sheet } from '../../../ui/Sheet';
 export function StartRun({ list, onClose }: { list: Checklist; onClose(): void }) {
   const go = useGo();
   const store = useStore();
-  const [last] = store.linkedTo('inspection', list.id);
+  const last = store.linkedTo('inspection', list.id).find(({ sample }) => !sample);
   const form = useForm<RunSettings>(runSettings, {
     jumpers: last ? jumpersIn(last) : 1,
     limitSeconds: last?.limitSeconds ?? null,

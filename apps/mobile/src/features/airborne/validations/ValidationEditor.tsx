@@ -15,7 +15,7 @@ const SUGGESTED = 6;
 
 export function ValidationEditor({ id, afterId }: { id?: string; afterId?: string }) {
   const store = useStore();
-  const earlier = [...useLatestAttempts()].slice(0, SUGGESTED);
+  const earlier = [...useLatestAttempts()].filter(({ sample }) => !sample).slice(0, SUGGESTED);
   function blank() {
     const now = store.clock.now();
     const { subject = '', validDays = null } = (afterId && store.get('validation', afterId)) || {};

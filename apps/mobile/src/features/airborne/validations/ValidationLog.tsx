@@ -1,5 +1,6 @@
 import { formatDate, plainDate } from '@ca/core/dates';
 import type { Stored } from '@ca/core/records/catalog';
+import { ownOrSample } from '@ca/core/sample/own';
 import type { Store } from '@ca/core/store/store';
 import { VALIDATION_RESULTS } from '@ca/core/study/records';
 import { latestAttempts, VALIDITY, validityOf } from '@ca/core/study/validity';
@@ -14,7 +15,7 @@ import { RecordRow } from '../../records';
 
 const TONES = { inDate: 'neutral', dueSoon: 'warning', expired: 'danger' } as const;
 
-const standing = (store: Store) => new Set(latestAttempts(store.list('validation')));
+const standing = (store: Store) => new Set(latestAttempts(ownOrSample(store.list('validation'))));
 export const useLatestAttempts = () => useQuery(['validation'], standing);
 
 export function ValidationLog({ header }: { header: ReactElement }) {
@@ -24,7 +25,7 @@ export function ValidationLog({ header }: { header: ReactElement }) {
   const add = { label: 'Log attempt', onPress: () => go.to('editValidation') };
   return (
     <List
-      items={useMemo(() => [...latest, ...all.filter((attempt) => !latest.has(attempt))], [all, latest])}
+      items={useMemo(() => [...latest, ...ownOrSample(all).filter((attempt) => !latest.has(attempt))], [all, latest])}
       header={header}
       headingOf={(attempt) => (latest.has(attempt) ? 'Latest' : 'Earlier attempts')}
       action={add}

@@ -54,7 +54,11 @@ export function TestEditor({ id }: { id?: string }) {
   const editor = useRecordEditor({
     kind: 'fitnessTest',
     id,
-    blank: () => blankAfter(store.list('fitnessTest')[0], store.clock.now()),
+    blank: () =>
+      blankAfter(
+        store.list('fitnessTest').find(({ sample }) => !sample),
+        store.clock.now(),
+      ),
     save: (tx, values, opened) => saveTest(tx, values, table ?? null, opened),
   });
   const { field, set, values } = editor;

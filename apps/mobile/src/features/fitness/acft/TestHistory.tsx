@@ -1,9 +1,11 @@
 import { formatDate } from '@ca/core/dates';
 import { highestTotal, TESTS, type TestName } from '@ca/core/fitness/events';
+import { ownOrSample } from '@ca/core/sample/own';
+import type { Store } from '@ca/core/store/store';
 import Activity from 'lucide-react-native/icons/activity';
 import { useMemo, useState } from 'react';
 import { useGo } from '../../../navigation/go';
-import { useList } from '../../../state/store';
+import { useQuery } from '../../../state/store';
 import { Card } from '../../../ui/Card';
 import { Chip, Chips } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -14,9 +16,11 @@ import { NoTableBanner } from '../tables/tables';
 import { EventScores, Headline, ResultBadge } from './Scores';
 import { Trend } from './Trend';
 
+const history = (store: Store) => ownOrSample(store.list('fitnessTest'));
+
 export function TestHistory() {
   const go = useGo();
-  const all = useList('fitnessTest');
+  const all = useQuery(['fitnessTest'], history);
   const [chosen, setChosen] = useState<{ test: TestName; among: unknown }>();
   // The choice lapses when the tests change, so one that was just saved is not hidden behind it.
   const shown = (chosen?.among === all ? chosen.test : all[0]?.test) ?? 'acft';

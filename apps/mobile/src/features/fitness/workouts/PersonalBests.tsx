@@ -1,5 +1,6 @@
 import { formatDate } from '@ca/core/dates';
 import { personalBests } from '@ca/core/fitness/training';
+import { ownOrSample } from '@ca/core/sample/own';
 import type { Store } from '@ca/core/store/store';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useGo } from '../../../navigation/go';
@@ -11,7 +12,9 @@ import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 
 const allBests = (store: Store) =>
-  personalBests(store.list('workout')).flatMap(({ name, bests }) => bests.map((best) => ({ ...best, name })));
+  personalBests(ownOrSample(store.list('workout'))).flatMap(({ name, bests }) =>
+    bests.map((best) => ({ ...best, name })),
+  );
 
 export function PersonalBests() {
   const go = useGo();
