@@ -39,7 +39,7 @@ function* readXml(text: string): Steps<Item[]> {
 function* readText(text: string): Steps<Item[] | null> {
   const start = text.trimStart();
   if (/^<[?!a-z]/i.test(start)) return yield* readXml(text);
-  if (/^(\{|\[\s*\{)/.test(start)) return readGeoJson(start);
+  if (/^(\{|\[\s*\{)|"type": ?"FeatureCollection"/.test(start.slice(0, 1000))) return readGeoJson(start);
   return /^[ \t]*BEGIN:VCARD/im.test(start.slice(0, 1000)) ? yield* readVCards(start) : null;
 }
 

@@ -2,7 +2,7 @@ import { UserError } from '../../errors';
 import { toMgrs } from '../../geo/mgrs';
 import type { Steps } from '../../library/steps';
 import type { Position } from '../../records/fields';
-import { closedRings, type Geometry, type Item, pointAt, skip, valueText } from '../item';
+import { closedRings, decimal, type Geometry, type Item, pointAt, skip, valueText } from '../item';
 import { LIMITS } from '../limits';
 
 type Json = Record<string, unknown>;
@@ -13,7 +13,7 @@ const COLOURS = ['stroke', 'marker-color'];
 
 const object = (value: unknown) => (typeof value === 'object' && value !== null ? value : {}) as Json;
 const list = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
-const figure = (value: unknown) => (typeof value === 'number' ? value : Number.NaN);
+const figure = (value: unknown) => (typeof value === 'number' ? value : decimal(valueText(value)));
 const position = (value: unknown): Position => [figure(list(value)[0]), figure(list(value)[1])];
 const path = (value: unknown) => list(value).map(position);
 

@@ -17,6 +17,8 @@ import { readWkt, toWkt } from './wkt';
 type Cells = (key: ColumnKey) => string;
 
 const NOTHING = /^(n\/?a|none|null|nan|unknown|tbd|[-–—?]+)$/i;
+const TOTAL = /^(grand )?totals?:?$/i;
+const FILLER = /^([-–—=`]+\w{0,3}|[([][^\d]{1,20}[)\]])$/;
 /** Beyond the corner-to-centre distance of the coarsest grid in use, a kilometre square. */
 const AGREEMENT_METRES = 1500;
 
@@ -27,6 +29,9 @@ function fromAngles(lat: string, lon: string, swap: boolean): Position | null {
   const [north, east] = (swap ? [lon, lat] : [lat, lon]).map((angle) => angle.replace(',', '.'));
   const plain: Position = [decimal(east), decimal(north)];
   if (!plain.some(Number.isNaN)) return samePlace(plain, [0, 0]) ? null : plain;
+  if ([lat, lon].some((angle) => /^\(|[-−]$/.test(angle))) {
+    throw new UserError('An angle is in brackets or ends in a minus. Put a minus before south and west.');
+  }
   const { position } = readPosition(`${north}; ${east}`);
   if (!position)
     throw new UserError(`“${lat.slice(0, 40)}” and “${lon.slice(0, 40)}” are not a latitude and longitude.`);
@@ -63,6 +68,10 @@ const listed = (text: string, between: RegExp) =>
 
 function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
   const cell: Cells = (key) => textAt(table, row, key);
+  // Only the last, since a fuel station may be called Total.
+  if (row === table.rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? ''))
+    throw new UserError('It is a row of totals.');
+  if (row.cells.every((text) => !text || FILLER.test(text))) throw new UserError('It holds only units or dashes.');
   const phone = listed(`${cell('phone')}\n${cell('otherPhone')}`, /[\n;,] ?(?=[+(\d][\d ()-]{6})|\n| \/ |:::/);
   if (/\d[.,]\d+E\+\d/i.test(phone)) {
     throw new UserError(`A spreadsheet cut its phone number to ${phone.slice(0, 40)}. Format that column as text.`);
