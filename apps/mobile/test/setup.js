@@ -22,4 +22,4 @@ jest.mock('expo-asset', () => {
   }
   return { Asset: { fromModule, loadAsync: async (path) => [fromModule(path)] } };
 });
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], loadAsync: async () => {} }));

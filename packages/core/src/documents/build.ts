@@ -13,8 +13,9 @@ export const SAMPLE_NOTICE = 'CONTAINS FICTIONAL SAMPLE DATA';
 export function bodyBlocks(body: string): Block[] {
   return parseBody(body).flatMap((part): Block[] => {
     if (!isPassage(part)) return [part];
-    const bullets = part.items.map((item) => `• ${item}`).join('\n');
-    return [paragraph(joinPresent([part.text, bullets], '\n'))];
+    const { text, items } = part;
+    const bullets: Block[] = items.length > 0 ? [{ type: 'bullets', items }] : [];
+    return text ? [paragraph(text, { keepWithNext: items.length > 0 }), ...bullets] : bullets;
   });
 }
 

@@ -20,7 +20,7 @@ export interface Part {
   pagePrefix?: string;
 }
 
-export type Block = Heading | Paragraph | Table | Picture | Sketch;
+export type Block = Heading | Paragraph | Bullets | Table | Picture | Sketch;
 
 export interface Heading {
   type: 'heading';
@@ -50,6 +50,11 @@ export interface Paragraph {
   keepWithNext?: boolean;
   /** The name by which the preview finds its page. */
   anchor?: string;
+}
+
+export interface Bullets {
+  type: 'bullets';
+  items: string[];
 }
 
 export interface Column {

@@ -11,6 +11,8 @@ function textOf(block: Block): string {
         .join('')
         .replace(/^\n+/, '')
         .replace(/^(?=.)/gm, '  '.repeat(block.level ?? 0));
+    case 'bullets':
+      return block.items.map((item) => `- ${item}`).join('\n');
     case 'table': {
       if (!hasHeader(block)) return block.rows.map((row) => row.join(': ')).join('\n');
       const rows = [block.columns.map((column) => column.title), ...block.rows];

@@ -1,6 +1,7 @@
 import { KINDS } from '../records/catalog';
 import { entryTable } from '../store/entry';
 import type { Transaction } from '../store/transaction';
+import { addAnnex } from './annex';
 import { addDeployment } from './deployment';
 import { addPromises } from './promises';
 import { addReadySample } from './ready';
@@ -19,4 +20,5 @@ export function loadSample(tx: Transaction): void {
   addPromises(tx);
   addSites(tx);
   addReadySample(tx);
+  addAnnex(tx);
 }

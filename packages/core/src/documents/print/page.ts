@@ -6,6 +6,7 @@ export const PAGE = { width: 612, height: 792, margin: 72 };
 export const TEXT_WIDTH = PAGE.width - 2 * PAGE.margin;
 export const TAB = 18;
 export const PARAGRAPH_GAP = 11;
+export const BULLET_GAP = 4;
 export const CELL_PADDING = 4;
 export const SIZES = { title: 16, heading: 12, body: 11, small: 9 };
 export const COLOURS = { ink: '#000000', paper: '#FFFFFF', rule: '#666666', shade: '#E8E8E8' };

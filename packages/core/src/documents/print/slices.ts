@@ -1,6 +1,7 @@
 import { type Block, hasHeader, type Sketch, type Span, spansOf, type Table } from '../model';
 import { drawSketch, SKETCH } from '../sketch';
 import {
+  BULLET_GAP,
   CELL_PADDING,
   COLOURS,
   columnWidths,
@@ -44,6 +45,13 @@ export function textSlices(setter: Typesetter, spans: Span[], frame: Partial<Fra
     height: leadingOf(size),
     keepWithNext: keepWithNext || (length > 1 && (index === 0 || index === length - 2)),
   }));
+}
+
+function bulletSlices(setter: Typesetter, text: string): Slice[] {
+  const [bullet] = textSlices(setter, [{ text: '•' }], {});
+  return textSlices(setter, [{ text }], { left: TAB, width: TEXT_WIDTH - TAB }).map((slice, index) =>
+    index === 0 ? { ...slice, gap: BULLET_GAP, marks: [...(bullet?.marks ?? []), ...slice.marks] } : slice,
+  );
 }
 
 function rowSlices(setter: Typesetter, table: Table, row: string[], isHeader: boolean): Slice[] {
@@ -110,6 +118,8 @@ function slicesWithoutGap(setter: Typesetter, block: Block): Slice[] {
       const frame = { left, width: TEXT_WIDTH - left, indent: (block.level ?? 0) * TAB, align: block.align };
       return textSlices(setter, spansOf(block), frame, block.keepWithNext);
     }
+    case 'bullets':
+      return block.items.flatMap((item) => bulletSlices(setter, item));
     case 'table':
       return tableSlices(setter, block);
     case 'image': {

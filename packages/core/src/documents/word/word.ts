@@ -16,6 +16,7 @@ import {
 import { printable } from '../characters';
 import { type Block, type DocumentModel, hasHeader, type Table as ModelTable, type Part, spansOf } from '../model';
 import {
+  BULLET_GAP,
   CELL_PADDING,
   COLOURS,
   columnWidths,
@@ -74,6 +75,15 @@ function wordBlock(block: Block): (Paragraph | Table)[] {
       const { align, keepWithNext: keepNext, signature: keepLines } = block;
       return [wordParagraph(spansOf(block), { align, indent, keepNext, keepLines, widowControl: true })];
     }
+    case 'bullets':
+      return block.items.map((text, index, { length }) => {
+        const spacing = { after: twips(index === length - 1 ? PARAGRAPH_GAP : BULLET_GAP) };
+        return wordParagraph([{ text }], {
+          bullet: { level: 0 },
+          indent: { left: twips(TAB), hanging: twips(TAB) },
+          spacing,
+        });
+      });
     case 'table':
       // Word refuses a table with no rows, and joins two that have no paragraph between them.
       return hasHeader(block) || block.rows.length > 0 ? [wordTable(block), new Paragraph(TIGHT)] : [];

@@ -1,0 +1,32 @@
+import { expect, LAPTOP, test } from '../support/app';
+
+test('on a laptop, a paragraph shows a changed source, is filled again, and keeps a draft through a reload', async ({
+  app,
+}) => {
+  await app.page.setViewportSize(LAPTOP);
+  await app.loadSample();
+  await app.tab('Plan', 'Documents');
+  await app.row('Annex K to OPORD 27-04').click();
+  await app.row('Structures').first().click();
+  await expect(app.text(/^\d+ pages$/)).toBeVisible();
+  await app.expectAccessible();
+
+  await app.row('Delta District Clinic serves').click();
+  await app.tap('Edit');
+  await app.fill({ 'What you learned': 'Delta District Clinic has closed.' });
+  await app.save();
+  await app.tap('Back');
+  await app.tap('Review');
+  await app.tap('Fill it again');
+  await app.tap('Fill');
+  await expect(app.field('Paragraph text')).toHaveValue(/DELTA DISTRICT CLINIC \(\w+\) has closed/);
+  await expect(app.button('Review')).toBeHidden();
+
+  await app.fill({ 'Paragraph text': 'Half a thought' });
+  await app.page.waitForTimeout(1000);
+  await app.reload();
+  await expect(app.field('Paragraph text')).toHaveValue('Half a thought');
+  await app.row('Check and mark final').click();
+  await expect(app.text(/^Final/).first()).toBeVisible();
+  await expect(app.field('Paragraph text')).toBeHidden();
+});
