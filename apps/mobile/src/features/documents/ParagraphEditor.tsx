@@ -78,7 +78,7 @@ export function ParagraphFields({ editor }: { editor: ReturnType<typeof useParag
 
   const fill = async () => setFilling(await save());
   async function draftWithAi() {
-    if (await save()) go.open('draftWithAi', { documentId: annex.id, section: key });
+    if (await save()) go.to('draftWithAi', { documentId: annex.id, section: key });
   }
   async function review() {
     const stands = { accept: 'The text still stands' };

@@ -1,7 +1,6 @@
 import { setStatus } from '@ca/core/documents/actions';
-import { sourcesOf } from '@ca/core/documents/sections';
 import type { Stored } from '@ca/core/records/catalog';
-import { privateAmong } from '@ca/core/store/actions';
+import { privateLinksOf } from '@ca/core/store/actions';
 import { count } from '@ca/core/text';
 import { useCommit } from '../../state/action';
 import { useSelect, useStore } from '../../state/store';
@@ -25,7 +24,7 @@ export function useAskBeforeSharing() {
   const store = useStore();
   const { ask } = usePrompts();
   return async (doc: Doc | undefined, shared: boolean): Promise<boolean> => {
-    const cited = doc && shared && !doc.shared ? privateAmong(store, sourcesOf(doc)) : [];
+    const cited = doc && shared && !doc.shared ? privateLinksOf(store, doc) : [];
     if (cited.length === 0) return true;
     const answer = await ask({
       title: 'Share text from private records?',

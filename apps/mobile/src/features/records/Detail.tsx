@@ -13,7 +13,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { usePrompts } from '../../ui/Prompts';
 import { iconOf } from './icons';
-import { useLinkTitles } from './RecordRow';
+import { LinkedSection, useLinkTitles } from './RecordRow';
 
 interface Props<K extends Kind> {
   kind: K;
@@ -74,6 +74,7 @@ export function Detail<K extends Kind>({ kind, id, title, onEdit, actions, foote
       )}
       <Ownership record={record as Stored} readOnly={!mayWrite} />
       {children(record, mayEdit)}
+      <LinkedSection title="Cited in" kind="document" to={id} />
     </Screen>
   );
 }

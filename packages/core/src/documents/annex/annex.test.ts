@@ -63,6 +63,8 @@ test('a fill leaves typed text alone unless told otherwise', async () => {
   expect(body('mission')).toBe('My own words.');
   await fill('append');
   expect(body('mission')).toMatch(/^My own words\.\n\nCivil Affairs Team 1/);
+  await fill('append');
+  expect(body('mission').match(/conducts/g)).toHaveLength(1);
   await fill('replace');
   expect(body('mission')).toMatch(/^Civil Affairs Team 1/);
 });

@@ -128,7 +128,8 @@ export function applyFills(tx: Transaction, annexId: string, fills: readonly Fil
       tx.remove(draftTable, draftKey('document', annexId, key));
     } else if (whenTyped === 'append') {
       const all = distinctSources([...sources, ...now.sources]);
-      sections[key] = { ...now, body: joinTexts([now.body, body]), sources: all, leftOut, filled: false };
+      const added = body.split('\n\n').filter((passage) => !now.body.includes(passage));
+      sections[key] = { ...now, body: joinTexts([now.body, ...added]), sources: all, leftOut, filled: false };
     }
   }
   tx.update('document', annexId, { sections });

@@ -32,16 +32,16 @@ function toUnicode(entries: string[]): string {
  */
 export class PdfFont {
   private readonly subset: Subset;
-  private readonly glyphs = new Map<number, Glyph>();
+  private readonly glyphs = new Map<number, { glyph: Glyph; codePoints: number[] }>();
   private readonly codes = new Map<string, string>();
 
   constructor(private readonly font: Font) {
     this.subset = font.createSubset();
   }
 
-  codeOf(glyph: Glyph): string {
+  codeOf(glyph: Glyph, codePoints = glyph.codePoints): string {
     const code = this.subset.includeGlyph(glyph);
-    this.glyphs.set(code, glyph);
+    this.glyphs.set(code, { glyph, codePoints });
     return hex(code);
   }
 
@@ -50,7 +50,9 @@ export class PdfFont {
     for (const character of text) {
       let code = this.codes.get(character);
       if (!code) {
-        code = this.codeOf(this.font.glyphForCodePoint(character.codePointAt(0) ?? 0) as Glyph);
+        const codePoint = character.codePointAt(0) ?? 0;
+        // A glyph that fontkit first met inside another, as the o of an ó, does not know its own character.
+        code = this.codeOf(this.font.glyphForCodePoint(codePoint) as Glyph, [codePoint]);
         this.codes.set(character, code);
       }
       encoded += code;
@@ -83,11 +85,11 @@ export class PdfFont {
       CIDToGIDMap: 'Identity',
       CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Identity'), Supplement: 0 },
       FontDescriptor: context.register(descriptor),
-      W: used.flatMap(([code, glyph]) => [code, [scaled(glyph.advanceWidth)]]),
+      W: used.flatMap(([code, { glyph }]) => [code, [scaled(glyph.advanceWidth)]]),
     });
     // Readers reverse right-to-left text letter by letter, so an Arabic ligature lists its letters backwards.
     const letters = used
-      .filter(([, glyph]) => glyph.codePoints.length > 0)
+      .filter(([, { codePoints }]) => codePoints.length > 0)
       .map(([code, { codePoints }]) => `<${hex(code)}> <${utf16([...codePoints].reverse())}>`);
     return context.register(
       context.obj({
