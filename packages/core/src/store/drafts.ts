@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { parts } from './entry';
+import { parts } from '../sync/parts';
 import { declareTable } from './table';
 
 const draft = v.object({

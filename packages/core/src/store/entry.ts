@@ -1,18 +1,22 @@
 import * as v from 'valibot';
-import { type Kind, type Stored, typeOf } from '../records/catalog';
+import { isKind, type Kind, type Stored, typeOf } from '../records/catalog';
 import type { Fields, RecordType } from '../records/declare';
-import type { Access } from '../records/permissions';
-import { type Heads, winner } from '../sync/version';
+import { accessOf, type Parts, parts, removalOf } from '../sync/parts';
+import { winner } from '../sync/version';
 import { declareTable } from './table';
 
-/** A record's heads by part. An editor holds on to these as they were when it opened. */
-export type Parts = Readonly<Record<string, Heads>>;
+export type { Parts };
 
-export const parts = v.custom<Parts>(
-  (value) => typeof value === 'object' && value !== null && Object.values(value).every(Array.isArray),
-);
-
-const entry = v.object({ parts, shared: v.optional(v.boolean()), sample: v.optional(v.boolean()) });
+const entry = v.object({
+  /** What the user sees. Empty once the content is gone. */
+  parts,
+  shared: v.optional(v.boolean()),
+  sample: v.optional(v.boolean()),
+  /** What the team holds of a record that was unshared or purged. */
+  tombstone: v.optional(parts),
+  /** This device's private copy was purged, so no backup brings it back. */
+  purged: v.optional(v.boolean()),
+});
 
 /** A record as it is stored: its versions, and what only this device knows about it. */
 export type Entry = v.InferOutput<typeof entry>;
@@ -22,7 +26,11 @@ export const ENTRY_TABLE_PREFIX = 'records/';
 /** Takes any name, since collections from a newer app are kept too. */
 export const entryTable = (collection: string) => declareTable(ENTRY_TABLE_PREFIX + collection, entry);
 
-export const accessOf = (of: Parts) => (winner(of.access)?.body ?? null) as Access | null;
+/** The versions that this device shares with the team. A private copy is never among them. */
+export const teamParts = (of: Entry | undefined): Parts => (of?.shared ? of.parts : (of?.tombstone ?? {}));
+
+/** Purged, as opposed to never shared with this device. */
+export const wasPurged = (of: Entry | undefined) => of?.purged === true || removalOf(teamParts(of)) === 'purged';
 
 const keyedPrefix = (type: RecordType) => `${type.keyed}.`;
 
@@ -78,4 +86,17 @@ export function assemble<K extends Kind>(kind: K, id: string, stored: Entry | un
     deleted: main.deleted === true,
     sample: stored.sample === true,
   }) as unknown as Stored<K>;
+}
+
+/** The sealed files that any head names, losers too, since one may yet be restored. */
+export function filesOf(kind: string, of: Parts): string[] {
+  const type = isKind(kind) ? typeOf(kind) : undefined;
+  if (!type?.files) return [];
+  const files = Object.entries(of).flatMap(([part, heads]) =>
+    heads.flatMap((head) => {
+      const parsed = v.safeParse(type.schema, joinFields(type, { ...of, [part]: [head] }));
+      return (parsed.success && type.files?.(parsed.output)) || [];
+    }),
+  );
+  return [...new Set(files)];
 }

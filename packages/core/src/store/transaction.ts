@@ -1,18 +1,25 @@
-import { deepEqual } from 'fast-equals';
 import * as v from 'valibot';
 import { UserError } from '../errors';
-import { type Input, type Kind, type Stored, typeOf } from '../records/catalog';
+import { type Input, isKind, type Kind, type Stored, typeOf } from '../records/catalog';
 import type { Fields, RecordType } from '../records/declare';
-import { type Access, canWrite } from '../records/permissions';
-import { editBase, merge, type Stamp, successor, winner } from '../sync/version';
+import type { Ref } from '../records/fields';
+import { canWrite } from '../records/permissions';
+import { keyOf, writeOf } from '../sync/parts';
+import { saveEntry } from '../sync/replica';
+import { purgeForTeam, share, unshare } from '../sync/sharing';
+import { conflictTable, teamOf } from '../sync/tables';
+import { changedFields, editBase, type Heads, merge, successor, type Version, winner } from '../sync/version';
 import type { Bytes } from '../vault/ports';
-import { draftKey, draftTable } from './drafts';
-import { accessOf, assemble, type Entry, entryTable, joinFields, type Parts, splitFields } from './entry';
+import { draftTable } from './drafts';
+import { assemble, type Entry, entryTable, filesOf, joinFields, type Parts, splitFields } from './entry';
 import { IDENTITY_KEY, type Identity, identityTable } from './identity';
 import type { Store } from './store';
 import type { RowChanges, Table } from './table';
 
 export const FILE_PREFIX = 'file/';
+
+/** A version must fit in one request, or it would stay in the outbox for ever. */
+const SHARED_PART_CHARACTERS = 2_000_000;
 
 export interface CreateOptions {
   id?: string;
@@ -24,10 +31,6 @@ function validate(type: RecordType, input: unknown): Fields {
   const parsed = v.safeParse(type.schema, input);
   if (!parsed.success) throw new UserError(parsed.issues[0].message);
   return parsed.output;
-}
-
-function changedFields(before: Fields = {}, after: Fields): Fields {
-  return Object.fromEntries(Object.entries(after).filter(([field, value]) => !deepEqual(before[field], value)));
 }
 
 /** Changes that reach the disk together or not at all. Its own reads see them; the store's do not yet. */
@@ -75,15 +78,20 @@ export class Transaction {
   create<K extends Kind>(kind: K, input: Input<K>, options: CreateOptions = {}): string {
     const { id = this.store.newId(), sample = false } = options;
     const type = typeOf(kind);
-    if (this.read(entryTable(kind), id)) throw new UserError(`This ${type.noun.toLowerCase()} already exists.`);
+    const earlier = this.read(entryTable(kind), id);
+    if (earlier?.parts.main) throw new UserError(`This ${type.noun.toLowerCase()} already exists.`);
     const { access, ...bodies } = splitFields(type, validate(type, input));
     const shared = options.shared === true && type.shareable && !sample;
     // A part with nothing in it, such as a review, belongs to whoever first fills it.
     const filled = Object.entries(bodies).filter(
       ([part, body]) => part === 'main' || Object.values(body).some((value) => value !== null),
     );
-    this.put(entryTable(kind), id, { parts: {}, ...(shared && { shared }), ...(sample && { sample }) });
-    this.writeParts(kind, id, { access: { ...access, ownerId: this.identity.userId }, ...Object.fromEntries(filled) });
+    const patches = { access: { ...access, ownerId: this.identity.userId }, ...Object.fromEntries(filled) };
+    // An id that the team has seen before is shared the long way, which lifts its tombstone.
+    const tombstone = earlier?.tombstone;
+    const flags = tombstone ? { tombstone } : { ...(shared && { shared }), ...(sample && { sample }) };
+    this.write(kind, id, { parts: {}, ...flags }, patches);
+    if (tombstone) this.setShared(kind, id, shared);
     return id;
   }
 
@@ -119,56 +127,82 @@ export class Transaction {
   setShared(kind: Kind, id: string, shared: boolean): void {
     const entry = this.entry(kind, id);
     if (Boolean(entry.shared) === shared || entry.sample || !typeOf(kind).shareable) return;
-    this.put(entryTable(kind), id, { ...entry, shared });
+    (shared ? share : unshare)(this, { kind, id }, entry);
   }
 
-  /** Removes the content for good. The tombstone stays, so that a backup or a teammate brings nothing back. */
+  /** Removes the content for good. A tombstone stays, so that a backup or a teammate brings nothing back. */
   purge(kind: Kind, id: string): void {
     const entry = this.entry(kind, id);
+    if (entry.shared && teamOf(this)) purgeForTeam(this, { kind, id }, entry);
+    else this.purgePrivate({ kind, id });
+  }
+
+  purgePrivate({ kind, id }: Ref): void {
+    const { tombstone, sample } = this.read(entryTable(kind), id) ?? {};
     this.erase(kind, id);
-    const tombstone = successor(entry.parts.main ?? [], this.nextStamp(), null);
-    this.put(entryTable(kind), id, { ...entry, parts: { main: [tombstone] } });
+    this.put(entryTable(kind), id, { parts: {}, purged: true, tombstone, sample });
   }
 
   /** Leaves no trace at all. Only for records that no other device can hold. */
-  erase(kind: Kind, id: string): void {
-    const record = this.get(kind, id);
-    for (const file of (record && typeOf(kind).files?.(record)) ?? []) this.removeFile(file);
-    for (const key of this.store.rows(draftTable).keys()) {
-      if (key.startsWith(draftKey(kind, id))) this.remove(draftTable, key);
+  erase(kind: string, id: string): void {
+    for (const file of filesOf(kind, this.read(entryTable(kind), id)?.parts ?? {})) this.removeFile(file);
+    for (const table of [draftTable, conflictTable]) {
+      for (const [key] of this.rowsOf<unknown>(table, { kind, id })) this.remove(table, key);
     }
     this.remove(entryTable(kind), id);
   }
 
-  private entry(kind: Kind, id: string): Entry {
-    const entry = this.read(entryTable(kind), id);
-    if (!entry || winner(entry.parts.main)?.body === null) {
-      throw new UserError(`This ${typeOf(kind).noun.toLowerCase()} no longer exists.`);
+  /** A record's rows in a table whose keys start with `kind/id/`. */
+  rowsOf<Row>(table: Table<Row>, record: Ref): [key: string, row: Row][] {
+    const prefix = `${keyOf(record)}/`;
+    const keys = new Set([...this.store.rows(table).keys(), ...(this.rowChanges.get(table.name)?.keys() ?? [])]);
+    return [...keys].flatMap((key) => {
+      const row = key.startsWith(prefix) && this.read(table, key);
+      return row ? [[key, row]] : [];
+    });
+  }
+
+  /** This device's next version, following all of `heads`. */
+  nextVersion(heads: Heads, body: Fields): Version {
+    const { device, userId, clockOffset } = this.identity;
+    // A head that claims to follow a counter not yet issued would otherwise swallow this edit.
+    const counter = Math.max(this.identity.counter, ...heads.map((head) => head.vv[device] ?? 0)) + 1;
+    this.setIdentity({ counter });
+    const at = Math.round(this.store.clock.now() + clockOffset);
+    return successor(heads, { device, counter, author: userId, at }, body);
+  }
+
+  /** Throws unless the team would accept this version of a shared record. */
+  checkShared(kind: string, of: Parts, part: string, body: Fields): void {
+    const noun = isKind(kind) ? typeOf(kind).noun.toLowerCase() : 'record';
+    if (!canWrite(this.identity, writeOf(of, part, body))) {
+      throw new UserError(`You may not make this change to a shared ${noun}.`);
     }
-    return entry;
+    if (JSON.stringify(body).length > SHARED_PART_CHARACTERS) {
+      throw new UserError(`This ${noun} is too large to share. Split it, or keep it private.`);
+    }
   }
 
   /** Patches are laid over the stored body, so fields that a newer app added survive. */
-  private writeParts(kind: Kind, id: string, patches: Record<string, Fields>, opened?: Parts): void {
-    const entry = this.entry(kind, id);
+  writeParts(kind: Kind, id: string, patches: Record<string, Fields>, opened?: Parts): void {
+    if (Object.keys(patches).length > 0) this.write(kind, id, this.entry(kind, id), patches, opened);
+  }
+
+  private write(kind: Kind, id: string, entry: Entry, patches: Record<string, Fields>, opened?: Parts): void {
     const parts = { ...entry.parts };
     for (const [part, patch] of Object.entries(patches)) {
       const current = parts[part] ?? [];
       const base = opened ? editBase(opened[part] ?? [], current, this.identity.device) : current;
       const body = { ...winner(base)?.body, ...patch };
-      const nextAccess = part === 'access' ? (body as unknown as Access) : undefined;
-      const write = { part, access: accessOf(parts), first: current.length === 0, nextAccess };
-      if (entry.shared && !canWrite(this.identity, write)) {
-        throw new UserError(`You may not make this change to a shared ${typeOf(kind).noun.toLowerCase()}.`);
-      }
-      parts[part] = merge(current, successor(base, this.nextStamp(), body));
+      if (entry.shared) this.checkShared(kind, parts, part, body);
+      parts[part] = merge(current, this.nextVersion(base, body));
     }
-    if (Object.keys(patches).length > 0) this.put(entryTable(kind), id, { ...entry, parts });
+    saveEntry(this, { kind, id }, { ...entry, parts });
   }
 
-  private nextStamp(): Stamp {
-    const { device, counter, userId, clockOffset } = this.identity;
-    this.setIdentity({ counter: counter + 1 });
-    return { device, counter: counter + 1, author: userId, at: this.store.clock.now() + clockOffset };
+  private entry(kind: Kind, id: string): Entry {
+    const entry = this.read(entryTable(kind), id);
+    if (!entry?.parts.main) throw new UserError(`This ${typeOf(kind).noun.toLowerCase()} no longer exists.`);
+    return entry;
   }
 }

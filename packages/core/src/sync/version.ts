@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import type { Fields } from '../records/declare';
 
 /** A counter for each device. */
@@ -13,14 +14,15 @@ export interface Version {
   lost: Vector;
   /** When it was written, in milliseconds. Decides only between edits that did not see each other. */
   at: number;
-  /** Null is a tombstone. */
-  body: Fields | null;
+  body: Fields;
 }
 
 /** The versions of a part that nothing follows yet. More than one means concurrent edits. */
 export type Heads = readonly Version[];
 
 export const counterOf = (version: Version) => version.vv[version.device] ?? 0;
+
+export const idOf = (version: Version) => `${version.device}.${counterOf(version)}`;
 
 export function covers(a: Vector, b: Vector): boolean {
   return Object.entries(b).every(([device, counter]) => (a[device] ?? 0) >= counter);
@@ -34,19 +36,21 @@ export function pointwiseMax(vectors: readonly Vector[]): Vector {
   return max;
 }
 
+export const covered = (heads: Heads | undefined, version: Version) =>
+  heads?.some((head) => covers(head.vv, version.vv)) ?? false;
+
 /** Returns the same `heads` when they already cover the newcomer, so a retry is harmless. */
 export function merge(heads: Heads, newcomer: Version): Heads {
-  if (heads.some((head) => covers(head.vv, newcomer.vv))) return heads;
+  if (covered(heads, newcomer)) return heads;
   return [...heads.filter((head) => !covers(newcomer.vv, head.vv)), newcomer];
 }
 
 function beats(a: Version, b: Version): boolean {
-  if ((a.body === null) !== (b.body === null)) return a.body === null;
   if (a.at !== b.at) return a.at > b.at;
   return a.device === b.device ? counterOf(a) > counterOf(b) : a.device > b.device;
 }
 
-/** A tombstone, then the later time, then the larger id. */
+/** The later time, then the larger id. */
 export function winner(heads: Heads = []): Version | undefined {
   let best = heads[0];
   for (const head of heads) if (best && beats(head, best)) best = head;
@@ -60,18 +64,22 @@ export interface Stamp {
   at: number;
 }
 
-/** The version that follows all of `heads`. */
-export function successor(heads: Heads, { device, counter, author, at }: Stamp, body: Fields | null): Version {
+export type Ancestry = Pick<Version, 'vv' | 'lost'>;
+
+/** What a version that replaces all of `heads` follows, and which of those had lost. */
+export function ancestry(heads: Heads): Ancestry {
   const best = winner(heads);
   const losers = heads.filter((head) => head !== best).map((head) => ({ [head.device]: counterOf(head) }));
   return {
-    device,
-    author,
-    vv: { ...pointwiseMax(heads.map((head) => head.vv)), [device]: counter },
+    vv: pointwiseMax(heads.map((head) => head.vv)),
     lost: pointwiseMax([...heads.map((head) => head.lost), ...losers]),
-    at,
-    body,
   };
+}
+
+/** The version that follows all of `heads`. */
+export function successor(heads: Heads, { device, counter, author, at }: Stamp, body: Fields): Version {
+  const { vv, lost } = ancestry(heads);
+  return { device, author, vv: { ...vv, [device]: counter }, lost, at, body };
 }
 
 /**
@@ -82,3 +90,11 @@ export function editBase(opened: Heads, current: Heads, device: string): Heads {
   const seen = Math.max(0, ...opened.map((head) => head.vv[device] ?? 0));
   return current.filter((head) => (head.vv[device] ?? 0) > seen).reduce(merge, opened);
 }
+
+export function changedFields(before: Fields = {}, after: Fields): Fields {
+  return Object.fromEntries(Object.entries(after).filter(([field, value]) => !deepEqual(before[field], value)));
+}
+
+/** Whether `after` can travel as its changed fields, which cannot say that a field was removed. */
+export const keepsFields = (before: Fields, after: Fields) =>
+  Object.keys(before).every((field) => after[field] !== undefined);

@@ -1,0 +1,97 @@
+import { generateKeyBetween } from 'fractional-indexing';
+import * as v from 'valibot';
+import { DAY } from '../clock';
+import { UserError } from '../errors';
+import { type Input, isKind, type Kind, typeOf } from '../records/catalog';
+import type { Fields } from '../records/declare';
+import type { Ref } from '../records/fields';
+import { canWrite } from '../records/permissions';
+import { entryTable, joinFields } from '../store/entry';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import { writeOf } from './parts';
+import { type Conflict, conflictTable } from './tables';
+import { changedFields, winner } from './version';
+
+export const CONFLICT_DAYS = 7;
+
+export type Listed = Conflict & { key: string; kind: Kind };
+
+/** The latest first. Those of a kind that this app does not know wait for one that does. */
+export function conflictsOf(store: Store): Listed[] {
+  const known = [...store.rows(conflictTable)].filter(([, { kind }]) => isKind(kind));
+  return known.map(([key, conflict]) => ({ ...conflict, key }) as Listed).sort((a, b) => b.listedAt - a.listedAt);
+}
+
+const entryOf = (store: Store, { kind, id }: Ref) => store.rows(entryTable(kind)).get(id);
+
+/** The version that stands in the conflict's place. Undefined when the record is gone. */
+export const currentOf = (store: Store, conflict: Conflict) => winner(entryOf(store, conflict)?.parts[conflict.part]);
+
+/** The fields in which the two versions differ. */
+export function differences(store: Store, conflict: Conflict): { field: string; kept: unknown; current: unknown }[] {
+  const kept = conflict.version.body;
+  const current = currentOf(store, conflict)?.body ?? {};
+  const blank = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
+  return Object.keys({ ...changedFields(current, kept), ...changedFields(kept, current) })
+    .filter((field) => !(blank(kept[field]) && blank(current[field])))
+    .map((field) => ({ field, kept: kept[field], current: current[field] }));
+}
+
+export function mayRestore(store: Store, conflict: Conflict): boolean {
+  const entry = entryOf(store, conflict);
+  if (!entry?.parts.main || !recordWith(store, conflict)) return false;
+  return !entry.shared || canWrite(store.identity, writeOf(entry.parts, conflict.part, conflict.version.body));
+}
+
+/** The record's fields as they would be with the kept version. Undefined if too little is left to make a record. */
+export function recordWith(store: Store, { kind, id, part, version }: Conflict): Fields | undefined {
+  if (!isKind(kind)) return undefined;
+  const type = typeOf(kind);
+  const parts = entryOf(store, { kind, id })?.parts ?? {};
+  const body = { ...winner(parts[part])?.body, ...version.body };
+  const fields = joinFields(type, { ...parts, [part]: [{ ...version, body }] });
+  if (type.parts?.rank) fields.rank ??= generateKeyBetween(null, null);
+  const parsed = v.safeParse(type.schema, fields);
+  return parsed.success ? parsed.output : undefined;
+}
+
+function take(tx: Transaction, key: string): Conflict & { kind: Kind } {
+  const conflict = tx.read(conflictTable, key);
+  if (!conflict || !isKind(conflict.kind)) throw new UserError('This conflict is no longer listed.');
+  tx.remove(conflictTable, key);
+  return { ...conflict, kind: conflict.kind };
+}
+
+/** A new edit that puts the kept version back. */
+export function restoreConflict(tx: Transaction, key: string): void {
+  const { kind, id, part, version } = take(tx, key);
+  const outOfTrash = part === 'main' && { deleted: false };
+  tx.writeParts(kind, id, { [part]: { ...outOfTrash, ...version.body } });
+}
+
+/** For text that cannot go back in its record. Returns the new private record. */
+export function copyConflict(tx: Transaction, key: string): Ref {
+  const conflict = take(tx, key);
+  const fields = recordWith(tx.store, conflict);
+  if (!fields) throw new UserError('Too little of this record is left to copy. Select the text and copy it instead.');
+  return { kind: conflict.kind, id: tx.create(conflict.kind, fields as Input<Kind>) };
+}
+
+export const dismissConflict = (tx: Transaction, key: string) => tx.remove(conflictTable, key);
+
+export function markConflictsSeen(tx: Transaction): void {
+  for (const [key, conflict] of tx.store.rows(conflictTable)) {
+    if (conflict.seenAt === undefined) tx.put(conflictTable, key, { ...conflict, seenAt: tx.store.clock.now() });
+  }
+}
+
+/** The days count from when the user first saw it. Rejected and withdrawn text exists nowhere else, so it stays. */
+export const expiryOf = ({ reason, seenAt }: Conflict) =>
+  reason === 'lost' && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
+
+export function expireConflicts(tx: Transaction): void {
+  for (const [key, conflict] of tx.store.rows(conflictTable)) {
+    if ((expiryOf(conflict) ?? Number.POSITIVE_INFINITY) <= tx.store.clock.now()) tx.remove(conflictTable, key);
+  }
+}
