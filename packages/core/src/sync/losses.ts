@@ -47,7 +47,7 @@ export function listLosses(tx: Transaction, record: Ref, { before, after, presen
       const lost = successors.some((successor) => successor.lost[version.device] === counterOf(version));
       if (lost && wins(before, head) && (mine || after.main)) list(tx, record, head, 'lost');
     } else if (after.main && denied?.has(idOf(version))) list(tx, record, head, 'rejected');
-    else if (mine && (after.main || part !== 'access')) list(tx, record, head, 'removed');
+    else if (mine) list(tx, record, head, 'removed');
   }
 }
 

@@ -7,7 +7,7 @@ import type { Transaction } from '../store/transaction';
 import { accessOf, mergeInto, type Parts, type Placed, type Presence, presence, writeOf } from './parts';
 import { confirmedOf, queueUploads, reconcile } from './replica';
 import { teamOf } from './tables';
-import { winner } from './version';
+import { ancestry, covered, dotOf, pointwiseMax, winner } from './version';
 
 function nextPresence(tx: Transaction, entry: Entry, state: Presence['state']): Placed {
   const { presence: heads = [] } = teamParts(entry);
@@ -34,8 +34,12 @@ export function share(tx: Transaction, record: Ref, entry: Entry): void {
   const added: Placed[] = entry.tombstone ? [nextPresence(tx, entry, 'shared')] : [];
   const add = (part: string, body: Fields) => {
     tx.checkShared(record.kind, team, part, body);
-    const heads = [...(entry.parts[part] ?? []), ...(entry.tombstone?.[part] ?? [])];
-    const placed = { part, version: tx.nextVersion(heads, body) };
+    const own = entry.parts[part] ?? [];
+    // An assignment that crossed with the unshare is replaced unseen, so it counts as lost.
+    const unseen = (entry.tombstone?.[part] ?? []).filter((head) => !covered(own, head));
+    const version = tx.nextVersion([...own, ...unseen], body);
+    const lost = pointwiseMax([ancestry(own).lost, ...unseen.flatMap((head) => [head.lost, dotOf(head)])]);
+    const placed = { part, version: { ...version, lost } };
     added.push(placed);
     team = mergeInto(team, [placed]);
   };

@@ -24,6 +24,9 @@ export const counterOf = (version: Version) => version.vv[version.device] ?? 0;
 
 export const idOf = (version: Version) => `${version.device}.${counterOf(version)}`;
 
+/** A version's id, as a vector of one entry. */
+export const dotOf = (version: Version): Vector => ({ [version.device]: counterOf(version) });
+
 export function covers(a: Vector, b: Vector): boolean {
   return Object.entries(b).every(([device, counter]) => (a[device] ?? 0) >= counter);
 }
@@ -69,7 +72,7 @@ export type Ancestry = Pick<Version, 'vv' | 'lost'>;
 /** What a version that replaces all of `heads` follows, and which of those had lost. */
 export function ancestry(heads: Heads): Ancestry {
   const best = winner(heads);
-  const losers = heads.filter((head) => head !== best).map((head) => ({ [head.device]: counterOf(head) }));
+  const losers = heads.filter((head) => head !== best).map(dotOf);
   return {
     vv: pointwiseMax(heads.map((head) => head.vv)),
     lost: pointwiseMax([...heads.map((head) => head.lost), ...losers]),

@@ -11,6 +11,7 @@ import { Inline } from '../../ui/Layout';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, LinksSection } from '../records';
 import { AssessmentsSection } from '../sites';
+import { ReviewSection } from '../sync';
 import { Badges } from './Badges';
 import { WhenAndWhere } from './WhenAndWhere';
 
@@ -78,6 +79,7 @@ export function EngagementDetail({ id }: { id: string }) {
           />
           <AssessmentsSection to={id} />
           <LinksSection title="Supports" links={refsTo('objective', ...engagement.objectiveIds)} />
+          <ReviewSection engagement={engagement} />
         </>
       )}
     </Detail>

@@ -2,20 +2,24 @@ import type { Stored } from '@ca/core/records/catalog';
 import { keepPhoto } from '@ca/core/sites/photos';
 import { PHOTO_LIMIT, type SitePhoto } from '@ca/core/sites/records';
 import Camera from 'lucide-react-native/icons/camera';
+import Download from 'lucide-react-native/icons/download';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import { Image } from 'react-native';
 import { photoUri, pickPhoto } from '../../platform/photos';
 import { useAction } from '../../state/action';
 import { useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { Inline, Stack } from '../../ui/Layout';
+import { ProgressBar } from '../../ui/Progress';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { radius } from '../../ui/theme';
+import { useSharedFile } from '../sync';
 
 /** Enough to print half a page, and about half a minute at 64 kbit/s. */
 const LONGEST_SIDE = 1280;
@@ -23,12 +27,8 @@ const LONGEST_SIDE = 1280;
 type Draft = Omit<SitePhoto, 'caption'> & { caption?: string };
 
 export function Photo({ photo, of }: { photo: Draft; of?: Stored }) {
-  const store = useStore();
-  const [uri, setUri] = useState<string | null>();
-  useEffect(
-    () => void store.readFile(photo.id).then((bytes) => setUri(bytes ? photoUri(bytes) : null)),
-    [store, photo.id],
-  );
+  const file = useSharedFile(photo.id);
+  const uri = useMemo(() => file.bytes && photoUri(file.bytes), [file.bytes]);
   const aspectRatio = photo.width / photo.height;
   return (
     <Stack gap="xs">
@@ -39,6 +39,12 @@ export function Photo({ photo, of }: { photo: Draft; of?: Stored }) {
           style={{ width: '100%', maxWidth: 420 * aspectRatio, aspectRatio, borderRadius: radius.m }}
         />
       )}
+      {file.missing && of?.shared && (
+        <Button icon={Download} label="Fetch photo" busy={file.busy} onPress={() => file.fetch(of)} />
+      )}
+      {file.busy && <ProgressBar label="Fetching the photo" fraction={file.progress} />}
+      {file.missing && !of?.shared && <Banner text="This photo is not on this device." />}
+      <Banner tone="danger" text={file.error} />
       {of && Boolean(photo.caption) && (
         <Text variant="small" ink="muted">
           {photo.caption}

@@ -1,0 +1,121 @@
+import { formatDate, formatDateTime } from '@ca/core/dates';
+import { KINDS } from '@ca/core/records/catalog';
+import type { Transaction } from '@ca/core/store/transaction';
+import {
+  copyConflict,
+  currentOf,
+  differences,
+  dismissConflict,
+  expiryOf,
+  type Listed,
+  mayRestore,
+  recordWith,
+  restoreConflict,
+} from '@ca/core/sync/conflicts';
+import type { Version } from '@ca/core/sync/version';
+import { joinPresent } from '@ca/core/text';
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import { useCallback } from 'react';
+import { useGo } from '../../navigation/go';
+import { Screen } from '../../navigation/Screen';
+import { useCommit } from '../../state/action';
+import { useQuery, useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card, Rows, Section } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Inline, Stack } from '../../ui/Layout';
+import { usePrompts } from '../../ui/Prompts';
+import { Text } from '../../ui/Text';
+import { LinkRow } from '../records';
+import { describeValue, fieldLabel, REASONS } from './describe';
+import { useConflicts, useNameOf } from './state';
+
+export function ConflictDetail({ which }: { which: string }) {
+  const conflict = useConflicts().find(({ key }) => key === which);
+  if (conflict) return <Comparison conflict={conflict} />;
+  return (
+    <Screen title="Conflict">
+      <EmptyState
+        icon={GitCompare}
+        title="Nothing to compare"
+        text="This conflict was restored, dismissed or has expired."
+      />
+    </Screen>
+  );
+}
+
+function Side({ label, field, value, version }: { label: string; field: string; value: unknown; version: Version }) {
+  const nameOf = useNameOf();
+  const text = describeValue(useStore(), nameOf, field, value);
+  return (
+    <Stack gap="xs">
+      <Text variant="caption" ink="muted">
+        {label} · {nameOf(version.author)} · {formatDateTime(version.at)}
+      </Text>
+      <Text selectable ink={text ? 'text' : 'muted'}>
+        {text || 'Empty'}
+      </Text>
+    </Stack>
+  );
+}
+
+function Comparison({ conflict }: { conflict: Listed }) {
+  const store = useStore();
+  const go = useGo();
+  const commit = useCommit();
+  const { ask, toast } = usePrompts();
+  const fields = useQuery(
+    KINDS,
+    useCallback(() => differences(store, conflict), [store, conflict]),
+  );
+  const current = currentOf(store, conflict);
+  const expiry = expiryOf(conflict);
+
+  async function settle(action: (tx: Transaction, key: string) => unknown, text: string) {
+    if (!(await commit((tx) => action(tx, conflict.key)))) return;
+    go.back();
+    toast({ text });
+  }
+  async function dismiss() {
+    const question = { title: 'Dismiss this version?', text: 'It is erased from this device.' };
+    if (await ask({ ...question, answers: { erase: 'Erase it' }, destructive: true }))
+      await settle(dismissConflict, 'Dismissed');
+  }
+  const main = mayRestore(store, conflict)
+    ? { label: 'Restore', onPress: () => settle(restoreConflict, 'Restored') }
+    : recordWith(store, conflict) && {
+        label: 'Keep a private copy',
+        onPress: () => settle(copyConflict, 'Saved as a private record'),
+      };
+
+  return (
+    <Screen
+      title="Conflict"
+      footer={
+        <Inline>
+          <Button grow={!main} label="Dismiss" onPress={dismiss} />
+          {main && <Button grow kind="primary" {...main} />}
+        </Inline>
+      }
+    >
+      <Banner
+        text={joinPresent([REASONS[conflict.reason].text, expiry ? `Kept until ${formatDate(expiry)}.` : null], ' ')}
+      />
+      {current && (
+        <Rows>
+          <LinkRow link={conflict} />
+        </Rows>
+      )}
+      {fields.length === 0 && <Text ink="muted">The record now says the same as this version.</Text>}
+      {fields.map(({ field, kept, current: now }) => (
+        <Section key={field} title={fieldLabel(field)}>
+          <Card>
+            <Side label={REASONS[conflict.reason].label} field={field} value={kept} version={conflict.version} />
+            {current && <Side label="Current" field={field} value={now} version={current} />}
+          </Card>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

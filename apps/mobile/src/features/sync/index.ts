@@ -1,0 +1,2 @@
+export { ReviewSection } from './ReviewSection';
+export { useSharedFile } from './shared-file';
