@@ -1,8 +1,9 @@
+import { outboxOf } from '@ca/core/sync/outbox';
+import { conflictTable } from '@ca/core/sync/tables';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { EVENTUALLY, shareContacts, spawnNode, syncThrough } from '../test/nodes';
 import { newStorage, refusalOf, testServer, watch } from '../test/server';
-
-const SOON = { timeout: 20_000 };
 
 /** Both start at once on an empty database. */
 async function twoNodes() {
@@ -17,9 +18,9 @@ test('a change or a revocation on one node reaches a device on the other', async
   const { teamId, lead, member } = await one.team('Lead', 'Member');
   const seen = await watch(two, member);
   one.api.bus.publish({ type: 'records', teamId });
-  await expect.poll(() => seen, SOON).toContain('records');
+  await expect.poll(() => seen, EVENTUALLY).toContain('records');
   await lead.account.revokeDevice(member.session.deviceId);
-  await expect.poll(() => seen, SOON).toContain('device-revoked');
+  await expect.poll(() => seen, EVENTUALLY).toContain('device-revoked');
 });
 
 test('the nodes share one count of guesses', async () => {
@@ -36,5 +37,25 @@ test('a node that lost its database connections catches up on a revocation that 
     select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and query like 'listen %'`.execute(one.api.db);
   await lead.account.revokeDevice(member.session.deviceId);
-  await expect.poll(() => seen, SOON).toContain('device-revoked');
+  await expect.poll(() => seen, EVENTUALLY).toContain('device-revoked');
+});
+
+test('with one of two nodes killed mid-sync, every record arrives once through the other', async () => {
+  const storage = await newStorage();
+  const [doomed, survivor] = await Promise.all([spawnNode(storage), spawnNode(storage)]);
+  const { lead, member } = await doomed.team('Lead', 'Member');
+  let leadsNode = doomed;
+  await syncThrough(lead, () => leadsNode);
+  await syncThrough(member, () => survivor);
+
+  await shareContacts(lead, 3000);
+  await expect.poll(() => member.store.list('contact').length, { ...EVENTUALLY, interval: 1 }).toBeGreaterThan(0);
+  await doomed.stop('SIGKILL');
+  expect(outboxOf(lead.store).pending.length).toBeGreaterThan(0);
+  leadsNode = survivor;
+
+  await expect.poll(() => outboxOf(lead.store).pending.length, EVENTUALLY).toBe(0);
+  await expect.poll(() => member.store.list('contact').length, EVENTUALLY).toBe(3000);
+  expect(member.store.list('contact')).toEqual(lead.store.list('contact'));
+  expect([lead, member].map(({ store }) => store.rows(conflictTable).size)).toEqual([0, 0]);
 });
