@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { maybe, position } from '../records/fields';
+import { declareTable } from '../store/table';
+import type { Transaction } from '../store/transaction';
+
+const settings = v.object({
+  hiddenKinds: v.array(v.string()),
+  grid: v.boolean(),
+  camera: maybe(v.object({ centre: position, zoom: v.number() })),
+});
+
+export type MapSettings = v.InferOutput<typeof settings>;
+
+/** Sealed like a record, since where the map was left says where the team works. */
+export const mapSettingsTable = declareTable('mapSettings', settings);
+export const MAP_SETTINGS_KEY = 'map';
+export const DEFAULT_MAP_SETTINGS: MapSettings = { hiddenKinds: [], grid: false, camera: null };
+
+export function changeMapSettings(tx: Transaction, changes: Partial<MapSettings>): void {
+  const current = tx.read(mapSettingsTable, MAP_SETTINGS_KEY) ?? DEFAULT_MAP_SETTINGS;
+  tx.put(mapSettingsTable, MAP_SETTINGS_KEY, { ...current, ...changes });
+}

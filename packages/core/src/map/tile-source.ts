@@ -1,0 +1,36 @@
+import type { Bounds } from '../geo/measure';
+
+/** A PMTiles archive, wherever it is: picked, on the server, bundled or kept. It is only ever read in ranges. */
+export interface PackFile {
+  name: string;
+  size: number;
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+export interface RenderedFile extends PackFile {
+  /** Its address for the renderer. No two files ever have the same one, since renderers cache by address. */
+  uri: string;
+}
+
+export interface KeptFile extends RenderedFile {
+  remove(): Promise<void>;
+}
+
+/** Where this device keeps map packs. */
+export interface TileSource {
+  list(): Promise<KeptFile[]>;
+  /** Keeps all of the file or, if `pieces` throws, none of it. */
+  add(name: string, pieces: AsyncIterable<Uint8Array>): Promise<void>;
+}
+
+export const PACK_FORMATS = { protomaps: 'Protomaps vector', openmaptiles: 'OpenMapTiles vector', raster: 'Raster' };
+
+export interface PackDetails {
+  format: keyof typeof PACK_FORMATS;
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+  attribution: string;
+}
+
+export type Pack = PackDetails & RenderedFile;
