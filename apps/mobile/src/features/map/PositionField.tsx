@@ -4,12 +4,14 @@ import type { Position } from '@ca/core/records/fields';
 import { joinPresent } from '@ca/core/text';
 import { deepEqual } from 'fast-equals';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import type { FieldProps } from '../../ui/Field';
 import { Inline, Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { useFix } from './fix';
+import { PositionPicker } from './PositionPicker';
 import { useNearestPlace } from './places';
 
 type Props = Omit<FieldProps<Position | null | undefined>, 'onChange'> & { onChange(value: Position | null): void };
@@ -24,6 +26,7 @@ export function PositionField({ label, value, onChange, error, hint }: Props) {
   const position = typeof held === 'string' ? null : held;
   const [typed, setTyped] = useState('');
   const [typing, setTyping] = useState(false);
+  const [picking, setPicking] = useState(false);
   const gps = useFix();
   const nearest = useNearestPlace(position);
 
@@ -62,7 +65,19 @@ export function PositionField({ label, value, onChange, error, hint }: Props) {
             onPress={() => gps.locate((fix) => onChange(fix.position))}
           />
         )}
+        <Button label="Pick on map" icon={MapIcon} onPress={() => setPicking(true)} />
       </Inline>
+      {picking && (
+        <PositionPicker
+          position={position}
+          onClose={() => setPicking(false)}
+          onPick={(picked) => {
+            setPicking(false);
+            gps.clearError();
+            onChange(picked);
+          }}
+        />
+      )}
     </Stack>
   );
 }

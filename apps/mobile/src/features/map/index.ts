@@ -1,1 +1,2 @@
 export { PositionField } from './PositionField';
+export { PositionFact } from './RecordOnMap';

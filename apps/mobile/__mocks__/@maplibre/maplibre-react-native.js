@@ -1,0 +1,3 @@
+const { View } = require('react-native');
+
+module.exports = { Map: View, Camera: () => null, GeoJSONSource: View, Layer: View };

@@ -1,0 +1,2 @@
+export { MapCanvas } from './MapCanvas';
+export { PackManager } from './PackManager';

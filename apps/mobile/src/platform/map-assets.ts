@@ -1,0 +1,34 @@
+import { FONT } from '@ca/core/map/base-style';
+import type { RenderedFile } from '@ca/core/map/tile-source';
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { unzipSync } from 'fflate';
+import { rangesOf } from './map-packs';
+
+/** Copied out of the app's package, because MapLibre on Android cannot read ranges of an asset. */
+async function unpacked(module: number): Promise<File> {
+  const { localUri } = await Asset.fromModule(module).downloadAsync();
+  return new File(localUri as string);
+}
+
+export const bundledPack = async (module: number): Promise<RenderedFile> => rangesOf(await unpacked(module));
+
+/** Returns the style's address for glyphs. */
+export async function bundledGlyphs(module: number): Promise<string> {
+  const zip = await unpacked(module);
+  const home = new Directory(Paths.cache, `glyphs-${zip.size}`);
+  const blocks = Array.from(
+    { length: 256 },
+    (_, block) => new File(home, FONT, `${block * 256}-${block * 256 + 255}.pbf`),
+  );
+  if (!blocks.every((file) => file.exists)) {
+    const bundled = unzipSync(await zip.bytes());
+    // Every block gets a file, even an empty one: a missing block would stop the whole tile from being drawn.
+    for (const file of blocks) {
+      file.create({ intermediates: true, overwrite: true });
+      const glyphs = bundled[file.name];
+      if (glyphs) file.write(glyphs);
+    }
+  }
+  return `${home.uri.replace(/\/$/, '')}/{fontstack}/{range}.pbf`;
+}
