@@ -40,8 +40,9 @@ test('check 7: a run with a critical item failed has the outcome fail', async ({
   await app.upload('Import items from a file', {
     name: 'Kit.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from('item,critical\nRadio,yes\nMap,no'),
+    buffer: Buffer.from('item,critical\nMap,no\nRadio,yes'),
   });
+  await app.tap('Move item 2 up');
   await expect(app.field('Item 2')).toHaveValue('Map');
   await app.expectAccessible();
   await app.tap('Save');

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { expect, test } from '../support/app';
 import { enterAcft } from '../support/ready';
 
@@ -15,7 +16,7 @@ test('a planned workout is logged in one tap and becomes a best', async ({ app }
   await expect(app.row('Heaviest')).toContainText('225 lb × 5');
 });
 
-test('a test saved with no table is scored when one is imported', async ({ app }) => {
+test('a test saved with no table is scored when one is imported, and prints as a score sheet', async ({ app }) => {
   await app.tap('Settings');
   await app.row('ACFT scoring table').click();
   const exported = await app.download('Export CSV');
@@ -34,6 +35,10 @@ test('a test saved with no table is scored when one is imported', async ({ app }
   await expect(app.text('1 waiting test scored')).toBeVisible();
   await app.tap('Back');
   await expect(app.row('12 Jun 2026')).toContainText('436 of 600');
+  await app.row('12 Jun 2026').click();
+  await app.tap('Score sheet');
+  const sheet = execFileSync('pdftotext', ['-layout', await app.download('Export PDF'), '-'], { encoding: 'utf8' });
+  expect(sheet).toMatch(/Deadlift +320 lb +96[\s\S]*436 of 600/);
 });
 
 test('a pasted deck is studied and quizzed, and a validation is logged', async ({ app }) => {

@@ -79,12 +79,13 @@ function readTime(event: EventName, text: string): number {
 }
 
 function readSeconds(event: EventName, text: string): number {
-  const unclear = new UserError(`${quoted(text)} is not a clear time. Write m:ss, such as 16:30, or whole seconds.`);
-  if (!/^-?[\d.,\s]+(e\+?\d+)?$/i.test(text)) throw unclear;
+  const unclear = () =>
+    new UserError(`${quoted(text)} is not a clear time. Write m:ss, such as 16:30, or whole seconds.`);
+  if (!/^-?[\d.,\s]+(e\+?\d+)?$/i.test(text)) throw unclear();
   const seconds = readNumber(text.replace(/^([1-3])[.,](\d{3})$/, '$1$2'));
   // 16.30 and 16 are meant as minutes; read as seconds they would earn 100 points.
   const asMinutes = seconds > 0 && seconds < 60 && (EVENTS[event].better === 'lower' || /[.,]\d\d$/.test(text));
-  if (asMinutes || !Number.isInteger(seconds)) throw unclear;
+  if (asMinutes || !Number.isInteger(seconds)) throw unclear();
   return seconds;
 }
 

@@ -63,6 +63,8 @@ export function cardsToStudy(store: Store, deck: Deck, onlyMissed: boolean): Car
   return onlyMissed ? missed : [...due, ...unseen.slice(0, NEW_PER_SESSION)];
 }
 
+const FULL = `A deck holds at most ${CARD_LIMIT.toLocaleString('en-US')} cards. Start another.`;
+
 function cardsIn(tx: Transaction, deckId: string): Card[] {
   const deck = tx.get('deck', deckId);
   if (!deck) throw new UserError('This deck no longer exists.');
@@ -72,6 +74,7 @@ function cardsIn(tx: Transaction, deckId: string): Card[] {
 export function saveCard(tx: Transaction, deckId: string, card: Card): void {
   const cards = cardsIn(tx, deckId);
   const known = cards.some(({ id }) => id === card.id);
+  if (!known && cards.length >= CARD_LIMIT) throw new UserError(FULL);
   tx.update('deck', deckId, {
     cards: known ? cards.map((old) => (old.id === card.id ? card : old)) : [...cards, card],
   });
@@ -106,9 +109,7 @@ export function mergeCards(tx: Transaction, deckId: string, incoming: readonly C
     }
     seen.add(sides);
   }
-  if (cards.length > CARD_LIMIT) {
-    throw new UserError(`A deck holds at most ${CARD_LIMIT.toLocaleString('en-US')} cards. Split it in two.`);
-  }
+  if (cards.length > CARD_LIMIT) throw new UserError(FULL);
   tx.update('deck', deckId, { cards });
   return tally;
 }

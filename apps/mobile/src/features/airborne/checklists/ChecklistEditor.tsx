@@ -1,22 +1,18 @@
 import { count, joinPresent } from '@ca/core/text';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
-import X from 'lucide-react-native/icons/x';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useGo } from '../../../navigation/go';
 import { useAction } from '../../../state/action';
 import { linesOf } from '../../../state/lines';
 import { pickAndRead } from '../../../state/picked-file';
 import { Banner } from '../../../ui/Banner';
-import { Button, IconButton } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
-import { Inline, Stack } from '../../../ui/Layout';
+import { Button } from '../../../ui/Button';
 import { usePrompts } from '../../../ui/Prompts';
 import { TextField } from '../../../ui/TextField';
 import { Editor, useRecordEditor } from '../../records';
 import { SourceFields, useChecklist } from '../material';
+import { type EditItems, ItemFields } from './ItemFields';
 
 const blankItem = () => ({ text: '', critical: false });
 
@@ -61,11 +57,16 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
     toast({ text: `${count(items.length, 'item')} read, ${items.filter(({ critical }) => critical).length} critical` });
   }
 
-  function moveUp(number: number) {
-    const items = [...values.items];
-    items.splice(number - 2, 0, ...items.splice(number - 1, 1));
-    set('items', items);
-  }
+  // A function that stays the same lets a long checklist redraw only the item being typed in.
+  const latest = useRef({ set, values });
+  useLayoutEffect(() => {
+    latest.current = { set, values };
+  });
+  const edit = useCallback<EditItems>((change) => {
+    const items = [...latest.current.values.items];
+    change(items);
+    latest.current.set('items', items);
+  }, []);
 
   return (
     <Editor editor={editor}>
@@ -78,31 +79,8 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
         onPress={() => importing.run(importItems)}
       />
       <Banner tone="danger" text={importing.error} />
-      {lines.map(({ item, number, remove, field: of }) => (
-        <Card key={number}>
-          <Stack gap="none">
-            <TextField label={`Item ${number}`} lines={1} {...of('text')} />
-            <Inline gap="none">
-              <Inline grow>
-                <Chip
-                  role="checkbox"
-                  label="Critical"
-                  icon={item.critical ? Check : undefined}
-                  name={`Item ${number} is critical`}
-                  selected={item.critical}
-                  onPress={() => of('critical').onChange(!item.critical)}
-                />
-              </Inline>
-              <IconButton
-                label={`Move item ${number} up`}
-                icon={ArrowUp}
-                disabled={number === 1}
-                onPress={() => moveUp(number)}
-              />
-              <IconButton label={`Remove item ${number}`} icon={X} onPress={remove} />
-            </Inline>
-          </Stack>
-        </Card>
+      {lines.map(({ item, number, field: of }) => (
+        <ItemFields key={number} number={number} {...item} error={of('text').error} edit={edit} />
       ))}
       <Button icon={Plus} label="Add item" onPress={() => add(blankItem())} />
     </Editor>
