@@ -28,6 +28,7 @@ const INLINE_CHARACTERS = 40_000;
 const REPLY_TOKENS = 1200;
 /** More would only slow the reply and swell the thread, which keeps its sources. */
 const MOST_SOURCE_TOKENS = 24_000;
+const LOOP_LENGTH = 120;
 const PHOTO_TOKENS = 1000;
 /** Tokens are only estimated, so a prompt that is refused as too long is tried again with less. */
 const SHARES_OF_ROOM = [1, 0.6, 0.3];
@@ -78,7 +79,7 @@ async function begin(call: Call, files: FileText[], model: Model, facts: ModelFa
   const seen = facts.vision ? uploads.filter(([{ mime }]) => mime === 'image/jpeg') : [];
   const photos = new Map(seen.map(([{ id }, { pieces }]) => [id, Buffer.concat(pieces)]));
   const replyTokens = Math.min(REPLY_TOKENS, Math.floor(facts.context / 4));
-  const fixed = tokensIn(question.instruction + question.text) + photos.size * PHOTO_TOKENS + 50;
+  const fixed = tokensIn(question.instruction + question.text) + photos.size * PHOTO_TOKENS + 150;
   for (const share of SHARES_OF_ROOM) {
     const free = (facts.context - replyTokens - fixed) * share;
     if (free < 100) break;
@@ -98,6 +99,9 @@ async function begin(call: Call, files: FileText[], model: Model, facts: ModelFa
   throw new UserError(TOO_LONG);
 }
 
+/** Its last stretch has been written twice before. */
+const isLooping = (text: string) => text.length > LOOP_LENGTH && text.split(text.slice(-LOOP_LENGTH)).length > 3;
+
 async function write(call: Call, files: FileText[], model: Model, facts: ModelFacts): Promise<void> {
   const { question, emit } = call;
   const { sources, notes, outputs } = await begin(call, files, model, facts);
@@ -106,17 +110,21 @@ async function write(call: Call, files: FileText[], model: Model, facts: ModelFa
 
   const said = question.earlier.filter(({ role }) => role === 'user').map(({ text }) => text);
   const checker = new ReplyChecker(sources, [...said, question.text]);
-  let blank = true;
+  let written = '';
   for await (const output of outputs) {
     if ('text' in output) {
-      blank &&= output.text.trim() === '';
+      written += output.text;
       const text = checker.push(output.text);
       if (text) emit({ type: 'text', text });
+      if (isLooping(written)) {
+        emit({ type: 'note', text: 'The model began to repeat itself and was stopped.' });
+        break;
+      }
     } else if ('fractionRead' in output) {
       emit({ type: 'status', text: `The model is reading: ${Math.round(output.fractionRead * 100)}%` });
     } else emit({ type: 'note', text: 'The reply reached its length limit and is cut short.' });
   }
-  if (blank) throw new UserError('The language model gave an empty reply. Try again.');
+  if (!written.trim()) throw new UserError('The language model gave an empty reply. Try again.');
   emit({ type: 'text', text: checker.end() });
   for (const text of checker.notes()) emit({ type: 'note', text });
 }

@@ -89,7 +89,7 @@ export class Model {
   /** Resolves once the runtime has accepted the prompt. */
   async start(facts: ModelFacts, messages: ChatCompletionMessageParam[], maxTokens: number, signal: AbortSignal) {
     // Reading a long prompt can take a CPU minutes. Its progress keeps the app from timing out.
-    const extras = facts.isLlamaServer && { return_progress: true, dry_multiplier: 0.8, dry_allowed_length: 24 };
+    const extras = facts.isLlamaServer && { return_progress: true };
     const body = {
       model: facts.name,
       messages,

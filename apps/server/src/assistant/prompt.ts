@@ -21,7 +21,10 @@ export function buildPrompt(
   sources: readonly Source[],
   photos: ReadonlyMap<string, Buffer>,
 ): ChatCompletionMessageParam[] {
-  const request = sources.length > 0 ? `Sources:\n\n${sources.map(quoted).join('\n\n')}\n\nRequest: ${text}` : text;
+  // The instruction's last paragraph is the task. After pages of sources, a small model has forgotten it.
+  const task = instruction.split('\n\n').at(-1);
+  const request =
+    sources.length > 0 ? `Sources:\n\n${sources.map(quoted).join('\n\n')}\n\nRequest: ${text}\n\n${task}` : text;
   const pictures = sources.flatMap(({ id }, at) => {
     const jpeg = photos.get(id);
     if (!jpeg) return [];

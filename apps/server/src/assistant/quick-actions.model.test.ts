@@ -33,6 +33,9 @@ const llamaPid = () => childOf(childOf(process.pid, server.data), 'ctx-size');
 
 beforeAll(async () => {
   process.env.LLAMA_ARG_THREADS ??= '2';
+  // Threads that spin while they wait crawl on a busy machine.
+  process.env.OMP_WAIT_POLICY ??= 'passive';
+  process.env.KMP_BLOCKTIME ??= '0';
   server = await startServer({ args: ['--model', await fetchModel(MODEL), '--model-context', '2048'] });
   user = await clientsOf({ url: server.url, enrolmentCode: server.printedAddress.split('code=')[1] }).signUp('Dana');
   assistant = assistantOf(user);

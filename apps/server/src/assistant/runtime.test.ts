@@ -84,6 +84,12 @@ test.each([
   await expect((await setUp([answer])).ask(WELLS)).rejects.toThrow(message);
 });
 
+test('a model that repeats itself is stopped', async () => {
+  const { ask, runtime } = await setUp([stallsAfter('The well is deep and the water in it is clean [1].\n'.repeat(9))]);
+  expect((await ask(WELLS)).notes).toEqual(['The model began to repeat itself and was stopped.']);
+  await runtime.requests[0].closed;
+});
+
 test('a 429 is retried once', async () => {
   const busy = fails(429, { message: 'Slow down' });
   const { ask, runtime } = await setUp([busy, says('Five hundred [1].'), busy]);

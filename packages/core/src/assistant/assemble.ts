@@ -30,11 +30,11 @@ function recordEntry({ text }: Source, citation: string): string {
   return [`- ${first} ${citation}`, ...rest.map((line) => `  - ${line}`)].join('\n');
 }
 
-/** Not a heading, a line of the contents or a row of a table. */
-const isSentence = ({ text }: Piece) => /^.{30,600}[.!?؟]["”)]?\s*$/s.test(text) && !text.includes('....');
+/** Not a fragment, a heading, a line of the contents or a row of a table. */
+const isSentence = ({ text }: Piece) => /^[^a-z].{30,600}[.!?؟]["”)]?\s*$/s.test(text) && !text.includes('....');
 
 function bestSentences(file: FileText, request: string): { best: Piece[]; whole: boolean } {
-  const all = piecesOf(pagesOf(file), sentencesOf);
+  const all = piecesOf(pagesOf(file), sentencesOf).filter(({ text }) => text.trim());
   if (all.length <= SENTENCES_PER_FILE) return { best: all, whole: true };
   const sentences = all.filter(isSentence);
   const ranked = mostRelevant(sentences.length > 0 ? sentences : all, request);

@@ -35,8 +35,7 @@ const REQUEST_WORDS =
 /** Errs high for English. Other scripts cost about a token a letter. */
 export const tokensIn = (text: string) => Math.ceil(text.length / 3.5 + text.replace(/[\n -~]+/g, '').length);
 
-export const sentencesOf = (text: string) =>
-  text.split(/(?<=[.!?؟]["”)]?\s)(?=[^a-z])|(?<=\n)/u).filter((sentence) => sentence.trim());
+export const sentencesOf = (text: string) => text.split(/(?<=[.!?؟]["”)]?\s)(?=[^a-z])|(?<=\n)/u);
 
 export function pagesOf({ id, name, pages, photo }: FileText): Source[] {
   if (photo) return [{ kind: 'photo', id, title: name, text: pages.join('') }];
@@ -46,7 +45,9 @@ export function pagesOf({ id, name, pages, photo }: FileText): Source[] {
 }
 
 function stretchesOf(text: string): string[] {
-  const parts = sentencesOf(text).flatMap((sentence) => sentence.match(/[\s\S]{1,700}(?:\s|$)|[\s\S]{700}/g) ?? []);
+  const parts = sentencesOf(text).flatMap(
+    (sentence) => sentence.match(/[\s\S]{0,700}\s|[\s\S]{1,700}$|[\s\S]{700}/g) ?? [],
+  );
   const stretches = [''];
   for (const part of parts) {
     if ((stretches.at(-1)?.length ?? 0) + part.length > PIECE_LENGTH + 1) stretches.push(part);

@@ -14,7 +14,7 @@ import { useAction } from '../../state/action';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { Chip, Chips } from '../../ui/Chip';
 import { Inline, Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
@@ -49,6 +49,8 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
   const [attaching, setAttaching] = useState(false);
   const [preview, setPreview] = useState<Question>();
   const { value } = draft;
+  // In a thread the replies need the room.
+  const Actions = thread ? Strip : Chips;
   // A paragraph of an order is never drafted from nothing.
   const empty = requestOf(value) === '' || (target !== null && !thread && !hasAttachments(value));
 
@@ -85,7 +87,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
       <Banner tone="danger" text={error} />
       <AccessNotice access={access} />
       {!target && (
-        <Strip>
+        <Actions>
           {(Object.keys(ACTIONS) as Action[]).map((action) => (
             <Chip
               key={action}
@@ -95,7 +97,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
               onPress={() => draft.change(choose(action))}
             />
           ))}
-        </Strip>
+        </Actions>
       )}
       <ScrollView style={styles.attached} contentContainerStyle={styles.wrapped} keyboardShouldPersistTaps="handled">
         <AttachedChips draft={draft} run={run} />
@@ -156,7 +158,7 @@ function Strip({ children }: PropsWithChildren) {
 
 // Both are capped, so that the composer never pushes Send under the keyboard.
 const styles = StyleSheet.create({
-  attached: { maxHeight: 120, flexGrow: 0 },
+  attached: { maxHeight: 164, flexGrow: 0 },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   longText: { minHeight: 140, maxHeight: 140 },
 });

@@ -9,6 +9,7 @@ import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, Prose, Rows, Section } from '../../ui/Card';
+import { Scroll } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -25,9 +26,11 @@ export function useOpenSource() {
   return {
     open: (source: Source) => (source.kind === 'passage' || isRecord(source) ? go.record(source) : setShown(source)),
     sheet: shown && (
-      <Sheet title={shown.title} onClose={() => setShown(undefined)}>
-        {shown.kind === 'photo' && <SealedPhoto id={shown.id} name={shown.title} />}
-        <Prose title="The text that was used" text={shown.text} />
+      <Sheet fill title={shown.title} onClose={() => setShown(undefined)}>
+        <Scroll>
+          {shown.kind === 'photo' && <SealedPhoto id={shown.id} name={shown.title} />}
+          <Prose title="The text that was used" text={shown.text} />
+        </Scroll>
       </Sheet>
     ),
   };
@@ -50,35 +53,38 @@ export function Preview({ question, onClose }: { question: Question; onClose(): 
   const { text, files, sources, earlier, instruction } = question;
   return (
     <Sheet
+      fill
       title="What will be sent"
       onClose={onClose}
       footer={<Button kind="primary" label="Done" onPress={onClose} />}
     >
-      <Prose title="Your message" text={text} />
-      {files.length > 0 && (
-        <Section title="Files">
-          <Rows>
-            {files.map((file) => {
-              const photo = file.mime === 'image/jpeg';
-              const detail = `${fileSize(file)} · ${photo ? 'without its position, time or camera' : 'the whole file'}`;
-              return <Row key={file.id} icon={fileIcon(file)} title={file.name} detail={detail} />;
-            })}
-          </Rows>
-          {files.map(({ id, name, mime }) => mime === 'image/jpeg' && <SealedPhoto key={id} id={id} name={name} />)}
-        </Section>
-      )}
-      {sources.length > 0 && (
-        <Section title="Records and doctrine">
-          {sources.map((source) => (
-            <Card key={source.id}>
-              <Text variant="strong">{source.title}</Text>
-              <Text variant="small">{source.text}</Text>
-            </Card>
-          ))}
-        </Section>
-      )}
-      <Prose title="Earlier in this thread" text={earlier.map((message) => message.text).join('\n\n')} />
-      <Prose title="Instruction to the model" text={instruction} />
+      <Scroll>
+        <Prose title="Your message" text={text} />
+        {files.length > 0 && (
+          <Section title="Files">
+            <Rows>
+              {files.map((file) => {
+                const photo = file.mime === 'image/jpeg';
+                const detail = `${fileSize(file)} · ${photo ? 'without its position, time or camera' : 'the whole file'}`;
+                return <Row key={file.id} icon={fileIcon(file)} title={file.name} detail={detail} />;
+              })}
+            </Rows>
+            {files.map(({ id, name, mime }) => mime === 'image/jpeg' && <SealedPhoto key={id} id={id} name={name} />)}
+          </Section>
+        )}
+        {sources.length > 0 && (
+          <Section title="Records and doctrine">
+            {sources.map((source) => (
+              <Card key={source.id}>
+                <Text variant="strong">{source.title}</Text>
+                <Text variant="small">{source.text}</Text>
+              </Card>
+            ))}
+          </Section>
+        )}
+        <Prose title="Earlier in this thread" text={earlier.map((message) => message.text).join('\n\n')} />
+        <Prose title="Instruction to the model" text={instruction} />
+      </Scroll>
     </Sheet>
   );
 }
