@@ -88,7 +88,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
       <AccessNotice access={access} />
       {!target && (
         <Actions>
-          {(Object.keys(ACTIONS) as Action[]).map((action) => (
+          {(value.action ? [value.action] : (Object.keys(ACTIONS) as Action[])).map((action) => (
             <Chip
               key={action}
               role="checkbox"
