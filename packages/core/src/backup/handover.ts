@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { isKind, typeOf } from '../records/catalog';
+import type { Ref } from '../records/fields';
+import { entryTable } from '../store/entry';
+import type { Store } from '../store/store';
+import { Transaction } from '../store/transaction';
+import { admit } from '../sync/admit';
+import { type ImportSummary, readChanges } from '../sync/carry';
+import { pack, packed } from '../sync/columns';
+import { mergeInto, type Placed, versionsIn } from '../sync/parts';
+import { saveEntry } from '../sync/replica';
+import { covered, winner } from '../sync/version';
+import { damaged } from './container';
+import { gather } from './gather';
+import type { OnProgress, Parcel } from './parcel';
+import { receive } from './receive';
+
+/** A lead's review and the team's tombstones are the team's own business. */
+const staysBehind = ({ part }: Placed) => part === 'review' || part === 'presence';
+
+/** Keeps the version's id, so that a later handover of the same record is known to follow this one. */
+function ownedBy(userId: string, { part, version }: Placed): Placed {
+  const body = part === 'access' ? { ownerId: userId, assigneeId: null } : version.body;
+  return { part, version: { ...version, author: userId, body } };
+}
+
+/** The records as the user sees them: no losing edits, no accounts, and no kind that cannot be shared. */
+export function gatherHandover(store: Store, records: readonly Ref[], photos = true) {
+  const changes = records.flatMap(({ kind, id }) => {
+    const { parts, sample } = store.rows(entryTable(kind)).get(id) ?? {};
+    if (!parts?.main || sample || !isKind(kind) || !typeOf(kind).shareable) return [];
+    const shown = versionsIn(parts).filter((head) => head.version === winner(parts[head.part]) && !staysBehind(head));
+    return [{ kind, id, versions: shown.map((head) => ownedBy('handover', head)) }];
+  });
+  return gather(store, 'handover', pack(changes), photos);
+}
+
+/** Records arrive private and owned by the importer, with their ids. What the importer's team shares is left alone. */
+function mergeHandover(tx: Transaction, body: unknown): ImportSummary {
+  const parsed = v.safeParse(packed, body, { abortEarly: true });
+  if (!parsed.success) throw damaged();
+  const summary: ImportSummary = { added: [], updated: [], removed: [], unconfirmed: [], refused: [], unchanged: 0 };
+  for (const { kind, id, versions } of readChanges(parsed.output)) {
+    const record = { kind, id };
+    const entry = tx.read(entryTable(kind), id) ?? { parts: {} };
+    const closed = entry.shared || entry.sample || entry.purged || entry.tombstone;
+    const unknown = versions
+      .filter((head) => !closed && !staysBehind(head) && !covered(entry.parts[head.part], head.version))
+      .map((head) => ownedBy(tx.identity.userId, head));
+    const admitted = admit(record, entry.parts, unknown, {});
+    if (unknown.length === 0) summary.unchanged += 1;
+    else if (admitted.length < unknown.length) summary.refused.push(record);
+    else {
+      summary[entry.parts.main ? 'updated' : 'added'].push(record);
+      saveEntry(tx, record, { ...entry, parts: mergeInto(entry.parts, admitted) });
+    }
+  }
+  return summary;
+}
+
+/** The merge itself, in a transaction that is never committed. */
+export const previewHandover = (store: Store, parcel: Parcel) => mergeHandover(new Transaction(store), parcel.body);
+
+export const importHandover = (store: Store, parcel: Parcel, onProgress?: OnProgress) =>
+  receive(store, parcel, (tx) => mergeHandover(tx, parcel.body), onProgress);
