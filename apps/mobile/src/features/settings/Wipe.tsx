@@ -1,5 +1,7 @@
-import { KINDS, type Stored, typeOf } from '@ca/core/records/catalog';
+import { onlyHere } from '@ca/core/backup/status';
+import { KINDS, typeOf } from '@ca/core/records/catalog';
 import type { Store } from '@ca/core/store/store';
+import { outboxTable } from '@ca/core/sync/tables';
 import { pin } from '@ca/core/vault/credentials';
 import * as v from 'valibot';
 import { Screen } from '../../navigation/Screen';
@@ -11,19 +13,22 @@ import { Rows, Section } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useAccount } from '../account';
+import { BackupRow } from '../backup';
 import { PinField, WipeWordField, wipeWord } from '../lock';
 
-const onlyHere = (store: Store) =>
-  KINDS.map((kind) => {
-    const records: readonly Stored[] = store.list(kind);
-    return { kind, total: records.filter((record) => !record.shared && !record.sample).length };
+function lossesByKind(store: Store) {
+  const all = onlyHere(store);
+  return KINDS.map((kind) => {
+    const records = all.filter((record) => record.kind === kind);
+    return { kind, total: records.length, unsent: records.filter(({ unsent }) => unsent).length };
   }).filter(({ total }) => total > 0);
+}
 
 export function Wipe() {
   const { vault, wipe } = useDevice();
   const { auth } = useAccount();
   const form = useForm(v.object({ pin, word: wipeWord }), { pin: '', word: '' });
-  const losses = useQuery(KINDS, onlyHere);
+  const losses = useQuery([...KINDS, outboxTable], lossesByKind);
   const submit = () =>
     form.submit(async (typed) => {
       await vault.verifyPin(typed.pin);
@@ -43,12 +48,20 @@ export function Wipe() {
       {losses.length > 0 && (
         <Section title="Only on this device">
           <Rows>
-            {losses.map(({ kind, total }) => (
-              <Row key={kind} title={typeOf(kind).noun} aside={total.toLocaleString('en-US')} />
+            {losses.map(({ kind, total, unsent }) => (
+              <Row
+                key={kind}
+                title={typeOf(kind).noun}
+                detail={unsent > 0 ? `${unsent.toLocaleString('en-US')} shared but not yet sent` : undefined}
+                aside={total.toLocaleString('en-US')}
+              />
             ))}
           </Rows>
         </Section>
       )}
+      <Rows>
+        <BackupRow />
+      </Rows>
       <PinField label="PIN" {...form.field('pin')} />
       <WipeWordField {...form.field('word')} />
     </Screen>

@@ -1,0 +1,86 @@
+import type { Parcel } from '@ca/core/backup/parcel';
+import { formatDateTime } from '@ca/core/dates';
+import { isKind, typeOf } from '@ca/core/records/catalog';
+import type { Ref } from '@ca/core/records/fields';
+import type { ImportSummary } from '@ca/core/sync/carry';
+import { count, joinPresent } from '@ca/core/text';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import { Banner } from '../../ui/Banner';
+import { Rows, Section } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { iconOf } from '../records';
+
+const PURPOSES = {
+  backup: {
+    title: 'Backup',
+    effect: 'Of each record, the later version stands. Where both changed, the other is kept under Conflicts.',
+  },
+  team: {
+    title: 'Team file',
+    effect: 'Where two people changed the same record, the earlier edit is kept under Conflicts.',
+  },
+  handover: { title: 'Handover file', effect: 'These records arrive private, and you own them.' },
+};
+
+export function Origin({ parcel: { purpose, madeAt, madeBy, files } }: { parcel: Parcel }) {
+  const detail = joinPresent([formatDateTime(madeAt), madeBy, files.length > 0 && count(files.length, 'photo')]);
+  return (
+    <Rows>
+      <Row unclipped icon={FileLock} title={PURPOSES[purpose].title} detail={detail} />
+    </Rows>
+  );
+}
+
+function Changes({ title, records }: { title: string; records: readonly Ref[] }) {
+  const totals = new Map<string, number>();
+  for (const { kind } of records) {
+    const known = isKind(kind) ? kind : '';
+    totals.set(known, (totals.get(known) ?? 0) + 1);
+  }
+  if (totals.size === 0) return null;
+  return (
+    <Section title={title}>
+      <Rows>
+        {[...totals].map(([kind, total]) => (
+          <Row
+            key={kind}
+            icon={iconOf(kind)}
+            title={isKind(kind) ? typeOf(kind).noun : 'From a newer app'}
+            aside={total.toLocaleString('en-US')}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+function Summary({ added, updated, removed, unconfirmed, refused, unchanged }: ImportSummary) {
+  const waiting = `Only the owner or a lead can send ${count(unconfirmed.length, 'record')} to the server`;
+  return (
+    <>
+      <Changes title="New" records={added} />
+      <Changes title="Changed" records={updated} />
+      <Changes title="Removed" records={removed} />
+      <Changes title="Left out: not allowed, or not readable" records={refused} />
+      {unchanged > 0 && (
+        <Text ink="muted">{`${count(unchanged, 'record is', 'records are')} already up to date.`}</Text>
+      )}
+      {unconfirmed.length > 0 && <Banner text={`${waiting}. Until then you see “Unconfirmed”.`} />}
+      <Banner
+        tone="warning"
+        text="The file is not signed: anyone with its passphrase could have written it. Import only what you trust."
+      />
+    </>
+  );
+}
+
+export function Preview({ parcel, summary }: { parcel: Parcel; summary?: ImportSummary }) {
+  return (
+    <>
+      <Origin parcel={parcel} />
+      <Text>{PURPOSES[parcel.purpose].effect}</Text>
+      {summary && <Summary {...summary} />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export const loadParcels = () => import('./parcels');
+
+export type Parcels = Awaited<ReturnType<typeof loadParcels>>;

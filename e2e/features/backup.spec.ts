@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { strFromU8, unzipSync } from 'fflate';
+import { expect, PIN, test } from '../support/app';
+import { addContact, openSetting, sealFile } from '../support/backup';
+
+test('the open export needs the PIN', async ({ app }) => {
+  await addContact(app, 'Amina Yusuf');
+  await openSetting(app, 'Export everything');
+  await app.fill({ PIN: '0000' });
+  await app.tap('Export unencrypted');
+  await expect(app.text(/Wrong PIN/)).toBeVisible();
+  await app.fill({ PIN });
+  const files = unzipSync(readFileSync(await app.download('Export unencrypted')));
+  for (const name of ['records.json', 'contact.csv']) expect(strFromU8(files[name])).toContain('Amina Yusuf');
+});
+
+test('work with no other copy brings a reminder after three days, and a backup ends it', async ({ app }) => {
+  await addContact(app, 'Amina Yusuf');
+  await app.page.clock.install({ time: Date.now() + 4 * 86_400_000 });
+  await app.reload();
+  await expect(app.text('1 record exists only on this device')).toBeVisible();
+  await app.expectAccessible();
+  await app.tap('Back up');
+  await sealFile(app, 'Save backup');
+  await expect(app.text('only on this device')).toBeHidden();
+});
