@@ -8,6 +8,9 @@ import { Text } from '../../ui/Text';
 
 export const loadEngine = () => import('@ca/core/interchange/engine');
 
+/** Each step of the bar draws the whole screen again, which costs more than a slice of the work. */
+const REDRAW_MILLISECONDS = 400;
+
 /** Long work with progress. Starting new work, or leaving the screen, cancels what is running. */
 export function useJob() {
   const latest = useRef<AbortController>(undefined);
@@ -21,7 +24,12 @@ export function useJob() {
     const controller = new AbortController();
     latest.current = controller;
     const { signal } = controller;
-    const onProgress = (fraction: number) => signal.aborted || setRunning({ label, fraction });
+    let shownAt = -Infinity;
+    function onProgress(fraction: number) {
+      if (signal.aborted || performance.now() - shownAt < REDRAW_MILLISECONDS) return;
+      shownAt = performance.now();
+      setRunning({ label, fraction });
+    }
     setError(undefined);
     onProgress(0);
     try {
