@@ -3,6 +3,7 @@ import type { Transaction } from '../store/transaction';
 import { lastRank } from '../tasks/order';
 import { addFindings } from './findings';
 import { at, sampleId, sampleKit } from './kit';
+import { SAMPLE_AREA_ID } from './map';
 
 const ids = (...names: string[]) => names.map(sampleId);
 
@@ -104,6 +105,7 @@ export function addDeployment(tx: Transaction): void {
     teamMission:
       'Civil Affairs Team 1 conducts civil reconnaissance and engagement on Varna Island for the duration of the relief in order to match the task force’s effort to civil needs and prepare the handover to the district government.',
     zone: 'D',
+    areaId: SAMPLE_AREA_ID,
   });
   for (const [order, [name, text]] of Object.entries(OBJECTIVES).entries())
     add('objective', name, { missionId, text, order });

@@ -3,6 +3,7 @@ import { entryTable } from '../store/entry';
 import type { Transaction } from '../store/transaction';
 import { addAnnex } from './annex';
 import { addDeployment } from './deployment';
+import { addMapSample } from './map';
 import { addPromises } from './promises';
 import { addReadySample } from './ready';
 import { addSites } from './sites';
@@ -16,6 +17,7 @@ export function removeSample(tx: Transaction): void {
 /** Loads the fictional deployment, in place of whatever is left of an earlier one. */
 export function loadSample(tx: Transaction): void {
   removeSample(tx);
+  addMapSample(tx);
   addDeployment(tx);
   addPromises(tx);
   addSites(tx);

@@ -1,8 +1,5 @@
-import { formatMgrs } from '@ca/core/geo/mgrs';
-import { joinPresent } from '@ca/core/text';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
@@ -11,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { Stack } from '../../ui/Layout';
+import { PositionFact } from '../map';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, SyncBadge } from '../records';
 import { AssessmentsSection } from '../sites';
@@ -28,7 +26,7 @@ export function ContactDetail({ id }: { id: string }) {
               icon={Signature}
               text={contact.otherNames.length > 0 ? `Also written ${contact.otherNames.join(', ')}` : null}
             />
-            <Fact icon={MapPin} text={joinPresent([contact.place, contact.position && formatMgrs(contact.position)])} />
+            <PositionFact record={contact} place={contact.place} />
             <Fact icon={Phone} text={contact.phones.join(', ')} />
             <Fact icon={Mail} text={contact.email} />
             <Fact icon={Languages} text={contact.languages.join(', ')} />

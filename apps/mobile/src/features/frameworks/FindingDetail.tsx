@@ -1,11 +1,9 @@
 import { formatDate } from '@ca/core/dates';
-import { formatMgrs } from '@ca/core/geo/mgrs';
 import { refsTo } from '@ca/core/records/fields';
 import { ACCURACY, cellName, RELIABILITY } from '@ca/core/records/finding';
 import { joinPresent } from '@ca/core/text';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Scale from 'lucide-react-native/icons/scale';
 import { useGo } from '../../navigation/go';
 import { Card, Prose, Rows } from '../../ui/Card';
@@ -13,6 +11,7 @@ import { Fact } from '../../ui/Fact';
 import { Inline, Stack } from '../../ui/Layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { PositionFact } from '../map';
 import { Detail, LinksSection } from '../records';
 import { toParams } from './cell-params';
 import { FindingBadges } from './FindingBadges';
@@ -31,7 +30,7 @@ export function FindingDetail({ id }: { id: string }) {
           </Card>
           <Stack gap="s">
             <Fact icon={Calendar} text={`As of ${formatDate(finding.asOf)}`} />
-            <Fact icon={MapPin} text={joinPresent([finding.place, finding.position && formatMgrs(finding.position)])} />
+            <PositionFact record={finding} place={finding.place} />
             <Fact
               icon={Scale}
               text={joinPresent([

@@ -1,18 +1,15 @@
-import { formatMgrs } from '@ca/core/geo/mgrs';
 import { refsTo } from '@ca/core/records/fields';
 import { conditionOf } from '@ca/core/sites/reading';
 import { SITE_TYPES } from '@ca/core/sites/templates';
-import { joinPresent } from '@ca/core/text';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useGo } from '../../navigation/go';
 import { useSelect } from '../../state/store';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
-import { Fact } from '../../ui/Fact';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { PositionFact } from '../map';
 import { Detail, LinksSection, SyncBadge } from '../records';
 import { AssessmentsSection, ConditionBadge } from './AssessmentRow';
 
@@ -40,7 +37,7 @@ export function SiteDetail({ id }: { id: string }) {
               <ConditionBadge condition={condition} />
               <SyncBadge record={site} />
             </Inline>
-            <Fact icon={MapPin} text={joinPresent([site.place, site.position && formatMgrs(site.position)])} />
+            <PositionFact record={site} place={site.place} />
           </Stack>
           <AssessmentsSection to={id} whenEmpty="Not assessed yet." />
           <LinksSection title="Contacts" links={refsTo('contact', ...site.contactIds)} />
