@@ -1,6 +1,6 @@
 import { type Kind, type Stored, summaryOf, titleOf } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
-import { entryTable } from '@ca/core/store/entry';
+import { entryTable, wasPurged } from '@ca/core/store/entry';
 import type { Store } from '@ca/core/store/store';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useGo, useIsOpen } from '../../navigation/go';
@@ -31,7 +31,7 @@ export function RecordRow({ record, ...row }: { record: Stored } & Partial<RowPr
 export function linkTitle(store: Store, link: Ref): string {
   const record = store.find(link);
   if (record && !record.deleted) return titleOf(record);
-  return store.rows(entryTable(link.kind)).has(link.id) ? 'Deleted' : 'Not shared';
+  return record || wasPurged(store.rows(entryTable(link.kind)).get(link.id)) ? 'Deleted' : 'Not shared';
 }
 
 /** The linked records' titles, joined with commas. */
