@@ -14,13 +14,15 @@ export type Edited<K extends Kind> = Input<K> & { shared: boolean };
 export interface Opened {
   id: string;
   base?: Parts;
+  /** The share switch then. One left untouched must not undo what another device has done since. */
+  shared?: boolean;
 }
 
 /** Creates the record, or updates it when `opened` is given. Returns its id. */
 export function saveRecord<K extends Kind>(tx: Transaction, kind: K, values: Edited<K>, opened?: Opened): string {
   if (!opened) return tx.create(kind, values, { shared: values.shared });
   tx.update(kind, opened.id, values, opened.base);
-  tx.setShared(kind, opened.id, values.shared);
+  if (values.shared !== opened.shared) tx.setShared(kind, opened.id, values.shared);
   return opened.id;
 }
 

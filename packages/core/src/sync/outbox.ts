@@ -1,9 +1,10 @@
 import type { Ref } from '../records/fields';
+import type { Actor } from '../records/permissions';
 import { entryTable, teamParts } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { type Offered, permittedAmong } from './admit';
-import { keyOf, uncovered } from './parts';
+import { keyOf, type Parts, uncovered } from './parts';
 import type { Change, Sent } from './protocol';
 import { weightOf } from './protocol';
 import { reconcile } from './replica';
@@ -19,15 +20,28 @@ interface Sorted {
   unconfirmed: Offered[];
 }
 
-function sort(store: Store, { kind, id, confirmed, settled }: Unsent): Sorted {
-  const unsent = uncovered(teamParts(store.rows(entryTable(kind)).get(id)), confirmed).map((head) => ({
+/** Rows and entries never change in place, so a save with thousands of records waiting sorts only its own again. */
+const sortedBefore = new WeakMap<Unsent, Actor & { parts: Parts; sorted: Sorted }>();
+
+function sort(store: Store, row: Unsent): Sorted {
+  const { userId, role } = store.identity;
+  const parts = teamParts(store.rows(entryTable(row.kind)).get(row.id));
+  const known = sortedBefore.get(row);
+  if (known?.parts === parts && known.userId === userId && known.role === role) return known.sorted;
+  const sorted = sortHeads({ userId, role }, parts, row);
+  sortedBefore.set(row, { userId, role, parts, sorted });
+  return sorted;
+}
+
+function sortHeads(me: Actor, parts: Parts, { confirmed, settled }: Unsent): Sorted {
+  const unsent = uncovered(parts, confirmed).map((head) => ({
     ...head,
     settled: settled.includes(idOf(head.version)),
   }));
-  const permitted = permittedAmong(confirmed, unsent, { carrier: store.identity });
+  const permitted = permittedAmong(confirmed, unsent, { carrier: me });
   const others = unsent.filter((head) => !permitted.includes(head));
   // A user's own edit goes even when it looks hopeless: the roster here may be stale, and only the server denies.
-  const own = others.filter((head) => head.version.author === store.identity.userId && !head.settled);
+  const own = others.filter((head) => head.version.author === me.userId && !head.settled);
   const unconfirmed = others.filter((head) => !own.includes(head));
   const held = unconfirmed.some(({ part }) => part === 'access' || part === 'presence');
   return { ready: held ? permitted : [...permitted, ...own], waiting: held ? own : [], unconfirmed };
