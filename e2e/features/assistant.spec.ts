@@ -88,3 +88,29 @@ test('a photo loses its position, and what cannot be attached says why', async (
   expect(bytes).toContain('JFIF');
   expect(bytes).not.toMatch(/Exif|GPS 8/);
 });
+
+test('Draft with AI writes a paragraph from the chosen records, once it is inserted', async ({ newDevice, server }) => {
+  server.answers.push(says('The pump house needs a motor [1].'));
+  const app = await assistantDevice(newDevice, server);
+  await app.tab('Engage');
+  await app.loadSample();
+  await app.tab('Plan', 'Documents');
+  await app.row('Annex K to OPORD').click();
+  await app.row('Structures').first().click();
+  await app.tap('Draft with AI');
+  await expect(app.button('Send')).toBeDisabled();
+  await app.tap('Choose records');
+  await app.row('Framework cells').click();
+  await app.page.getByRole('checkbox', { name: /^Infrastructure × Structures/ }).click();
+  await app.tap('Done');
+  await app.expectAccessible();
+  await sendFirst(app, 'Keep it short');
+  await app.tap('Insert into Annex K');
+  expect(JSON.stringify(server.requests[0].messages)).toMatch(/Write paragraph 1f\(2\) Structures.*East Pump Station/);
+  await app.tap('Insert');
+  await expect(app.text('Added to 1f(2) Structures')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.page.getByRole('textbox').filter({ visible: true }).first()).toHaveValue(
+    /\S\n\nThe pump house needs a motor\.$/,
+  );
+});

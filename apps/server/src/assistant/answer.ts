@@ -1,5 +1,5 @@
 import { assembleReply } from '@ca/core/assistant/assemble';
-import { ReplyChecker } from '@ca/core/assistant/check';
+import { ReplyChecker, withoutCitations } from '@ca/core/assistant/check';
 import type { Attachment, Question, ReplyEvent } from '@ca/core/assistant/protocol';
 import { type FileText, selectSources, tokensIn } from '@ca/core/assistant/select';
 import { UserError } from '@ca/core/errors';
@@ -116,7 +116,7 @@ async function write(call: Call, files: FileText[], model: Model, facts: ModelFa
       written += output.text;
       const text = checker.push(output.text);
       if (text) emit({ type: 'text', text });
-      if (isLooping(written)) {
+      if (isLooping(withoutCitations(written))) {
         emit({ type: 'note', text: 'The model began to repeat itself and was stopped.' });
         break;
       }
