@@ -1,3 +1,3 @@
-const { View } = require('react-native');
+const part = () => (props) => props.children ?? null;
 
-module.exports = { Map: View, Camera: () => null, GeoJSONSource: View, Layer: View };
+module.exports = { Map: part(), Camera: part(), GeoJSONSource: part(), Layer: part() };

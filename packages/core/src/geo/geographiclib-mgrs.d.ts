@@ -3,10 +3,16 @@ declare module 'geographiclib-mgrs' {
   const MGRS: {
     forward(position: [number, number], digits: number): string;
     toPoint(grid: string, centre: boolean): [number, number];
-    UTMUPS: {
-      forward(lat: number, lon: number, zone: number, strict: boolean): { x: number; y: number };
-      reverse(zone: number, north: boolean, x: number, y: number, strict: boolean): { lat: number; lon: number };
-    };
   };
   export default MGRS;
+}
+
+declare module 'geographiclib-mgrs/src/transverse-mercator.mjs' {
+  const TransverseMercator: {
+    UTM(): {
+      forward(meridian: number, lat: number, lon: number): { x: number; y: number };
+      reverse(meridian: number, x: number, y: number): { lat: number; lon: number };
+    };
+  };
+  export default TransverseMercator;
 }

@@ -1,5 +1,5 @@
 /// <reference path="../geo/geographiclib-mgrs.d.ts" />
-import MGRS from 'geographiclib-mgrs';
+import TransverseMercator from 'geographiclib-mgrs/src/transverse-mercator.mjs';
 import type { Feature, FeatureCollection } from 'geojson';
 import { type Bounds, contains, edges } from '../geo/measure';
 import { formatMgrs } from '../geo/mgrs';
@@ -9,7 +9,10 @@ import { metresPerPixel, type Viewport, visibleBounds, wrapped } from './viewpor
 
 const SQUARE = 100_000;
 const CLOSEST_LINES = 44;
-const SAMPLES = 6;
+
+// Set up once, where the library's own conversions do it at each call. It leaves out UTM's false easting and northing,
+// which are whole squares and so move no line.
+const UTM = TransverseMercator.UTM();
 
 /** The zones round Norway and Svalbard that are not six degrees wide, by the band's southern edge. */
 const IRREGULAR: Record<number, Record<number, [number, number] | null>> = {
@@ -69,21 +72,20 @@ function multiples(from: number, to: number, step: number): number[] {
   return Array.from({ length: Math.floor(to / step) - first + 1 }, (_, index) => (first + index) * step);
 }
 
-function linesOf({ zone, whole, shown }: Cell, step: number): Feature[] {
+function linesOf({ zone, shown }: Cell, step: number): Feature[] {
   const [west, south, east, north] = shown;
-  const northern = whole[1] >= 0;
   const meridian = zone * 6 - 183;
-  // On the equator itself a northing would be counted from the other hemisphere's origin.
-  const lats = northern ? [Math.abs(south), north] : [south, Math.min(north, -1e-9)];
   const lons = [west, east, Math.max(west, Math.min(east, meridian))];
-  const corners = lats.flatMap((lat) => lons.map((lon) => MGRS.UTMUPS.forward(lat, lon, zone, false)));
+  const corners = [south, north].flatMap((lat) => lons.map((lon) => UTM.forward(meridian, lat, lon)));
   const range = (values: number[]) => [Math.min(...values), Math.max(...values)] as const;
   const [xs, ys] = [range(corners.map(({ x }) => x)), range(corners.map(({ y }) => y))];
+  // Grid lines curve, but hardly over the short distances that a fine grid spans.
+  const pieces = step <= 1000 ? 2 : 6;
   const samples = ([from, to]: readonly [number, number]) =>
-    Array.from({ length: SAMPLES + 1 }, (_, index) => from + ((to - from) * index) / SAMPLES);
+    Array.from({ length: pieces + 1 }, (_, index) => from + ((to - from) * index) / pieces);
 
   function positionAt(x: number, y: number): Position {
-    const { lon, lat } = MGRS.UTMUPS.reverse(zone, northern, x, y, false);
+    const { lon, lat } = UTM.reverse(meridian, x, y);
     return [lon + Math.round((meridian - lon) / 360) * 360, lat];
   }
   function line(metres: number, points: Position[]) {
@@ -92,7 +94,7 @@ function linesOf({ zone, whole, shown }: Cell, step: number): Feature[] {
     const label =
       step === SQUARE
         ? ''
-        : String(metres % SQUARE)
+        : String(((metres % SQUARE) + SQUARE) % SQUARE)
             .padStart(5, '0')
             .slice(0, step < 1000 ? 3 : 2);
     return coordinates.length > 0
