@@ -64,6 +64,7 @@ test('file exchange: with no server a member’s work reaches the lead, who carr
 
   await receiveFile(lead, path);
   await expect(lead.find('heading', 'New')).toBeVisible();
+  await expect(lead.text('Amina Yusuf')).toBeVisible();
   await lead.expectAccessible();
   await lead.tap('Import');
   await expect(lead.text('1 record imported')).toBeVisible();

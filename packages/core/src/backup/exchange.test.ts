@@ -9,6 +9,7 @@ import { conflictsOf } from '../sync/conflicts';
 import { outboxOf } from '../sync/outbox';
 import { gatherBackup, restoreBackup } from './backup';
 import { gatherHandover, importHandover, previewHandover } from './handover';
+import { previewParcel } from './preview';
 import { gatherTeamFile, importTeamFile, previewTeamFile } from './team-file';
 
 const shared = true;
@@ -40,7 +41,10 @@ describe('a team file', () => {
     team.clock.advance(DAY);
     await addContact(ana, 'New', { shared });
     await ana.do((tx) => tx.setShared('contact', 'Withdrawn', false));
-    const { result } = await importTeamFile(ben.store, await teamFile(ana, { since: team.clock.now() }));
+    const file = await teamFile(ana, { since: team.clock.now() });
+    const { added, removed, titleFor } = previewParcel(ben.store, file);
+    expect([...added, ...removed].map(titleFor)).toEqual(['New', 'Withdrawn']);
+    const { result } = await importTeamFile(ben.store, file);
     expect(result).toMatchObject({ added: [{ id: 'New' }], removed: [{ id: 'Withdrawn' }], unchanged: 0 });
     expect(names(ben)).toEqual(['New', 'Old']);
   });

@@ -1,5 +1,5 @@
 import type { Parcel } from '@ca/core/backup/parcel';
-import type { ImportSummary } from '@ca/core/sync/carry';
+import type { ImportPreview } from '@ca/core/backup/preview';
 import { count, joinPresent } from '@ca/core/text';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useEffect, useState } from 'react';
@@ -30,7 +30,7 @@ function OpenFile({ title, text }: { title: string; text: string }) {
   const { run, busy, error } = useAction();
   const [file, setFile] = useState<PickedFile>();
   const [passphrase, setPassphrase] = useState('');
-  const [opened, setOpened] = useState<{ parcel: Parcel; summary?: ImportSummary }>();
+  const [opened, setOpened] = useState<{ parcel: Parcel; summary?: ImportPreview }>();
   const [progress, setProgress] = useState(0);
   const [outcome, setOutcome] = useState<Outcome>();
   useEffect(() => () => file?.release(), [file]);
@@ -48,10 +48,9 @@ function OpenFile({ title, text }: { title: string; text: string }) {
   }
 
   async function open(source: PickedFile) {
-    const { openParcel, previewHandover, previewTeamFile } = await loadParcels();
+    const { openParcel, previewParcel } = await loadParcels();
     const parcel = await openParcel(source, passphrase);
-    const preview = { backup: undefined, team: previewTeamFile, handover: previewHandover }[parcel.purpose];
-    setOpened({ parcel, summary: preview?.(store, parcel) });
+    setOpened({ parcel, summary: parcel.purpose === 'backup' ? undefined : previewParcel(store, parcel) });
   }
 
   async function merge(parcel: Parcel) {
@@ -102,6 +101,8 @@ function OpenFile({ title, text }: { title: string; text: string }) {
         </Rows>
         <PasswordField
           autoFocus
+          autoComplete="off"
+          importantForAutofill="no"
           label="Passphrase"
           hint="The one chosen when the file was made."
           value={passphrase}

@@ -1,8 +1,8 @@
 import type { Parcel } from '@ca/core/backup/parcel';
+import type { ImportPreview } from '@ca/core/backup/preview';
 import { formatDateTime } from '@ca/core/dates';
 import { isKind, typeOf } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
-import type { ImportSummary } from '@ca/core/sync/carry';
 import { count, joinPresent } from '@ca/core/text';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { Banner } from '../../ui/Banner';
@@ -32,22 +32,27 @@ export function Origin({ parcel: { purpose, madeAt, madeBy, files } }: { parcel:
   );
 }
 
-function Changes({ title, records }: { title: string; records: readonly Ref[] }) {
-  const totals = new Map<string, number>();
-  for (const { kind } of records) {
-    const known = isKind(kind) ? kind : '';
-    totals.set(known, (totals.get(known) ?? 0) + 1);
+const NAMED = 5;
+
+function Changes({ title, records, titleFor }: { title: string; records: Ref[] } & Pick<ImportPreview, 'titleFor'>) {
+  const byKind = new Map<string, Ref[]>();
+  for (const record of records) {
+    const kind = isKind(record.kind) ? record.kind : '';
+    if (!byKind.get(kind)?.push(record)) byKind.set(kind, [record]);
   }
-  if (totals.size === 0) return null;
+  if (byKind.size === 0) return null;
+  const named = (group: Ref[]) =>
+    joinPresent([...group.slice(0, NAMED).map(titleFor), group.length > NAMED && 'and others'], '; ');
   return (
     <Section title={title}>
       <Rows>
-        {[...totals].map(([kind, total]) => (
+        {[...byKind].map(([kind, group]) => (
           <Row
             key={kind}
             icon={iconOf(kind)}
             title={isKind(kind) ? typeOf(kind).noun : 'From a newer app'}
-            aside={total.toLocaleString('en-US')}
+            detail={named(group)}
+            aside={group.length.toLocaleString('en-US')}
           />
         ))}
       </Rows>
@@ -55,14 +60,14 @@ function Changes({ title, records }: { title: string; records: readonly Ref[] })
   );
 }
 
-function Summary({ added, updated, removed, unconfirmed, refused, unchanged }: ImportSummary) {
+function Summary({ added, updated, removed, unconfirmed, refused, unchanged, titleFor }: ImportPreview) {
   const waiting = `Only the owner or a lead can send ${count(unconfirmed.length, 'record')} to the server`;
   return (
     <>
-      <Changes title="New" records={added} />
-      <Changes title="Changed" records={updated} />
-      <Changes title="Removed" records={removed} />
-      <Changes title="Left out: not allowed, or not readable" records={refused} />
+      <Changes titleFor={titleFor} title="New" records={added} />
+      <Changes titleFor={titleFor} title="Changed" records={updated} />
+      <Changes titleFor={titleFor} title="Removed" records={removed} />
+      <Changes titleFor={titleFor} title="Left out: not allowed, or not readable" records={refused} />
       {unchanged > 0 && (
         <Text ink="muted">{`${count(unchanged, 'record is', 'records are')} already up to date.`}</Text>
       )}
@@ -75,7 +80,7 @@ function Summary({ added, updated, removed, unconfirmed, refused, unchanged }: I
   );
 }
 
-export function Preview({ parcel, summary }: { parcel: Parcel; summary?: ImportSummary }) {
+export function Preview({ parcel, summary }: { parcel: Parcel; summary?: ImportPreview }) {
   return (
     <>
       <Origin parcel={parcel} />

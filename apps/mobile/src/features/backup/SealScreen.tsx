@@ -27,6 +27,9 @@ const schema = v.pipe(
   ),
 );
 
+/** A passphrase that only this phone's password manager knew would be lost with the phone. */
+const NO_AUTOFILL = { autoComplete: 'off', importantForAutofill: 'no' } as const;
+
 interface Props extends PropsWithChildren {
   title: string;
   action: string;
@@ -64,8 +67,13 @@ export function SealScreen({ title, action, advice, disabled, gather, onSaved, c
       footer={<Button kind="primary" label={action} busy={form.busy} disabled={disabled} onPress={submit} />}
     >
       {children}
-      <PasswordField isNew label="Passphrase" hint={`15 characters or more. ${advice}`} {...form.field('passphrase')} />
-      <PasswordField isNew label="Repeat passphrase" hint={undefined} {...form.field('repeat')} />
+      <PasswordField
+        {...NO_AUTOFILL}
+        label="Passphrase"
+        hint={`15 characters or more. ${advice}`}
+        {...form.field('passphrase')}
+      />
+      <PasswordField {...NO_AUTOFILL} label="Repeat passphrase" {...form.field('repeat')} />
       <PinField label="PIN" {...form.field('pin')} onSubmitEditing={disabled ? undefined : submit} />
       {form.busy && <ProgressBar label="Writing the file" fraction={progress} />}
     </Screen>
