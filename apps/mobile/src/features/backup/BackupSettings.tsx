@@ -1,5 +1,4 @@
-import { backupTimes, LAST_BACKUP, notBackedUp, putOffReminder, reminderDue } from '@ca/core/backup/status';
-import { HOUR, SECOND } from '@ca/core/clock';
+import { backupTimes, LAST_BACKUP, notBackedUp } from '@ca/core/backup/status';
 import { formatDateTime, plainDate } from '@ca/core/dates';
 import { KINDS } from '@ca/core/records/catalog';
 import { outboxTable, teamIn } from '@ca/core/sync/tables';
@@ -10,18 +9,12 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Users from 'lucide-react-native/icons/users';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { saveFile } from '../../platform/files';
-import { useCommit } from '../../state/action';
 import { useDevice } from '../../state/device';
 import { useQuery, useRow, useSelect, useStore } from '../../state/store';
-import { Banner } from '../../ui/Banner';
-import { IconButton } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { Inline } from '../../ui/Layout';
 import { Row } from '../../ui/Row';
 import { PinSheet } from '../lock';
 import { loadParcels } from './load';
@@ -79,35 +72,5 @@ export function BackupSettings() {
       </Section>
       {exporting && <PinSheet action="Export unencrypted" onPin={exportAll} onClose={() => setExporting(false)} />}
     </>
-  );
-}
-
-/** Counting reads every table, so it waits until the first screen is up and does not follow each save. */
-export function BackupReminder() {
-  const go = useGo();
-  const store = useStore();
-  const commit = useCommit();
-  const revision = useSelect((of) => of.revision(backupTimes));
-  const [due, setDue] = useState<{ records: number; revision: number }>();
-  useEffect(() => {
-    const check = () => setDue({ records: reminderDue(store), revision });
-    const [soon, hourly] = [setTimeout(check, 5 * SECOND), setInterval(check, HOUR)];
-    return () => {
-      clearTimeout(soon);
-      clearInterval(hourly);
-    };
-  }, [store, revision]);
-  if (!due?.records || due.revision !== revision) return null;
-  return (
-    <Inline gap="none">
-      <View style={{ flex: 1 }}>
-        <Banner
-          tone="warning"
-          text={`${count(due.records, 'record exists', 'records exist')} only on this device.`}
-          action={{ label: 'Back up', onPress: () => go.to('backup') }}
-        />
-      </View>
-      <IconButton label="Remind me in three days" icon={X} onPress={() => commit(putOffReminder)} />
-    </Inline>
   );
 }

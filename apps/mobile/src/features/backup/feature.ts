@@ -1,9 +1,10 @@
 import type { Feature } from '../../navigation/feature';
-import { BackupReminder, BackupSettings } from './BackupSettings';
+import { BackupSettings } from './BackupSettings';
 import { MakeBackup } from './MakeBackup';
 import { MakeHandover } from './MakeHandover';
 import { MakeTeamFile } from './MakeTeamFile';
 import { ReceiveFile, Restore } from './OpenFile';
+import { Reminder, ReminderProvider } from './Reminder';
 
 declare module '../../navigation/feature' {
   interface Screens {
@@ -25,7 +26,8 @@ export const backup: Feature = {
     handoverFile: { path: 'settings/handover-file', component: MakeHandover, pane },
     receiveFile: { path: 'settings/open-file', component: ReceiveFile, pane },
   },
-  Notice: BackupReminder,
+  Provider: ReminderProvider,
+  Notice: Reminder,
   Settings: BackupSettings,
   start: { label: 'Restore a backup', screen: 'restore' },
 };
