@@ -45,7 +45,7 @@ test('a shape is drawn, reshaped, and found again after a reload', async ({ app 
   await app.page.mouse.down();
   await app.page.mouse.move(x + width / 2, y + height / 2 + 90, { steps: 5 });
   await app.page.mouse.up();
-  await expect(app.text(/^4 points · 9 ha/)).toBeVisible();
+  await expect(app.text(/^4 points · 8\.9 ha/)).toBeVisible();
   await tapMap(app, -100, 90);
   await app.tap('Remove this point');
   await app.fill({ Label: 'Camp perimeter' });

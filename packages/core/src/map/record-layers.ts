@@ -57,7 +57,13 @@ export function recordLayers(palette: Palette): Layer[] {
       id: 'shape-labels',
       source: 'shapes',
       type: 'symbol',
-      layout: { ...LABEL, 'text-size': 13, 'symbol-placement': 'line', 'symbol-spacing': 400, 'text-offset': [0, 0.9] },
+      filter: is('Point'),
+      layout: {
+        ...LABEL,
+        'text-size': 13,
+        'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
+        'text-radial-offset': 0.5,
+      },
       paint: inkOf(palette.text, palette),
     },
     {

@@ -20,11 +20,14 @@ export const labelOf = (title: string) =>
 /** A shape as the map draws it. One with too few points yet is drawn as far as it goes. */
 export function shapeFeatures({ shape, coords, holes }: Shape, colour: string, title = ''): Feature[] {
   if (shape === 'point' || coords.length < 2) return [];
-  const properties = { colour, label: labelOf(title) };
+  const line = unwrap(coords);
+  // Halfway along the first edge. Text set along the outline is dropped wherever that is short or bends.
+  const [[x0, y0], [x1, y1]] = line as [Position, Position];
+  const label = title ? [point([(x0 + x1) / 2, (y0 + y1) / 2], { label: labelOf(title) })] : [];
   if (shape === 'line' || coords.length < 3)
-    return [feature({ type: 'LineString', coordinates: unwrap(coords) }, properties)];
+    return [feature({ type: 'LineString', coordinates: line }, { colour }), ...label];
   const rings = [coords, ...holes].map((ring) => unwrap([...ring, ...ring.slice(0, 1)]));
-  return [feature({ type: 'Polygon', coordinates: rings }, properties)];
+  return [feature({ type: 'Polygon', coordinates: rings }, { colour }), ...label];
 }
 
 /** A shape being edited, with a dot on each of the given corners. */
