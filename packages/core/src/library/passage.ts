@@ -30,3 +30,5 @@ export function citation({ pub, para, summary }: Pick<Passage, 'pub' | 'para' | 
 export const passageId = (publicationId: string, place: number | string) => `${publicationId}.${place}`;
 
 export const publicationIdOf = (id: string) => id.slice(0, id.lastIndexOf('.'));
+
+export const PRIMER_ID = 'primer';

@@ -52,7 +52,7 @@ export function* buildIndex<Item extends Searchable>(items: readonly Item[]): St
     add(ownHeading(heading), start, UPPER_HEADINGS - 8);
     add(heading.split(HEADING_SEPARATOR).slice(0, -1).join(' '), start + UPPER_HEADINGS, TEXT - UPPER_HEADINGS - 8);
     index.lengths.push(add(text, start + TEXT, SPAN - TEXT - 8));
-    index.acronyms.push(...acronymsIn(text));
+    index.acronyms.push(...acronymsIn(ownHeading(heading)), ...acronymsIn(text));
   }
   return index;
 }

@@ -1,0 +1,69 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from '../support/app';
+import { createTeam, LEAD, signIn } from '../support/team';
+
+const SOP = `# Unit SOP
+
+## Ferries
+
+1-1. A ferry inspection covers the ramp, the winch and the life jackets before any relief cargo is loaded.
+
+1-2. The harbour master signs the manifest.
+`;
+
+test('offline, the primer answers by acronym, a PDF is added and searched, and nonsense finds nothing', async ({
+  app,
+}) => {
+  const printed = await app.page.context().newPage();
+  await printed.setContent(
+    '<h1>Wells</h1><p>Chlorinate a flooded well with bleach and leave it overnight before anyone drinks from it.</p>',
+  );
+  const pdf = { name: 'Wells.pdf', mimeType: 'application/pdf', buffer: await printed.pdf() };
+  await printed.close();
+  await app.goOffline();
+  await app.tab('Assistant');
+  await app.row('Library').click();
+  await app.fill({ 'Search the library': 'what is a CMOC' });
+  await app
+    .row(/civil-military operations center/i)
+    .first()
+    .click();
+  await expect(app.text(/^A summary of FM 3-57/)).toBeVisible();
+  await app.expectAccessible();
+  await app.tap('Back');
+
+  await app.tap('Publications');
+  await app.upload('Add a publication', pdf);
+  await expect(app.text(/Wells.* added/)).toBeVisible();
+  await app.expectAccessible();
+  await app.tap('Back');
+  await app.fill({ 'Search the library': 'chlorinating flooded wells' });
+  await expect(app.row('leave it overnight')).toBeVisible();
+  await app.fill({ 'Search the library': 'sourdough croissant recipe' });
+  await expect(app.text('Nothing in the library fits')).toBeVisible();
+});
+
+test('a publication that the operator offers is downloaded, cited by paragraph, and removed', async ({
+  newDevice,
+  server,
+}) => {
+  mkdirSync(join(server.data, 'publications'), { recursive: true });
+  writeFileSync(join(server.data, 'publications', 'Unit SOP.md'), SOP);
+  await createTeam(server, [LEAD]);
+  const app = await signIn(await newDevice(), server, LEAD);
+  await app.tab('Assistant');
+  await app.row('Library').click();
+  await app.tap('Publications');
+  await app.tap('See what the server offers');
+  await app.tap('Download Unit SOP.md');
+  await expect(app.text('Unit SOP added')).toBeVisible();
+  await app.tap('Back');
+  await app.fill({ 'Search the library': 'ferry inspecton' });
+  await expect(app.row('covers the ramp')).toContainText('1-1');
+  await app.tap('Publications');
+  await app.tap('Remove Unit SOP');
+  await app.tap('Remove');
+  await app.tap('Back');
+  await expect(app.row('covers the ramp')).toBeHidden();
+});
