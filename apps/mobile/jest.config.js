@@ -7,7 +7,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/real-time.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: {
-    '\\.(ttf|pmtiles|pbf)$': '<rootDir>/test/asset.js',
+    '\\.(ttf|pmtiles|pbf|zip)$': '<rootDir>/test/asset.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { configFile: `${__dirname}/babel.config.js`, caller: { name: 'metro', bundler: 'metro', platform } },

@@ -6,8 +6,8 @@ import { citation, type Passage } from '@ca/core/library/passage';
 import { PRIMER } from '@ca/core/library/primer/primer';
 import { type PdfReader, passagesOf, readPublication } from '@ca/core/library/reading';
 import { LibrarySearch } from '@ca/core/library/search';
-import { runAtOnce } from '@ca/core/library/steps';
 import { buildIndex } from '@ca/core/library/text-index';
+import { runAtOnce } from '@ca/core/steps';
 import { joinPresent } from '@ca/core/text';
 
 const readPdf: PdfReader = async function* (bytes) {

@@ -63,7 +63,7 @@ export function saveDetails(tx: Transaction, { marking, shared, ...typed }: Deta
   const annex = v.parse(annexDetails, typed);
   const documentId = opened ? draftDocument(tx, opened.id).id : createAnnex(tx, annex, { shared });
   tx.update('document', documentId, { annex, marking, title: annexTitle(annex) }, opened?.base);
-  tx.setShared('document', documentId, shared);
+  if (shared !== opened?.shared) tx.setShared('document', documentId, shared);
   return documentId;
 }
 
@@ -94,6 +94,6 @@ export function saveTitled(tx: Transaction, { title, marking, shared, ...typed }
     sections[key] = edited(sectionIn(base, key), { heading, body, order });
   }
   tx.update('document', documentId, { title, marking, sections }, base);
-  tx.setShared('document', documentId, shared);
+  if (shared !== opened?.shared) tx.setShared('document', documentId, shared);
   return documentId;
 }

@@ -1,5 +1,5 @@
 import { UserError } from '../errors';
-import { runAtOnce } from '../library/steps';
+import { runAtOnce } from '../steps';
 import { count, joinPresent } from '../text';
 import type { Item } from './item';
 import type { Format } from './outputs';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { distance } from '../geo/measure';
-import { runAtOnce } from '../library/steps';
+import { runAtOnce } from '../steps';
 import { itemsOf, readSource } from './read';
 
 const folder = join(process.env.CA_PLANNER_CORPUS ?? '', 'files');

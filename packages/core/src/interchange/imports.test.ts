@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
-import { runAtOnce } from '../library/steps';
+import { runAtOnce } from '../steps';
 import { pastImports, runImport, undoImport } from './imports';
 import { exportItems, LAYERS } from './layers';
 import { planImport } from './plan';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { stopIfCancelled, type Watch } from '../library/steps';
 import { type Input, KINDS, type Stored } from '../records/catalog';
 import { oneOf } from '../records/fields';
+import { stopIfCancelled, type Watch } from '../steps';
 import type { Store } from '../store/store';
 import { declareTable } from '../store/table';
 import type { Transaction } from '../store/transaction';

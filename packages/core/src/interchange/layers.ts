@@ -1,6 +1,6 @@
-import type { Steps } from '../library/steps';
 import { KINDS, type Kind, positionOf, type Stored, summaryOf, titleOf, typeOf } from '../records/catalog';
 import { SITE_TYPES } from '../sites/templates';
+import type { Steps } from '../steps';
 import type { Store } from '../store/store';
 import { joinPresent, words } from '../text';
 import { importTable } from './imports';

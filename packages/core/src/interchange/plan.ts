@@ -1,8 +1,8 @@
 import { v5 as namedUuid } from 'uuid';
 import * as v from 'valibot';
 import { UserError } from '../errors';
-import { type Steps, stretch } from '../library/steps';
 import { type Input, type Kind, typeOf, type Values } from '../records/catalog';
+import { type Steps, stretch } from '../steps';
 import type { Store } from '../store/store';
 import { importTable, type NewRecord } from './imports';
 import type { Item } from './item';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { UserError } from '../errors';
-import { runAtOnce } from '../library/steps';
+import { runAtOnce } from '../steps';
 import { itemsOf, readSource } from './read';
 
 const utf8 = (text) => new TextEncoder().encode(text);

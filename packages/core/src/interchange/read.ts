@@ -1,6 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { UserError } from '../errors';
-import { runInSlices, type Steps, stretch, type Watch } from '../library/steps';
+import { runInSlices, type Steps, stretch, type Watch } from '../steps';
 import { COLUMNS, type ColumnKey } from './columns';
 import { readEvent } from './formats/cot';
 import { readGeoJson } from './formats/geojson';

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
-import { runAtOnce } from '../library/steps';
+import { runAtOnce } from '../steps';
 import { itemsOf, readSource } from './read';
 import { WRITERS } from './write';
 

@@ -1,4 +1,4 @@
-import type { Steps } from '../library/steps';
+import type { Steps } from '../steps';
 import { writeDataPackage } from './formats/cot';
 import { writeGeoJson } from './formats/geojson';
 import { writeKml } from './formats/kml';

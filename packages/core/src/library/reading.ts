@@ -1,8 +1,8 @@
 import { UserError } from '../errors';
+import { runInSlices, stopIfCancelled, type Watch } from '../steps';
 import { type Passage, passageId } from './passage';
 import type { PdfPage } from './pdf';
 import { type SplitPublication, splitPublication } from './split/split';
-import { runInSlices, stopIfCancelled, type Watch } from './steps';
 
 export interface PublicationFile {
   name: string;

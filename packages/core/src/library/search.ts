@@ -1,7 +1,7 @@
+import { runAtOnce } from '../steps';
 import type { Passage } from './passage';
 import { type Reading, readQuestion, type Wordings, wordingsOf } from './question';
 import { scoreItems, TUNING } from './scoring';
-import { runAtOnce } from './steps';
 import { buildIndex, type Searchable, type TextIndex } from './text-index';
 
 export interface Answer {

@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 import * as v from 'valibot';
 import { UserError } from '../errors';
+import { runInSlices, stopIfCancelled, type Watch } from '../steps';
 import type { Store } from '../store/store';
 import { fromUtf8, utf8 } from '../vault/sealing';
 import { type Passage, PRIMER_ID } from './passage';
@@ -8,7 +9,6 @@ import { PRIMER } from './primer/primer';
 import { type Publication, publicationFile, publicationTable } from './publications';
 import { type PdfReader, type PublicationFile, passagesOf, readPublication } from './reading';
 import { LibrarySearch } from './search';
-import { runInSlices, stopIfCancelled, type Watch } from './steps';
 import { buildIndex, type TextIndex } from './text-index';
 
 export { excerpt } from './excerpt';

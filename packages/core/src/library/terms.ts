@@ -11,8 +11,12 @@ const STOP_WORDS = new Set(
 
 const NOT_ASCII = /[^ -~\s–—’‘“”•›]/;
 
+/** Doctrine prints a staff section as S-9 or G-3, and people type S9 or G3. */
+const STAFF_SECTION = /\b([gjs])-(\d)\b/gi;
+
 /** The words that carry meaning. Plain English skips the folding of accents, which costs most of the time. */
-export function contentWords(text: string): string[] {
+export function contentWords(typed: string): string[] {
+  const text = typed.replace(STAFF_SECTION, '$1$2');
   const all = NOT_ASCII.test(text) ? words(text) : (text.toLowerCase().match(/[a-z\d]+/g) ?? []);
   return all.filter((word) => !STOP_WORDS.has(word));
 }

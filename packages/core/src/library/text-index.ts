@@ -1,6 +1,6 @@
+import type { Steps } from '../steps';
 import { type Acronym, acronymsIn } from './acronyms';
 import { HEADING_SEPARATOR, ownHeading } from './passage';
-import type { Steps } from './steps';
 import { contentWords, stem } from './terms';
 
 export interface Searchable {

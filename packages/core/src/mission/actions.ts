@@ -18,8 +18,7 @@ export const objectivesAsLines = (store: Store, missionId: string): ObjectiveLin
 /** Objectives are shared as their mission is. An emptied line goes to the trash; an untouched one is not written. */
 export function saveMission(tx: Transaction, values: Edited<'mission'> & ObjectiveLines, opened?: Opened): string {
   const missionId = saveRecord(tx, 'mission', values, opened);
-  const { shared } = values;
-  const sample = tx.get('mission', missionId)?.sample;
+  const { shared = false, sample } = tx.get('mission', missionId) ?? {};
   let order = tx.store.linkedTo('objective', missionId).at(-1)?.order ?? -1;
   for (const { id, was, text } of v.parse(objectiveLines, values).objectives) {
     const existing = id ? tx.get('objective', id) : undefined;
@@ -29,7 +28,7 @@ export function saveMission(tx: Transaction, values: Edited<'mission'> & Objecti
     }
     if (!text) tx.trash('objective', existing.id);
     else if (text !== was) tx.update('objective', existing.id, { text });
-    tx.setShared('objective', existing.id, shared);
+    if (shared !== opened?.shared) tx.setShared('objective', existing.id, shared);
   }
   return missionId;
 }

@@ -38,7 +38,7 @@ export function useDocumentEditor<Values extends { shared: boolean }>({
   const save = () =>
     form.submit(async (values) => {
       if (!(await mayShare(record, values.shared))) return;
-      const opened = record && { id: record.id, base: form.opened.base };
+      const opened = record && { id: record.id, base: form.opened.base, shared: form.opened.values.shared };
       const savedId = await form.commit((tx) => options.save(tx, values, opened));
       if (record) go.back();
       else go.replace('document', { id: savedId });

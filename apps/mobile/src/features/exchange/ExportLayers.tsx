@@ -1,8 +1,8 @@
 import { plainDate } from '@ca/core/dates';
 import { exportItems, LAYERS, layerName, onMap } from '@ca/core/interchange/layers';
 import { FORMATS, type Format } from '@ca/core/interchange/outputs';
-import { runInSlices } from '@ca/core/library/steps';
 import type { Kind } from '@ca/core/records/catalog';
+import { runInSlices } from '@ca/core/steps';
 import type { Store } from '@ca/core/store/store';
 import { count, fileName } from '@ca/core/text';
 import FileOutput from 'lucide-react-native/icons/file-output';

@@ -2,7 +2,7 @@ import { runImport } from '@ca/core/interchange/imports';
 import type { Planned } from '@ca/core/interchange/plan';
 import type { Source } from '@ca/core/interchange/read';
 import { TARGETS, type TargetKind } from '@ca/core/interchange/targets';
-import { runInSlices } from '@ca/core/library/steps';
+import { runInSlices } from '@ca/core/steps';
 import { count } from '@ca/core/text';
 import { useEffect, useMemo, useState } from 'react';
 import { Screen } from '../../navigation/Screen';

@@ -1,4 +1,4 @@
-import type { Watch } from '@ca/core/library/steps';
+import type { Watch } from '@ca/core/steps';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { messageOf } from '../../state/action';
 import { Button } from '../../ui/Button';

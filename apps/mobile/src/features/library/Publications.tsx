@@ -2,7 +2,7 @@ import type { ServerFile } from '@ca/core/accounts/schemas';
 import { downloadServerFile, listServerFiles } from '@ca/core/accounts/server-files';
 import { type Publication, publicationTable, removePublication } from '@ca/core/library/publications';
 import type { PublicationFile } from '@ca/core/library/reading';
-import type { Watch } from '@ca/core/library/steps';
+import type { Watch } from '@ca/core/steps';
 import type { Store } from '@ca/core/store/store';
 import { count, joinPresent } from '@ca/core/text';
 import BookOpen from 'lucide-react-native/icons/book-open';

@@ -71,7 +71,7 @@ export function useRecordEditor<K extends Kind, Extra extends Fields = Record<ne
       const following = await askWhatFollows(values);
       if (!following) return;
       // If the record has been purged or withdrawn meanwhile, the text is saved as a new one.
-      const opened = record && { id: record.id, base: form.opened.base };
+      const opened = record && { id: record.id, base: form.opened.base, shared: form.opened.values.shared };
       const savedId = await form.commit((tx) => {
         for (const other of following) tx.setShared(other.kind, other.id, values.shared);
         return options.save ? options.save(tx, values, opened) : saveRecord(tx, kind, values, opened);

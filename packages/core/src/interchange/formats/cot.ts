@@ -3,8 +3,8 @@ import { zipSync } from 'fflate';
 import { v5 as namedUuid } from 'uuid';
 import { DAY } from '../../clock';
 import { UserError } from '../../errors';
-import type { Steps } from '../../library/steps';
 import type { Position } from '../../records/fields';
+import type { Steps } from '../../steps';
 import { checkGeometry, decimal, type Geometry, type Item, notesOf, orSkip, pointAt, samePlace } from '../item';
 import { childOf, childrenOf, type Element, escapeXml, textOf, XML_HEAD } from './xml';
 

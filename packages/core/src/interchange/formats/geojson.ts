@@ -1,7 +1,7 @@
 import { UserError } from '../../errors';
 import { toMgrs } from '../../geo/mgrs';
-import type { Steps } from '../../library/steps';
 import type { Position } from '../../records/fields';
+import type { Steps } from '../../steps';
 import { closedRings, decimal, type Geometry, type Item, pointAt, skip, valueText } from '../item';
 import { LIMITS } from '../limits';
 

@@ -1,5 +1,5 @@
-import type { Steps } from '../../library/steps';
 import type { Position } from '../../records/fields';
+import type { Steps } from '../../steps';
 import { closedRings, decimal, type Geometry, type Item, notesOf, skip } from '../item';
 import { childOf, childrenOf, type Element, escapeXml, findAll, plainText, textOf, XML_HEAD } from './xml';
 

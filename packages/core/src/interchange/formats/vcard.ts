@@ -1,7 +1,7 @@
 import { ensureString } from 'ensure-string';
 import { UserError } from '../../errors';
 import { parsePosition } from '../../geo/position';
-import type { Steps } from '../../library/steps';
+import type { Steps } from '../../steps';
 import { joinPresent } from '../../text';
 import { type Item, orSkip, pointAt, skip } from '../item';
 import { checkCount } from '../limits';

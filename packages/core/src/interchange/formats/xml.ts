@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { UserError } from '../../errors';
-import type { Steps } from '../../library/steps';
+import type { Steps } from '../../steps';
 import { checkCount, LIMITS } from '../limits';
 
 export interface Element {

@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../../steps';
 import { acronymAt, listsAcronyms, listsTerms, termAt } from './glossary';
 import { CHAPTER, headingLevel, type Lexicon, readableHeading } from './headings';
 import type { Line } from './lines';

@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../../steps';
 import type { Line } from './lines';
 
 const LONGEST_WORD = 24;

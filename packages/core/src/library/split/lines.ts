@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../../steps';
 
 export interface Line {
   /** Without Markdown's marks. */

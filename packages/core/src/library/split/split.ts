@@ -1,6 +1,6 @@
 import { UserError } from '../../errors';
+import { type Steps, stretch } from '../../steps';
 import { HEADING_SEPARATOR, type Passage } from '../passage';
-import { type Steps, stretch } from '../steps';
 import { readBlocks } from './blocks';
 import { identify, withoutFurniture } from './furniture';
 import { readableHeading, readLexicon } from './headings';
