@@ -11,9 +11,9 @@ export const TUNING = {
   shortest: 40,
   term: 0.6,
   near: 0.3,
-  cover: 0.5,
-  bridge: 0.5,
-  fit: 0.4,
+  cover: 0,
+  bridge: 1.2,
+  fit: 0.5,
   entry: 0.8,
 };
 const LEADING_WORDS = 12;
