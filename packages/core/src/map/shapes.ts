@@ -23,7 +23,7 @@ export function shapeFeatures({ shape, coords, holes }: Shape, colour: string, t
   const line = unwrap(coords);
   // Halfway along the first edge. Text set along the outline is dropped wherever that is short or bends.
   const [[x0, y0], [x1, y1]] = line as [Position, Position];
-  const label = title ? [point([(x0 + x1) / 2, (y0 + y1) / 2], { label: labelOf(title) })] : [];
+  const label = title ? [point([(x0 + x1) / 2, (y0 + y1) / 2], { colour, label: labelOf(title) })] : [];
   if (shape === 'line' || coords.length < 3)
     return [feature({ type: 'LineString', coordinates: line }, { colour }), ...label];
   const rings = [coords, ...holes].map((ring) => unwrap([...ring, ...ring.slice(0, 1)]));
