@@ -31,7 +31,8 @@ export class Pages {
   damaged = 0;
   private readonly unparsed = new Map<string, [name: string, json: Bytes][]>();
   private readonly tables = new Map<string, OpenTable>();
-  private readonly checked = new Set<string>();
+  /** The schema that each table was last checked against. A scan of every table passes a looser one. */
+  private readonly checked = new Map<string, unknown>();
   private nextPage = 0;
 
   private constructor(private readonly storage: SealedStorage) {}
@@ -59,8 +60,8 @@ export class Pages {
 
   rows<Row>({ name, schema }: Table<Row>): ReadonlyMap<string, Row> {
     const { rows } = this.table(name);
-    if (!this.checked.has(name)) {
-      this.checked.add(name);
+    if (this.checked.get(name) !== schema) {
+      this.checked.set(name, schema);
       for (const [key, row] of rows) {
         if (v.is(schema, row)) continue;
         // Hidden from readers, but still in its page, so rewriting the page keeps it.
