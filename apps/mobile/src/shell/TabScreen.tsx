@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ParamListBase, useNavigationState } from '@react-navigation/native';
-import Construction from 'lucide-react-native/icons/construction';
 import Settings from 'lucide-react-native/icons/settings';
 import { Activity, memo, Suspense, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,6 @@ import { TopScreenContext, useGo } from '../navigation/go';
 import { PANES } from '../navigation/panes';
 import { Hideable } from '../platform/Hideable';
 import { IconButton } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { Inline, Stack } from '../ui/Layout';
 import { column } from '../ui/List';
 import { Spinner } from '../ui/Progress';
@@ -63,13 +61,7 @@ const Pane = memo(function Pane({ name, shown }: { name: PaneName; shown: boolea
     () => (
       <View style={styles.fill}>
         <Boundary>
-          <Suspense fallback={<Spinner />}>
-            {Content ? (
-              <Content />
-            ) : (
-              <EmptyState icon={Construction} title="Not built yet" text="It is not part of this version." />
-            )}
-          </Suspense>
+          <Suspense fallback={<Spinner />}>{Content && <Content />}</Suspense>
         </Boundary>
       </View>
     ),

@@ -1,7 +1,6 @@
 import { assistantTypes } from '../assistant/records';
 import { documentTypes } from '../documents/records';
 import { fitnessTypes } from '../fitness/records';
-import { libraryTypes } from '../library/records';
 import { siteTypes } from '../sites/records';
 import { studyTypes } from '../study/records';
 import { contact } from './contact';
@@ -28,7 +27,6 @@ const catalog = {
   ...siteTypes,
   ...fitnessTypes,
   ...studyTypes,
-  ...libraryTypes,
   ...assistantTypes,
 };
 

@@ -9,11 +9,12 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Screen } from '../../navigation/Screen';
 import { pickFiles } from '../../platform/files';
 import { usePdfReader } from '../../platform/pdf-reader';
 import { useAction, useCommit } from '../../state/action';
+import { useLongWork } from '../../state/long-work';
 import { useQuery } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
@@ -35,23 +36,13 @@ export function Publications() {
   const { run, busy, error } = useAction();
   const publications = useQuery([publicationTable], held);
   const [offered, setOffered] = useState<ServerFile[]>();
-  const [progress, setProgress] = useState<number>();
-  const work = useRef<AbortController>(null);
-  useEffect(() => () => work.current?.abort(), []);
+  const { progress, watch, cancel } = useLongWork();
 
-  async function add(open: (watch: Watch) => PublicationFile) {
-    work.current = new AbortController();
-    const watch = { signal: work.current.signal, onProgress: setProgress };
-    setProgress(0);
-    try {
-      const [{ pub }, isNew] = await (await shelf()).add(open(watch), readPdf, watch);
+  const add = (open: (watched: Watch) => PublicationFile) =>
+    watch(async (watched) => {
+      const [{ pub }, isNew] = await (await shelf()).add(open(watched), readPdf, watched);
       toast({ text: isNew ? `${pub} added` : `${pub} is already in the library` });
-    } catch (failure) {
-      if (!watch.signal.aborted) throw failure;
-    } finally {
-      setProgress(undefined);
-    }
-  }
+    });
   async function addFromDevice() {
     const [file] = await pickFiles();
     if (file) await run(() => add(() => file)).finally(file.release);
@@ -65,7 +56,7 @@ export function Publications() {
     ) : (
       <>
         <ProgressBar label="Reading the publication" fraction={progress} />
-        <Button label="Cancel" onPress={() => work.current?.abort()} />
+        <Button label="Cancel" onPress={cancel} />
       </>
     );
   return (

@@ -10,12 +10,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Globe from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useGo } from '../../../navigation/go';
 import { Screen } from '../../../navigation/Screen';
 import { pickFiles } from '../../../platform/files';
 import { tileSource } from '../../../platform/map-packs';
 import { useAction } from '../../../state/action';
+import { useLongWork } from '../../../state/long-work';
 import { Button, IconButton } from '../../../ui/Button';
 import { Rows, Section } from '../../../ui/Card';
 import { ProgressBar } from '../../../ui/Progress';
@@ -39,25 +40,14 @@ export function PackManager() {
   const signedIn = Boolean(useSession()?.tokens);
   const { run, busy, error } = useAction();
   const [offered, setOffered] = useState<ServerFile[]>();
-  const [progress, setProgress] = useState<number>();
-  const transfer = useRef<AbortController>(null);
-  useEffect(() => () => transfer.current?.abort(), []);
+  const { progress, watch, cancel } = useLongWork();
 
-  async function install(open: (signal: AbortSignal) => PackFile) {
-    transfer.current = new AbortController();
-    const { signal } = transfer.current;
-    const file = open(signal);
-    setProgress(0);
-    try {
-      await installPack(tileSource, file, { signal, onProgress: setProgress });
+  const install = (open: (signal: AbortSignal) => PackFile) =>
+    watch(async (watched) => {
+      const file = open(watched.signal);
+      await installPack(tileSource, file, watched);
       toast({ text: `${titleOf(file.name)} is ready to use offline` });
-    } catch (failure) {
-      if (!signal.aborted) throw failure;
-    } finally {
-      setProgress(undefined);
-      packsChanged();
-    }
-  }
+    }).finally(packsChanged);
 
   async function importPack() {
     const [file] = await pickFiles();
@@ -84,7 +74,7 @@ export function PackManager() {
     ) : (
       <>
         <ProgressBar label="Copying the map pack" fraction={progress} />
-        <Button label="Cancel" onPress={() => transfer.current?.abort()} />
+        <Button label="Cancel" onPress={cancel} />
       </>
     );
 
