@@ -1,4 +1,5 @@
 import { expect, LAPTOP, test } from '../support/app';
+import { createTeam, LEAD, signIn } from '../support/team';
 
 test('findings and follow-ups jotted inside an engagement are saved linked to it and to the mission', async ({
   app,
@@ -75,7 +76,9 @@ test('filters narrow the list; a deleted contact shows as Deleted until restored
   await expect(app.text('No engagements yet')).toBeVisible();
 });
 
-test('sharing an engagement asks about the private records that it cites', async ({ app }) => {
+test('sharing an engagement asks about the private records that it cites', async ({ newDevice, server }) => {
+  await createTeam(server, [LEAD]);
+  const app = await signIn(await newDevice(), server, LEAD);
   await app.logEngagement({ Contacts: 'Nadia Orlu' });
   await app.row('Nadia Orlu').click();
   await app.tap('Edit');

@@ -73,6 +73,10 @@ test('from a cold start with no network and no location, the map draws and asks 
   await app.goOffline();
   await app.reload();
   await app.tab('Map');
+  // The sample's shapes lie over the road.
+  await app.tap('Layers');
+  await app.page.getByRole('switch', { name: /overlays|shapes/i }).click();
+  await app.tap('Close');
   for (const colour of [WATER, HIGHWAY]) await expectDrawn(app, colour);
   await expect(app.text('Varna Island is fictional')).toBeVisible();
   await app.tap('List what is in view');

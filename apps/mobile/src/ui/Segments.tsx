@@ -39,6 +39,12 @@ const sheets = themedStyles((theme) => ({
   well: { backgroundColor: theme.well, borderRadius: radius.m },
   row: { flexGrow: 1, paddingHorizontal: space.xs },
   target: { flexGrow: 1, minHeight: TOUCH, paddingVertical: space.xs },
-  segment: { flexGrow: 1, paddingHorizontal: 10, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+  },
   selected: { backgroundColor: theme.night ? theme.line : theme.surface, boxShadow: '0 1px 2px #00000022' },
 }));

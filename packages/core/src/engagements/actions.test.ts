@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
-import { saveEngagement } from './actions';
+import { followersOf, saveEngagement } from './actions';
 
 const meeting = {
   startAt: '2027-01-04T12:00:00.000Z',
@@ -47,4 +47,17 @@ test('a promise goes to the person named, or to the only one present', async () 
   await save({ typedContact: 'Samira Kel', newPromises: [promise('alone')] });
   const owedTo = store.list('promise').map(({ text, contactId }) => [text, store.get('contact', contactId)?.name]);
   expect(Object.fromEntries(owedTo)).toEqual({ named: 'Tomas Berin', unnamed: undefined, alone: 'Samira Kel' });
+});
+
+test('unsharing an engagement offers its contacts too, unless another shared meeting needs them', async () => {
+  const { store } = await newDevice();
+  const id = await store.transact((tx) => saveEngagement(tx, { ...meeting, shared: true }));
+  const [nadia] = store.get('engagement', id).contactIds;
+  await store.transact((tx) => saveEngagement(tx, { startAt: meeting.startAt, contactIds: [nadia], shared: true }));
+  expect(followersOf(store, id).map((record) => record.name ?? record.kind)).toEqual([
+    'Tomas Berin',
+    'finding',
+    'task',
+    'task',
+  ]);
 });

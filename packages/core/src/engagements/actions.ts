@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import { plainDate } from '../dates';
+import type { Stored } from '../records/catalog';
 import { contact } from '../records/contact';
 import { day, line, listOf, maybe, prose, refsTo } from '../records/fields';
 import { findingCore } from '../records/finding';
 import { promiseCore } from '../records/promise';
 import { taskTitle } from '../records/task';
 import { type Edited, type Opened, saveRecord } from '../store/actions';
+import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { lastRank } from '../tasks/order';
 
@@ -65,4 +67,19 @@ export function saveEngagement(
     tx.create('task', { ...task, rank, objectiveIds, engagementId: id }, { shared });
   }
   return id;
+}
+
+/** What may follow an engagement's share switch: all made inside it, and those of its contacts met in no other shared one. */
+export function followersOf(store: Store, id: string): Stored[] {
+  const metElsewhere = (contactId: string) =>
+    store.linkedTo('engagement', contactId).some((other) => other.id !== id && other.shared);
+  const contacts = (store.get('engagement', id)?.contactIds ?? []).flatMap((contactId) =>
+    metElsewhere(contactId) ? [] : (store.get('contact', contactId) ?? []),
+  );
+  return [
+    ...contacts,
+    ...store.linkedTo('finding', id),
+    ...store.linkedTo('promise', id),
+    ...store.linkedTo('task', id),
+  ];
 }

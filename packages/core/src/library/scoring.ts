@@ -11,11 +11,10 @@ export const TUNING = {
   shortest: 40,
   term: 0.6,
   near: 0.3,
-  cover: 0,
   bridge: 1.2,
   fit: 0.5,
   entry: 0.8,
-};
+} as const;
 const LEADING_WORDS = 12;
 const NEAR = 3;
 
@@ -102,5 +101,5 @@ export function scoreItems(indexes: readonly TextIndex[], { ideas, terms }: Read
     for (const [item, uses] of together) add(score, item, weight * saturated(item, uses));
   }
   for (const { best } of terms.map(weigh)) for (const [item, [value]] of best) add(score, item, TUNING.term * value);
-  return { score: score.map((value, item) => value * (cover[item] ?? 0) ** TUNING.cover), cover };
+  return { score, cover };
 }

@@ -1,4 +1,4 @@
-import { additions, noAdditions, saveEngagement } from '@ca/core/engagements/actions';
+import { additions, followersOf, noAdditions, saveEngagement } from '@ca/core/engagements/actions';
 import { useStore } from '../../state/store';
 import { useRecordEditor } from '../records';
 
@@ -18,10 +18,6 @@ export function useEngagementForm(id?: string, contactId?: string) {
     }),
     extra: { values: noAdditions, schema: additions },
     save: saveEngagement,
-    followers: (saved) => [
-      ...store.linkedTo('finding', saved),
-      ...store.linkedTo('promise', saved),
-      ...store.linkedTo('task', saved),
-    ],
+    followers: (saved) => followersOf(store, saved),
   });
 }

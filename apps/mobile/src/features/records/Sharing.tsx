@@ -1,13 +1,16 @@
 import { type Stored, titleOf } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
 import { privateAmong } from '@ca/core/store/actions';
+import { teamIn } from '@ca/core/sync/tables';
 import { count } from '@ca/core/text';
-import { useStore } from '../../state/store';
+import { useSelect, useStore } from '../../state/store';
 import { usePrompts } from '../../ui/Prompts';
 import { SwitchField } from '../../ui/SwitchField';
 
 export function ShareSwitch(props: { value: boolean; onChange(shared: boolean): void; disabled?: boolean }) {
-  const hint = props.value ? 'Your team can read it once you sync' : 'Private: it stays on this device';
+  const inTeam = useSelect((store) => Boolean(teamIn(store)));
+  const whenOn = inTeam ? 'Your team can read it once you sync' : 'You are in no team, so it stays on this device';
+  const hint = props.value ? whenOn : 'Private: it stays on this device';
   return <SwitchField label="Share with team" hint={hint} {...props} />;
 }
 

@@ -88,7 +88,7 @@ function AnswerField({ question: { label, unit, options }, value, children, ...f
     <>
       <NumberField
         {...field}
-        decimal
+        decimal={unit !== ''}
         label={unit ? `${label} (${unit})` : label}
         placeholder={UNKNOWN}
         value={typeof value === 'number' ? value : null}
