@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '../support/app';
+import { assistantDevice, sendFirst } from '../support/assistant';
 import { createTeam, LEAD, signIn } from '../support/team';
 
 const SOP = `# Unit SOP
@@ -66,4 +67,19 @@ test('a publication that the operator offers is downloaded, cited by paragraph, 
   await app.tap('Remove');
   await app.tap('Back');
   await expect(app.row('covers the ramp')).toBeHidden();
+});
+
+test('a doctrine question is answered from the primer, and its citation opens the passage', async ({
+  newDevice,
+  server,
+}) => {
+  const app = await assistantDevice(newDevice, server);
+  await app.find('checkbox', 'Doctrine question').click();
+  await sendFirst(app, 'What is civil reconnaissance?');
+  await app.page
+    .getByRole('link', { name: /^Source 1: .*FM 3-57/ })
+    .first()
+    .click();
+  await expect(app.text(/^A summary of FM 3-57/)).toBeVisible();
+  await expect(app.find('heading', 'Primer')).toBeVisible();
 });
