@@ -40,3 +40,6 @@ export function zoneName(letter: string): string {
   const offset = hours === 0 ? '' : `${hours > 0 ? '+' : '-'}${Math.abs(hours)}`;
   return `${ZONE_NAMES.find((name) => name.startsWith(letter))} (UTC${offset})`;
 }
+
+/** Each zone’s name by its letter, from west to east. */
+export const ZONES = Object.fromEntries(ZONE_LETTERS.map((letter) => [letter, zoneName(letter)]));

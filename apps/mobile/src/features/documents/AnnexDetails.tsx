@@ -1,4 +1,4 @@
-import { ZONE_LETTERS, zoneName } from '@ca/core/dates';
+import { ZONES } from '@ca/core/dates';
 import { startingDetails } from '@ca/core/documents/actions';
 import { baseFor, type DetailsValues, saveDetails } from '@ca/core/documents/editing';
 import { ANNEX_FORMATS, annexDetails, ORDER_TYPES, SIGNERS } from '@ca/core/documents/records';
@@ -12,8 +12,6 @@ import { Editor } from '../records';
 import { useDocumentEditor } from './document-editor';
 import { PORTION_MARKINGS } from './ParagraphEditor';
 import { SketchFields } from './SketchFields';
-
-const ZONES = Object.fromEntries(ZONE_LETTERS.map((letter) => [letter, zoneName(letter)]));
 
 /** An annex's title, heading and ending blocks, and sketch. Without an id it starts an annex. */
 export function AnnexDetails({ id }: { id?: string }) {

@@ -1,4 +1,4 @@
-import { ZONE_LETTERS, zoneName } from '@ca/core/dates';
+import { ZONES } from '@ca/core/dates';
 import { objectiveLines, objectivesAsLines, saveMission } from '@ca/core/mission/actions';
 import Plus from 'lucide-react-native/icons/plus';
 import { useGo } from '../../navigation/go';
@@ -9,7 +9,6 @@ import { SelectField } from '../../ui/ChoiceField';
 import { TextField } from '../../ui/TextField';
 import { Editor, useRecordEditor } from '../records';
 
-const ZONES = Object.fromEntries(ZONE_LETTERS.map((letter) => [letter, zoneName(letter)]));
 const emptyLine = () => ({ id: null, was: '', text: '' });
 
 export function MissionEditor({ id }: { id?: string }) {

@@ -1,7 +1,5 @@
 import Papa from 'papaparse';
 
-export const CSV_MIME = 'text/csv';
-
 export type Cell = string | number | null | undefined;
 
 /**
