@@ -55,7 +55,13 @@ export class App {
     await this.fill({ PIN: pin });
     await this.tap('Unlock');
   }
+  /** Closing a screen steps the browser's history back a moment later. A reload before that reopens the screen. */
+  async addressSettled() {
+    await this.page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+    await this.page.waitForFunction(() => !window.steppingBack);
+  }
   async reload() {
+    await this.addressSettled();
     await this.page.reload();
     await this.unlock();
     await expect(this.find('heading', 'Locked')).toBeHidden();
@@ -75,6 +81,7 @@ export class App {
   async save() {
     await this.tap('Save');
     await expect(this.button('Save')).toBeHidden();
+    await this.addressSettled();
   }
   async loadSample() {
     await this.tap('Load sample data');
@@ -116,6 +123,15 @@ export class App {
   }
 }
 
+function watchHistory() {
+  const go = history.go.bind(history);
+  history.go = (steps) => {
+    window.steppingBack = true;
+    addEventListener('popstate', () => delete window.steppingBack, { once: true });
+    go(steps);
+  };
+}
+
 export const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
   async server({}, use) {
@@ -130,6 +146,7 @@ export const test = base.extend({
     await use(async (options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await context.addInitScript(watchHistory);
       context.on('weberror', (failure) => errors.push(failure.error().stack));
       return new App(await context.newPage());
     });
