@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { MINUTE } from '@ca/core/clock';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startServer } from '../../../../e2e/support/server';
 import { assistantOf, pdfOf } from '../../test/assistant';
 import { fetchModel } from '../../test/model/fetch';
@@ -7,16 +8,32 @@ import { clientsOf } from '../../test/server';
 
 // The built command starts the real llama-server, from PATH or CA_PLANNER_LLAMA_SERVER.
 const MODEL = process.env.CA_PLANNER_TEST_MODEL ?? 'HuggingFaceTB/SmolLM2-360M-Instruct';
-const STARTING = { timeout: 120_000, interval: 3000 };
+/** Asks no faster than a user may: 40 questions in 10 minutes. */
+const STARTING = { timeout: 10 * MINUTE, interval: 16_000 };
+/** A busy machine can take over the app's 60 s to read one batch of a prompt. */
+const PATIENT = { reply: 10 * MINUTE, piece: 10 * MINUTE, retry: 1000 };
+
+/** llama-server inherits these. Each that is already set is left alone. */
+const REPEATABLE = {
+  // Always the likeliest token, worked out afresh: a prompt that is partly cached rounds differently.
+  LLAMA_ARG_TOP_K: '1',
+  LLAMA_ARG_CACHE_PROMPT: 'false',
+  // On a busy machine, threads spend longer waiting for each other than they save.
+  LLAMA_ARG_THREADS: '1',
+  MKL_NUM_THREADS: '1',
+  OMP_NUM_THREADS: '1',
+};
 
 const passages = [
   ['2-1', 'Civil reconnaissance is a planned and coordinated observation of specific civil aspects of an area.'],
   ['2-2', 'Civil engagement is a planned meeting with people or organizations to exchange information.'],
 ].map(([para, text]) => ({ id: `test.${para}`, pub: 'Test handbook', para, heading: '', text }));
+const DOCTRINE = { action: 'doctrine', text: 'What is civil reconnaissance?', passages };
 
 let server;
 let user;
 let assistant;
+let firstAnswer;
 
 async function ask(typed) {
   const started = performance.now();
@@ -27,26 +44,26 @@ async function ask(typed) {
   return reply;
 }
 
-const untilReady = () => expect.poll(() => assistant.ask({ text: 'Say yes.' }), STARTING).toHaveProperty('model');
+/** Until the model has loaded, the server answers that it is starting. */
+async function askOnceReady(typed) {
+  const waitIfStarting = (error) => (/starting/.test(error.message) ? undefined : Promise.reject(error));
+  return vi.waitUntil(() => ask(typed).catch(waitIfStarting), STARTING);
+}
 const childOf = (pid, pattern) => Number(execFileSync('pgrep', ['-P', String(pid), '-f', pattern]));
 const llamaPid = () => childOf(childOf(process.pid, server.data), 'ctx-size');
 
 beforeAll(async () => {
-  process.env.LLAMA_ARG_THREADS ??= '2';
-  // Threads that spin while they wait crawl on a busy machine.
-  process.env.OMP_WAIT_POLICY ??= 'passive';
-  process.env.KMP_BLOCKTIME ??= '0';
+  for (const [name, value] of Object.entries(REPEATABLE)) process.env[name] ??= value;
   server = await startServer({ args: ['--model', await fetchModel(MODEL), '--model-context', '2048'] });
   user = await clientsOf({ url: server.url, enrolmentCode: server.printedAddress.split('code=')[1] }).signUp('Dana');
-  assistant = assistantOf(user);
+  assistant = assistantOf(user, PATIENT);
+  firstAnswer = await askOnceReady(DOCTRINE);
 });
 afterAll(() => server?.stop());
 
-test('the model comes up', untilReady);
-
-test('Doctrine question', async () => {
-  const { text } = await ask({ action: 'doctrine', text: 'What is civil reconnaissance?', passages });
-  expect(text).toMatch(/observation/i);
+test('Doctrine question', () => {
+  expect(firstAnswer.text).toMatch(/observation/i);
+  expect(firstAnswer.sources).toHaveLength(2);
 });
 
 test('Mission analysis', async () => {
@@ -82,7 +99,7 @@ test('Draft report, from a PDF longer than the context', async () => {
 
 test('llama-server is started again after a crash, and stops with the server', async () => {
   process.kill(llamaPid(), 'SIGKILL');
-  await untilReady();
+  expect((await askOnceReady(DOCTRINE)).text).toBe(firstAnswer.text);
   const restarted = llamaPid();
   await server.stop();
   expect(() => process.kill(restarted, 0)).toThrow('ESRCH');
