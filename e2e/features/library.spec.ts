@@ -56,7 +56,7 @@ test('a publication that the operator offers is downloaded, cited by paragraph, 
   await app.tab('Assistant');
   await app.row('Library').click();
   await app.tap('Publications');
-  await app.tap('See what the server offers');
+  await app.tap('Check the server');
   await app.tap('Download Unit SOP.md');
   await expect(app.text('Unit SOP added')).toBeVisible();
   await app.tap('Back');

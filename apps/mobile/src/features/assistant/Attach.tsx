@@ -1,7 +1,8 @@
 import { FINDINGS_PER_CELL, type MessageDraft } from '@ca/core/assistant/draft';
-import { type Attachment, MEGABYTE } from '@ca/core/assistant/protocol';
+import type { Attachment } from '@ca/core/assistant/protocol';
 import { CATEGORIES, findingsIn, MATRIX, VARIABLES } from '@ca/core/frameworks/coverage';
 import { type Cell, cellName } from '@ca/core/records/finding';
+import { formatSize } from '@ca/core/sizes';
 import { count } from '@ca/core/text';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -30,9 +31,6 @@ const CELLS: Cell[] = [
 
 export const fileIcon = ({ mime }: Attachment) => (mime === 'image/jpeg' ? Picture : FileText);
 
-export const fileSize = ({ sizeBytes }: Attachment) =>
-  sizeBytes < MEGABYTE ? `${Math.ceil(sizeBytes / 1024)} kB` : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
-
 function toggled<Item>(items: Item[], item: Item, keyOf: (item: Item) => string): Item[] {
   const others = items.filter((other) => keyOf(other) !== keyOf(item));
   return others.length < items.length ? others : [...items, item];
@@ -58,7 +56,7 @@ export function AttachedChips({ draft, run }: Props) {
           key={file.id}
           {...removable(file.name)}
           icon={fileIcon(file)}
-          label={`${file.name} · ${fileSize(file)}`}
+          label={`${file.name} · ${formatSize(file.sizeBytes)}`}
           onPress={() => run(() => draft.removeFile(file.id))}
         />
       ))}

@@ -1,4 +1,5 @@
 import { isRecord, type Question, type Source } from '@ca/core/assistant/protocol';
+import { formatSize } from '@ca/core/sizes';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -15,7 +16,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
 import { iconOf } from '../records';
-import { fileIcon, fileSize } from './Attach';
+import { fileIcon } from './Attach';
 
 export const sourceIcon = ({ kind }: Source) => (kind === 'passage' ? BookOpen : iconOf(kind));
 
@@ -65,7 +66,7 @@ export function Preview({ question, onClose }: { question: Question; onClose(): 
             <Rows>
               {files.map((file) => {
                 const photo = file.mime === 'image/jpeg';
-                const detail = `${fileSize(file)} · ${photo ? 'without its position, time or camera' : 'the whole file'}`;
+                const detail = `${formatSize(file.sizeBytes)} · ${photo ? 'without its position, time or camera' : 'the whole file'}`;
                 return <Row key={file.id} icon={fileIcon(file)} title={file.name} detail={detail} />;
               })}
             </Rows>

@@ -1,15 +1,13 @@
 import type { ServerFile } from '@ca/core/accounts/schemas';
-import { downloadServerFile, listServerFiles } from '@ca/core/accounts/server-files';
+import { downloadServerFile } from '@ca/core/accounts/server-files';
 import { type Publication, publicationTable, removePublication } from '@ca/core/library/publications';
 import type { PublicationFile } from '@ca/core/library/reading';
 import type { Watch } from '@ca/core/steps';
 import type { Store } from '@ca/core/store/store';
 import { count, joinPresent } from '@ca/core/text';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { Screen } from '../../navigation/Screen';
 import { pickFiles } from '../../platform/files';
 import { usePdfReader } from '../../platform/pdf-reader';
@@ -18,11 +16,12 @@ import { useLongWork } from '../../state/long-work';
 import { useQuery } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
 import { Rows, Section } from '../../ui/Card';
-import { ProgressBar } from '../../ui/Progress';
 import { usePrompts } from '../../ui/Prompts';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { useConnection, useSession } from '../account';
+import { WorkFooter } from '../../ui/WorkFooter';
+import { useConnection } from '../account';
+import { DownloadRow, ServerShelf } from '../shelves';
 import { useShelf } from './shelf';
 
 const held = (store: Store) => [...store.rows(publicationTable).values()].sort((a, b) => a.pub.localeCompare(b.pub));
@@ -30,16 +29,14 @@ const held = (store: Store) => [...store.rows(publicationTable).values()].sort((
 export function Publications() {
   const shelf = useShelf();
   const connection = useConnection();
-  const signedIn = Boolean(useSession()?.tokens);
   const { toast } = usePrompts();
   const { readPdf, host } = usePdfReader();
   const { run, busy, error } = useAction();
   const publications = useQuery([publicationTable], held);
-  const [offered, setOffered] = useState<ServerFile[]>();
-  const { progress, watch, cancel } = useLongWork();
+  const work = useLongWork();
 
   const add = (open: (watched: Watch) => PublicationFile) =>
-    watch(async (watched) => {
+    work.watch(async (watched) => {
       const [{ pub }, isNew] = await (await shelf()).add(open(watched), readPdf, watched);
       toast({ text: isNew ? `${pub} added` : `${pub} is already in the library` });
     });
@@ -50,15 +47,11 @@ export function Publications() {
   const download = (file: ServerFile) =>
     run(() => add((watch) => ({ ...file, read: () => downloadServerFile(connection, 'publications', file, watch) })));
 
-  const footer =
-    progress === undefined ? (
+  const footer = (
+    <WorkFooter label="Reading the publication" work={work}>
       <Button kind="primary" icon={FileUp} label="Add a publication" disabled={busy} onPress={addFromDevice} />
-    ) : (
-      <>
-        <ProgressBar label="Reading the publication" fraction={progress} />
-        <Button label="Cancel" onPress={cancel} />
-      </>
-    );
+    </WorkFooter>
+  );
   return (
     <Screen title="Publications" footer={footer} error={error}>
       <Text ink="muted">Add PDF, Markdown or text files. They are searched on this device, with no network.</Text>
@@ -70,34 +63,10 @@ export function Publications() {
           <Row icon={BookOpen} title="Primer" detail="Built in: short summaries, each citing its paragraph" />
         </Rows>
       </Section>
-      <Section title="On your server">
-        <Rows>
-          {offered?.map((file) => (
-            <Row
-              key={file.name}
-              title={file.name}
-              control={
-                <IconButton
-                  label={`Download ${file.name}`}
-                  icon={Download}
-                  disabled={busy}
-                  onPress={() => download(file)}
-                />
-              }
-            />
-          ))}
-        </Rows>
-        {offered?.length === 0 && <Text ink="muted">The server offers none.</Text>}
-        {signedIn ? (
-          <Button
-            label="See what the server offers"
-            disabled={busy}
-            onPress={() => run(() => listServerFiles(connection, 'publications').then(setOffered))}
-          />
-        ) : (
-          <Text ink="muted">Sign in to download those that your unit provides.</Text>
-        )}
-      </Section>
+      <ServerShelf
+        shelf="publications"
+        row={(file) => <DownloadRow file={file} disabled={busy} onPress={() => download(file)} />}
+      />
       {host}
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { DownloadRow, ServerShelf } from './ServerShelf';
