@@ -9,7 +9,7 @@ import { clientsOf } from '../../test/server';
 // The built command starts the real llama-server, from PATH or CA_PLANNER_LLAMA_SERVER.
 const MODEL = process.env.CA_PLANNER_TEST_MODEL ?? 'HuggingFaceTB/SmolLM2-360M-Instruct';
 /** Asks no faster than a user may: 40 questions in 10 minutes. */
-const STARTING = { timeout: 10 * MINUTE, interval: 16_000 };
+const STARTING = { timeout: 10 * MINUTE, interval: 15_000 };
 /** A busy machine can take over the app's 60 s to read one batch of a prompt. */
 const PATIENT = { reply: 10 * MINUTE, piece: 10 * MINUTE, retry: 1000 };
 
@@ -94,7 +94,7 @@ test('Draft report, from a PDF longer than the context', async () => {
   const files = { 'survey.pdf': await pdfOf(pages) };
   const { text, notes } = await ask({ action: 'report', text: 'Draft a report on the water supply.', files });
   expect(text).toMatch(/pump|river/i);
-  expect(notes[0]).toMatch(/17 of 30\. The rest was left out/);
+  expect(notes[0]).toMatch(/page 17 of 30\. The rest was left out/);
 });
 
 test('llama-server is started again after a crash, and stops with the server', async () => {

@@ -23,6 +23,12 @@ test('a long file crowds out neither a short one nor the records', () => {
   expect(notes).toEqual([expect.stringContaining('of 50. The rest was left out.')]);
 });
 
+test('of a long file, pages that have nothing to do with the request are not supplied', () => {
+  const files = [file('survey.pdf', [...Array(30).fill(FILLER), `The pump is dry. ${FILLER.repeat(2)}`])];
+  const { sources } = selectSources({ request: 'pump', sources: [], files, room: 2000 });
+  expect(sources).toEqual([expect.objectContaining({ page: 31, text: files[0].pages[30].trim() })]);
+});
+
 test('records that do not fit are named', () => {
   const sources = [record('Market', FILLER), record('Pump', `${FILLER}The pump is dry.`)];
   const { notes } = selectSources({ request: 'pump', sources, files: [], room: 250 });

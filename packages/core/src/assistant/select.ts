@@ -123,15 +123,27 @@ interface Wanted {
   room: number;
 }
 
+const cost = ({ source, text }: Piece) => tokensIn(text) + tokensIn(source.title) + 4;
+const costOf = (pieces: readonly Piece[]) => pieces.reduce((sum, piece) => sum + cost(piece), 0);
+
+/**
+ * The order in which a group's pieces are offered: those that bear on the request, then the rest of their pages.
+ * Other pages of a long file are never offered, since the few that fit would only distract the model and slow it.
+ */
+function offered(pieces: readonly Piece[], request: string, room: number): Piece[] {
+  const relevant = mostRelevant(pieces, request);
+  const pages = new Set(relevant.map(({ source }) => source));
+  const beside = pieces.filter(({ source }) => pages.has(source));
+  const isLongFile = pieces.every(({ source }) => source.kind === 'page') && costOf(pieces) > 2 * room;
+  return [...new Set([...relevant, ...beside, ...(isLongFile && relevant.length > 0 ? [] : pieces)])];
+}
+
 /** As much as fits the model's context. The files and the other sources take turns, each with its best piece. */
 export function selectSources({ request, sources, files, room }: Wanted): Selection {
   const groups = [sources, ...files.map(pagesOf)].map((group) => piecesOf(group));
-  const cost = ({ source, text }: Piece) => tokensIn(text) + tokensIn(source.title) + 4;
   const chosen = new Set<Piece>();
-  const fitsWhole = groups.flat().reduce((sum, piece) => sum + cost(piece), 0) <= room;
-  const queues = groups.map((pieces) =>
-    fitsWhole ? pieces : [...new Set([...mostRelevant(pieces, request), ...pieces])],
-  );
+  const fitsWhole = costOf(groups.flat()) <= room;
+  const queues = groups.map((pieces) => (fitsWhole ? pieces : offered(pieces, request, room)));
   let left = room;
   for (let turn = 0; queues.some((queue) => turn < queue.length); turn++) {
     for (const piece of queues.flatMap((queue) => queue[turn] ?? [])) {
