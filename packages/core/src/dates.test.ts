@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { dateTimeGroup, formatDate, plainDate, zoneName } from './dates';
+import { dateTimeGroup, formatDate, plainDate, readDateTimeGroup, ZONE_LETTERS, zoneName } from './dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -21,4 +22,31 @@ test.each(['Pacific/Kiritimati', 'America/Los_Angeles', 'Asia/Kabul'])('a plain 
 
 test('a zone is named with its offset', () => {
   expect(['Z', 'C', 'R'].map(zoneName)).toEqual(['Zulu (UTC)', 'Charlie (UTC+3)', 'Romeo (UTC-5)']);
+});
+
+test.each([
+  ['061430ZJAN27', '2027-01-06T14:30'],
+  ['06 1430Z JAN 27', '2027-01-06T14:30'],
+  ['dtg: 06 14:30 (c) jan 2027', '2027-01-06T11:30'],
+  ['06143000MMAR27', '2027-03-06T02:30'],
+  ['062400ZJAN27', '2027-01-07T00:00'],
+  ['061430JJAN27', '2027-01-06T10:00'],
+  ['061430JAN27', '2027-01-06T10:00'],
+])('in Kabul, %s is %s Zulu', (typed, instant) => {
+  vi.stubEnv('TZ', 'Asia/Kabul');
+  expect(readDateTimeGroup(typed).instant).toBe(`${instant}:00.000Z`);
+});
+
+test.each([
+  ['301430ZFEB27', 'does not exist'],
+  ['062530ZJAN27', 'does not exist'],
+  ['061430ZJNA27', 'no month'],
+])('%s is refused', (typed, cause) => expect(() => readDateTimeGroup(typed)).toThrow(cause));
+
+test('any minute comes back from its group, in any zone', () => {
+  const minute = fc.integer({ min: 16e6, max: 68e6 }).map((minutes) => new Date(minutes * 60_000).toISOString());
+  const survives = fc.property(minute, fc.constantFrom(...ZONE_LETTERS), (instant, zone) => {
+    expect(readDateTimeGroup(dateTimeGroup(instant, zone)).instant).toBe(instant);
+  });
+  fc.assert(survives, { seed: 8, numRuns: 500 });
 });

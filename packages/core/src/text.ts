@@ -16,6 +16,21 @@ export function words(text: string): string[] {
   return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Without line breaks, odd spaces, terminal colours or control characters, as a name or a message should be. */
+export const oneLine = (text: string) =>
+  text
+    .replace(/\p{Cc}\[[\d;]{1,20}m/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** Arabic, Persian and full-width digits and marks, as their own keyboards type them, in ASCII. */
+export const plainDigits = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ' ');
+
 export function firstLine(text: string): string {
   return text.trim().split('\n', 1)[0] ?? '';
 }

@@ -1,3 +1,4 @@
+import { plainDigits } from '@ca/core/text';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { Field, type FieldProps, inputStyle } from './Field';
@@ -18,7 +19,7 @@ type Boxes = Record<keyof typeof UNITS, string>;
 function read({ minutes, seconds }: Boxes): number | null {
   if (!minutes && !seconds) return null;
   // "239" under seconds is a mistyped 2:39 as often as it is 3:59, so it is neither.
-  if (!/^\d*$/.test(minutes + seconds) || Number(seconds) > 59) return Number.NaN;
+  if (!/^\d{0,8}$/.test(minutes + seconds) || Number(seconds) > 59) return Number.NaN;
   return Number(minutes) * 60 + Number(seconds);
 }
 
@@ -35,7 +36,7 @@ export function DurationField({ value = null, onChange, label, name = label, hin
   const shown = unreadable || read(typed) === value ? typed : write(value);
   const problem = unreadable ? 'Use whole minutes, and seconds from 0 to 59' : error;
   function change(unit: keyof Boxes, text: string) {
-    const next = { ...shown, [unit]: text.trim() };
+    const next = { ...shown, [unit]: plainDigits(text).trim() };
     setTyped(next);
     onChange(read(next));
   }

@@ -1,3 +1,4 @@
+import { readNumber } from '@ca/core/interchange/table/numbers';
 import { useState } from 'react';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,11 +10,16 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'lines'> {
   decimal?: boolean;
 }
 
-/** A comma is the decimal mark on many keypads, but before three digits it could also group thousands. */
+/** It settles only what `1,200` means, which is 1.2 to someone whose keypad has a decimal comma. */
+const DEVICE_MARK = (0.5).toLocaleString().includes(',') ? ',' : '.';
+
 function readTyped(typed: string): number | null {
-  const text = typed.trim();
-  if (text === '') return null;
-  return /^-?(\d+\.?\d*|\.\d+|\d*,\d{1,2}|\d+,)$/.test(text) ? Number(text.replace(',', '.')) : Number.NaN;
+  if (typed.trim() === '') return null;
+  try {
+    return readNumber(typed, DEVICE_MARK);
+  } catch {
+    return Number.NaN;
+  }
 }
 
 export function NumberField({ value = null, onChange, decimal, error, ...field }: Props) {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import { readNumber } from '../interchange/table/numbers';
-import { words } from '../text';
+import { plainDigits, words } from '../text';
 import { EVENT_NAMES, EVENTS, type EventName, isAerobic, rawSchema, type Sex } from './events';
 
 const names = (list: string) => list.split(', ');
@@ -57,7 +57,7 @@ const NOT_DONE = /^([-–—]*|n\/?a)$/i;
 export function readRaw(event: EventName, text: string): number | null {
   if (NOT_DONE.test(text)) return null;
   const { unit } = EVENTS[event];
-  const bare = text.replace(UNIT_SUFFIX[unit], '').trim();
+  const bare = plainDigits(text).replace(UNIT_SUFFIX[unit], '').trim();
   // A throw is never in the thousands, so its mark is a decimal one.
   const value = unit === 's' ? readTime(event, bare) : readNumber(event === 'spt' ? bare.replace(',', '.') : bare, '.');
   return checked(rawSchema(event), value, text);
@@ -101,12 +101,3 @@ export function lackColons(cells: readonly string[]): boolean {
 
 export const LACKING_COLONS =
   'The times look like m:ss without the colon, such as 239 for 2:39. Write m:ss or seconds.';
-
-/** Runs `read`, and puts where it was reading before the message of a refusal. */
-export function at<Value>(place: string, read: () => Value): Value {
-  try {
-    return read();
-  } catch (cause) {
-    throw cause instanceof UserError ? new UserError(`${place}: ${cause.message}`) : cause;
-  }
-}

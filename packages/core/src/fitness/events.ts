@@ -51,10 +51,18 @@ const race = v.pipe(
   v.check((seconds) => seconds >= 1 && seconds <= 3600, 'Use a time from 0:01 to 60:00, or leave it blank'),
 );
 
-export function rawSchema(event: EventName): v.GenericSchema<number> {
-  if (EVENTS[event].better === 'lower') return race;
-  return event === 'spt' ? atLeastZero : whole;
-}
+const upTo = (schema: v.GenericSchema<number>, most: number, shown: string) =>
+  v.pipe(schema, v.maxValue(most, `Use at most ${shown}`));
+
+/** Far past what anyone achieves. A larger figure is a slip of the finger, and would earn 100 points. */
+const RESULTS: Partial<Record<EventName, v.GenericSchema<number>>> = {
+  mdl: upTo(whole, 1500, '1,500 lb'),
+  spt: upTo(atLeastZero, 40, '40 m'),
+  hrp: upTo(whole, 500, '500'),
+  plk: upTo(whole, 10 * 3600, '600:00'),
+};
+
+export const rawSchema = (event: EventName): v.GenericSchema<number> => RESULTS[event] ?? race;
 
 /** A result as an integer that grows as it gets better, so that no comparison rests on a float. */
 export function merit(event: EventName, raw: number): number {

@@ -35,6 +35,9 @@ test.each([
   ['spt', '10.400', 10.4],
   ['mdl', '300 lbs', 300],
   ['hrp', 'N/A', null],
+  ['run2mi', '1.017E+03', 1017],
+  ['run2mi', '١٦:٣٠', 990],
+  ['spt', '８．５', 8.5],
 ])('reads %s %s as %s', (event, text, value) => expect(readRaw(event, text)).toBe(value));
 
 test.each([
@@ -47,6 +50,10 @@ test.each([
   ['plk', '2.00'],
   ['mdl', '136 kg'],
   ['hrp', '-3'],
+  ['mdl', '3400'],
+  ['spt', '85'],
+  ['hrp', '4040'],
+  ['plk', '999999'],
 ])('refuses %s %s', (event, text) => expect(() => readRaw(event, text)).toThrow(UserError));
 
 describe('a scoring table', () => {
@@ -81,6 +88,7 @@ describe('a scoring table', () => {
         .replaceAll(',M,', ',Male,')
         .replaceAll('run2mi', '2MR'),
     ],
+    ['with rows of units and totals', `${official.replace('\n', '\n,,,(lb),-\n')}Total,,,1,2`],
     ['with times as m:ss', withTimes(formatSeconds)],
     ['as a workbook', workbook(rows.map((row) => row.map((cell) => (Number.isNaN(+cell) ? cell : +cell))))],
   ])('is read %s', async (_, file) => expect((await read(file)).scales).toEqual(graded));
@@ -101,7 +109,8 @@ describe('a scoring table', () => {
     [withTimes((seconds) => formatSeconds(seconds).replace(':', '')), /without the colon/],
     [official.replace('points', 'grade'), /no column headed “points”/],
     ['{"version":"x","rows":[{"event":"mdl"}]}', /Row 1: It needs “raw”/],
-    ['{"version":', /not a scoring table/],
+    ['{"version":', /not valid JSON/],
+    ['{"version":"x"}', /not a scoring table/],
   ])('is refused with its row and cause: %#', (file, cause) => expect(read(file)).rejects.toThrow(cause));
 
   test('is refused for the other test', () => expect(read(official, 'aft')).rejects.toThrow(/AFT has no power throw/));
@@ -144,6 +153,21 @@ describe('a roster', () => {
   test('without the throw is an AFT, and may have an alternate event', async () => {
     const rows = await score('age,sex,mdl,hrp,sdc,plk,run2mi,walk\n20,M,330,60,80,220,,30:00');
     expect(rows[1].slice(8)).toEqual([98, 100, 100, 100, null, 60, 458, 'pass']);
+  });
+
+  test('leaves its rows of units and totals unscored', async () => {
+    const rows = await score(`${HEADER}\n,(years),,(lb)\nA,20,M,330,6,10,148,220,1320\nTotal,20,,330`);
+    expect(rows.map((row) => row.at(-1))).toEqual(['result', null, 'pass', null]);
+  });
+
+  test('without ages takes them from the dates of birth and of the test', async () => {
+    const rows = await score(
+      'DOB,Test date,sex,mdl\n07JAN05,061430ZJAN27,M,300\n6 Jan 2005,06 1430Z JAN 27,M,300\n14-Mar-64,2027-01-06,M,200',
+    );
+    const byAge = await score('age,sex,mdl\n21,M,300\n22,M,300\n62,M,200');
+    expect(rows.map((row) => row[4])).toEqual(byAge.map((row) => row[3]));
+    expect(rows[1][4]).not.toBe(rows[2][4]);
+    await expect(score('DOB,sex,mdl\n07JAN05,M,300')).rejects.toThrow('no column headed “age”');
   });
 
   test('lists every row that cannot be read', () =>

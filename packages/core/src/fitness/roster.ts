@@ -1,11 +1,12 @@
 import { UserError } from '../errors';
+import { readDay } from '../interchange/table/dates';
 import type { Column } from '../interchange/table/header';
 import { readNumber } from '../interchange/table/numbers';
-import { readTable, type Table, textAt } from '../interchange/table/read';
+import { at, readTable, type Table, textAt, whyNotData } from '../interchange/table/read';
 import type { Row } from '../interchange/table/sheets';
 import type { Cell } from '../interchange/table/write';
-import { count } from '../text';
-import { at, checked, LACKING_COLONS, lackColons, namesOf, plain, readRaw, readSex } from './cells';
+import { count, oneLine } from '../text';
+import { checked, LACKING_COLONS, lackColons, namesOf, plain, readRaw, readSex } from './cells';
 import {
   age,
   EVENT_NAMES,
@@ -20,7 +21,7 @@ import {
 import { type Attempt, columnOf, scoreAttempt } from './scoring';
 import { type Scales, type ScoringTable, scalesFor } from './table';
 
-type Key = 'age' | 'sex' | EventName;
+type Key = 'age' | 'born' | 'tested' | 'sex' | EventName;
 type Roster = Table<Key>;
 
 const SUFFIXES = [
@@ -52,7 +53,9 @@ function eventColumn(event: EventName): Column {
 }
 
 const COLUMNS: Record<Key, Column> = {
-  age: { names: ['age', 'age years', 'age at test', 'age on test date'], required: true },
+  age: { names: ['age', 'age years', 'age at test', 'age on test date'] },
+  born: { names: ['date of birth', 'DOB', 'birth date', 'birthday', 'born'] },
+  tested: { names: ['test date', 'date of test', 'date tested', 'ACFT date', 'AFT date', 'date', 'DTG'] },
   sex: { names: ['sex', 'gender', 'sex category', 'M/F'], required: true },
   ...(Object.fromEntries(EVENT_NAMES.map((event) => [event, eventColumn(event)])) as Record<EventName, Column>),
 };
@@ -60,6 +63,11 @@ const COLUMNS: Record<Key, Column> = {
 /** Brackets that say a column holds something other than the result in the table's unit. */
 const OTHER_UNIT = /[([]\s*(kgs?|kilo\w*|ft|feet|cm|yds?|yards|points|pts)\s*[)\]]/i;
 const PROBLEMS_SHOWN = 20;
+
+function checkAgeColumns({ columns }: Roster): void {
+  if ('age' in columns || ('born' in columns && 'tested' in columns)) return;
+  throw new UserError('This file has no column headed “age”. Add one, or both “date of birth” and “test date”.');
+}
 
 function eventColumns(roster: Roster): EventName[] {
   const events = EVENT_NAMES.filter((event) => event in roster.columns);
@@ -92,8 +100,19 @@ function readPerson(roster: Roster, row: Row, events: readonly EventName[]): Omi
   const aerobic = events.filter(isAerobic).filter((event) => raw[event] !== null);
   if (aerobic.length > 1)
     throw new UserError(`Row ${row.number}: Keep one aerobic event, not ${aerobic.join(' and ')}.`);
+  function ageFromDates(): number {
+    const tested = read('tested', readDay);
+    return read('born', (text) => {
+      const born = readDay(text, Number.parseInt(tested, 10));
+      const beforeBirthday = tested.slice(4) < born.slice(4);
+      return checked(age, Number.parseInt(tested, 10) - Number.parseInt(born, 10) - Number(beforeBirthday), text);
+    });
+  }
   return {
-    age: read('age', (text) => checked(age, text ? readNumber(text) : null, text)),
+    age:
+      'age' in roster.columns
+        ? read('age', (text) => checked(age, text ? readNumber(text) : null, text))
+        : ageFromDates(),
     sex: read('sex', readSex),
     aerobic: aerobic[0] ?? 'run2mi',
     raw,
@@ -114,6 +133,7 @@ export async function scoreRoster(
   const { standard = 'general' } = options;
   if (options.test === 'acft' && standard === 'combat') throw new UserError('Only the AFT has a combat standard.');
   const roster = await readTable(bytes, COLUMNS);
+  checkAgeColumns(roster);
   const given = eventColumns(roster);
   const table = tables[options.test ?? likelyTest(given, standard)];
   const events = [...eventsOf(table.test), ...given.filter(isAlternate)];
@@ -126,6 +146,7 @@ export async function scoreRoster(
   const scales = new Map<string, Scales>();
 
   function scoresOf(row: Row): Cell[] {
+    if (whyNotData(roster, row)) return added.map(() => null);
     // A platoon's name, or someone who has not tested yet.
     if (given.every((event) => !row.cells[roster.columns[event] as number])) {
       return [...events.map(() => null), null, 'incomplete'];
@@ -145,7 +166,7 @@ export async function scoreRoster(
       rows.push([...kept.map((index) => row.cells[index]), ...scoresOf(row)]);
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
-      problems.push(error.message);
+      problems.push(oneLine(error.message));
     }
   }
   if (problems.length > 0) {

@@ -1,11 +1,13 @@
-import { ensureString } from 'ensure-string';
 import * as v from 'valibot';
 import { UserError } from '../errors';
+import { decode } from '../interchange/decode';
+import { parseJson } from '../interchange/json';
 import { checkCount, checkFileSize } from '../interchange/limits';
 import { readNumber } from '../interchange/table/numbers';
-import { readTable, textAt } from '../interchange/table/read';
+import { at, readTable, textAt, whyNotData } from '../interchange/table/read';
+import { isWorkbook } from '../interchange/table/sheets';
 import { writeCsv } from '../interchange/table/write';
-import { at, checked, LACKING_COLONS, lackColons, quoted, readEvent, readRaw, readSex } from './cells';
+import { checked, LACKING_COLONS, lackColons, quoted, readEvent, readRaw, readSex } from './cells';
 import {
   EVENTS,
   type EventName,
@@ -49,18 +51,12 @@ interface Cell {
 const POINTS = 'Points are whole numbers from 0 to 100';
 const pointsSchema = v.pipe(v.number(), v.integer(POINTS), v.minValue(0, POINTS), v.maxValue(100, POINTS));
 
-const label = v.nullish(v.union([v.string(), v.pipe(v.number(), v.transform(String))]), '');
-const jsonRows = v.array(v.record(v.string(), v.unknown()));
-const jsonFile = v.union([
-  v.pipe(
-    jsonRows,
-    v.transform((rows) => ({ version: '', source: '', rows })),
-  ),
-  v.object({ version: label, source: label, rows: jsonRows }),
-]);
+const label = v.nullish(v.union([v.pipe(v.string(), v.maxLength(1000)), v.pipe(v.number(), v.transform(String))]), '');
+const jsonFile = v.object({ version: label, source: label, rows: v.custom<unknown[]>(Array.isArray) });
 
 function readJson(text: string) {
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), jsonFile), text);
+  const json = parseJson(text);
+  const parsed = v.safeParse(jsonFile, Array.isArray(json) ? { rows: json } : json);
   if (!parsed.success)
     throw new UserError('This is not a scoring table in JSON. It needs a “version” and a list of “rows”.');
   const { version, source, rows } = parsed.output;
@@ -69,8 +65,9 @@ function readJson(text: string) {
     (row, index): Line => ({
       number: index + 1,
       cell(key) {
-        const value = v.safeParse(label, row[key]);
-        if (!(key in row) || !value.success) throw new UserError(`It needs “${key}”, as text or a number.`);
+        const given = Object(row)[key];
+        const value = v.safeParse(label, given);
+        if (given === undefined || !value.success) throw new UserError(`It needs “${key}”, as text or a number.`);
         return value.output.trim();
       },
     }),
@@ -80,10 +77,12 @@ function readJson(text: string) {
 
 async function readLines(bytes: Uint8Array) {
   checkFileSize(bytes.length);
-  const text = ensureString(bytes).trim();
+  const text = isWorkbook(bytes) ? '' : decode(bytes).trim();
   if (/^(\{\s*["}]|\[\s*[{\]])/.test(text)) return readJson(text);
   const table = await readTable(bytes, COLUMNS);
-  const lines = table.rows.map((row): Line => ({ number: row.number, cell: (key) => textAt(table, row, key) }));
+  const lines = table.rows
+    .filter((row) => !whyNotData(table, row))
+    .map((row): Line => ({ number: row.number, cell: (key) => textAt(table, row, key) }));
   return { version: '', source: '', lines };
 }
 

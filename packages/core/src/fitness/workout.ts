@@ -6,16 +6,19 @@ import { formatSeconds } from './events';
 
 export const LOAD_UNITS = { lb: 'lb', kg: 'kg' } as const;
 
-const wholeFromOne = (message: string) => v.pipe(v.number(message), v.integer(message), v.minValue(1, message));
+const wholeFromOne = (message: string, most: number, shown = most.toLocaleString('en-US')) =>
+  v.pipe(v.number(message), v.integer(message), v.minValue(1, message), v.maxValue(most, `Use at most ${shown}`));
 
 const exercise = v.object({
   name: required('Name the exercise'),
-  sets: wholeFromOne('Use 1 or more'),
-  reps: maybe(wholeFromOne('Use 1 or more')),
+  sets: wholeFromOne('Use 1 or more', 1000),
+  reps: maybe(wholeFromOne('Use 1 or more', 100_000)),
   /** Kept as typed, since 225 lb turned into kilograms and back is no longer 225. */
-  load: maybe(v.pipe(v.number('Enter a number'), v.minValue(0, 'Use 0 or more'))),
+  load: maybe(
+    v.pipe(v.number('Enter a number'), v.minValue(0, 'Use 0 or more'), v.maxValue(5000, 'Use at most 5,000')),
+  ),
   unit: v.optional(oneOf(LOAD_UNITS), 'lb'),
-  seconds: maybe(wholeFromOne('Use a time of 0:01 or more')),
+  seconds: maybe(wholeFromOne('Use a time of 0:01 or more', 100 * 3600, '100 hours')),
 });
 export type Exercise = v.InferOutput<typeof exercise>;
 

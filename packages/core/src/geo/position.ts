@@ -1,9 +1,11 @@
 import { UserError } from '../errors';
 import type { Position } from '../records/fields';
+import { plainDigits } from '../text';
 import { fromDegrees } from './degrees';
 import { fromMgrs } from './mgrs';
 
-const LONGEST = 2000;
+const LONGEST_LINK = 2000;
+const LONGEST = 200;
 const PAIR = String.raw`(-?\d+(?:\.\d+)?)(?:,|%2C|/|!4d|&mlon=)\+?(-?\d+(?:\.\d+)?)`;
 /** In order of trust: a link's marker comes before the centre of its view. */
 const LINKS = ['!3d', '[?&](?:q|query|ll|mlat)=', '^geo:', '@', String.raw`#map=\d+/`].map(
@@ -12,14 +14,12 @@ const LINKS = ['!3d', '[?&](?:q|query|ll|mlat)=', '^geo:', '@', String.raw`#map=
 
 /** One spelling for each thing that keyboards, word processors and chat apps write in several ways. */
 function tidy(typed: string): string {
-  return typed
+  const marked = typed
     .replace(/\p{Cf}/gu, '')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
-    .replace(/''|[″”“]/g, '"')
-    .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
+    .replace(/''|[″”“]/g, '"');
+  return plainDigits(marked)
     .replace(/،/g, ', ')
     .replace(/[−‐–—]/g, '-')
     .toUpperCase()
@@ -37,8 +37,9 @@ function tidy(typed: string): string {
  * unless letters or labels say otherwise. Throws a `UserError` that names what is wrong.
  */
 export function parsePosition(typed: string): Position {
-  if (typed.length > LONGEST) throw new UserError('That is too long to be a position.');
-  if (/^\s*(geo|https?):/i.test(typed)) {
+  const isLink = /^\s*(geo|https?):/i.test(typed);
+  if (typed.length > (isLink ? LONGEST_LINK : LONGEST)) throw new UserError('That is too long to be a position.');
+  if (isLink) {
     const pair = LINKS.map((link) => typed.trim().match(link)).find(Boolean);
     if (!pair) throw new UserError('This link holds no coordinates. Copy the coordinates themselves.');
     return fromDegrees(`${pair[1]}; ${pair[2]}`);

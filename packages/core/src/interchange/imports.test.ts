@@ -79,12 +79,17 @@ test.each(Object.keys(WRITERS))('%s leaves out names and notes unless they are i
     tx.create('engagement', { startAt: '2027-01-06T08:00:00Z', objectives: 'Secret', doNotPromise: 'Fuel', position });
     tx.create('finding', { text: 'Secret', pmesii: 'social', asOf: '2027-01-06', position });
     tx.create('site', { name: 'East pump', notes: 'Secret', position });
-    tx.create('overlay', { shape: 'point', label: 'House of NADIA SECRET', coords: [position] });
+    tx.create('contact', { name: 'Sheikh Idris al-Vanu' });
+    tx.create('contact', { name: 'East Water Board', organisation: 'East Water Board' });
+    tx.trash('contact', tx.create('contact', { name: 'Zoë Kel' }));
+    for (const label of ['House of NADIA SECRET', 'Nadia’s well', 'Vanus farm', 'Zoe home', 'Al Noor school'])
+      tx.create('overlay', { shape: 'point', label, coords: [position] });
   });
   await bring(store, 'BEGIN:VCARD\nFN:Omar Secret\nGEO:2;1\nEND:VCARD', 'overlay');
   const [guarded, full] = [false, true].map((personal) => new TextDecoder().decode(exported(store, format, personal)));
   expect(guarded).toContain('East pump');
-  expect(guarded).not.toMatch(/secret/i);
+  expect(guarded).toContain('Al Noor school');
+  expect(guarded).not.toMatch(/secret|nadia|vanu|zoe/i);
   expect(full).toContain('Nadia Secret');
   expect(full).not.toContain('Fuel');
 });

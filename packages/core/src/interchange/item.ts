@@ -1,6 +1,7 @@
 import { UserError } from '../errors';
-import type { Position } from '../records/fields';
+import { LINE_LIMIT, type Position } from '../records/fields';
 import { VERTEX_LIMIT } from '../records/overlay';
+import { OverLimit } from './limits';
 
 export interface Geometry {
   shape: 'point' | 'line' | 'polygon';
@@ -10,7 +11,8 @@ export interface Geometry {
 }
 
 /** What a file may say about a thing besides its name. Several phones or languages go one to a line. */
-export type Detail = 'type' | 'role' | 'organisation' | 'phone' | 'email' | 'languages' | 'place' | 'notes';
+export const DETAILS = ['type', 'role', 'organisation', 'phone', 'email', 'languages', 'place', 'notes'] as const;
+export type Detail = (typeof DETAILS)[number];
 
 /** One row, card or simple geometry: what every reader gives and every writer takes. */
 export interface Item {
@@ -33,18 +35,20 @@ export interface Item {
 
 export const skip = (where: string, problem: string, name = ''): Item => ({
   where,
-  name,
+  name: name.slice(0, LINE_LIMIT),
   problem,
   geometry: null,
   details: {},
 });
+
+export const LONG_TEXT = 'It has a text of more than 100,000 characters.';
 
 /** A fault in one item skips that item, not the file. */
 export function orSkip(where: string, name: string, read: () => Item): Item {
   try {
     return read();
   } catch (error) {
-    if (error instanceof UserError) return skip(where, error.message, name);
+    if (error instanceof UserError && !(error instanceof OverLimit)) return skip(where, error.message, name);
     throw error;
   }
 }

@@ -22,24 +22,30 @@ function geometryOf(record: Stored): Geometry | null {
 
 /** Their titles are names of places. Any other kind's is a person's name or the start of a note. */
 const NAMED_PLACES: readonly Kind[] = ['overlay', 'site'];
-const LONGEST_NAME = 8;
+/** Joining words and titles, which belong to nobody's name in particular. */
+const COMMON_WORDS = new Set(
+  words(
+    'the of and de del da du des la le van von al el bin ibn bint abu mr mrs ms dr sheikh haji imam mayor chief بن ابو الشيخ',
+  ),
+);
 
-/** Whether a record was imported from a person's card or row, or has a contact's whole name in its title. */
+const nameWords = (text: string) => words(text).filter((word) => /^\D{2}/.test(word) && !COMMON_WORDS.has(word));
+
+/** Whether a record was imported from a person's card or row, or has any word of a contact's name in its title. */
 function personDetector(store: Store) {
-  const spellings = store.list('contact').flatMap((contact) => [contact.name, ...contact.otherNames]);
-  const names = new Set(spellings.map((name) => words(name).slice(0, LONGEST_NAME).join(' ')));
+  const contacts = [...store.list('contact'), ...store.trash('contact')];
+  // An office's card has only its organisation for a name.
+  const spellings = contacts.flatMap(({ name, organisation, otherNames }) =>
+    name === organisation ? [] : [name, ...otherNames],
+  );
+  const names = new Set(spellings.flatMap(nameWords));
   const imported = [...store.rows(importTable).values()].flatMap((batch) =>
     batch.kind === 'overlay' ? batch.records : [],
   );
   const people = new Set(imported.filter((each) => each.person).map((each) => each.id));
-  return (record: Stored) => {
-    const title = words(titleOf(record));
-    const startsName = (_: string, from: number) =>
-      title
-        .slice(from, from + LONGEST_NAME)
-        .some((_, length) => names.has(title.slice(from, from + length + 1).join(' ')));
-    return people.has(record.id) || title.some(startsName);
-  };
+  // People leave out the apostrophe of "Nadia's well".
+  const isName = (word: string) => names.has(word) || names.has(word.replace(/s$/, ''));
+  return (record: Stored) => people.has(record.id) || (names.size > 0 && words(titleOf(record)).some(isName));
 }
 
 function personalDetails(record: Stored): Item['details'] {

@@ -12,9 +12,14 @@ export const LIMITS = {
   items: 100_000,
   columns: 1000,
   cellLength: 100_000,
-  /** Of XML elements or GeoJSON collections. */
+  /** Of XML elements, or of JSON's lists and objects. */
   nesting: 100,
-  xmlElements: 3_000_000,
+  /** Of all the shapes in one KML file, where a point can take as little as four bytes. */
+  points: 2_000_000,
+  /** Lines, cells, XML tags or JSON values: each costs far more memory than the few bytes that it takes. */
+  pieces: 5_000_000,
+  /** Of all items together. A small file can give one long text to many rows or shapes. */
+  characters: 50_000_000,
 };
 
 export const megabytes = (bytes: number) => `${Math.ceil(bytes / MEGABYTE)} MB`;
@@ -26,6 +31,28 @@ export function checkFileSize(bytes: number): void {
   throw new UserError(`This file is ${megabytes(bytes)}, and the limit is ${megabytes(LIMITS.fileBytes)}. Split it.`);
 }
 
+/** Refuses the whole file, where another `UserError` may skip only one item of it. */
+export class OverLimit extends UserError {}
+
 export function checkCount(found: number, noun: string, limit = LIMITS.items): void {
-  if (found > limit) throw new UserError(`This file has more than ${limit.toLocaleString('en-US')} ${noun}. Split it.`);
+  if (found > limit) throw new OverLimit(`This file has more than ${limit.toLocaleString('en-US')} ${noun}. Split it.`);
+}
+
+/** A running count, which throws once it passes the limit. */
+export function tally(noun: string, limit: number) {
+  let total = 0;
+  return (more: number) => {
+    total += more;
+    checkCount(total, noun, limit);
+  };
+}
+export type Tally = ReturnType<typeof tally>;
+
+/** Counts the signs at which a parser would cut the text, before it makes an object of every piece. */
+export function countSigns(text: string, signs: string, add: Tally): void {
+  for (const sign of signs) for (let at = text.indexOf(sign); at >= 0; at = text.indexOf(sign, at + 1)) add(1);
+}
+
+export function checkNesting(depth: number): void {
+  if (depth > LIMITS.nesting) throw new OverLimit(`This file is nested more than ${LIMITS.nesting} levels deep.`);
 }

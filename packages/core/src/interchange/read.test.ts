@@ -89,6 +89,30 @@ test('a vCard from Android joins its soft breaks', async () => {
   ]);
 });
 
+test('a skipped row or card keeps its name', async () => {
+  expect(await read('First name,Last name,lat\nAna,Kel,1')).toMatchObject([{ name: 'Ana Kel', geometry: null }]);
+  expect(await read('BEGIN:VCARD\nFN:Ana Kel\nGEO:north\nEND:VCARD')).toMatchObject([
+    { name: 'Ana Kel', geometry: null },
+  ]);
+});
+
+test.each(['\r\n', '\r'])('notes have plain line ends, from %j', async (end) => {
+  const [item] = await read(kml(`<Placemark><description>Dry${end}Locked</description>${point('1,2')}</Placemark>`));
+  expect(item.details.notes).toBe('Dry\nLocked');
+});
+
+test.each(['Ana\u00a0Kel', 'Ana\nKel', 'Ana \t Kel', '\u001b[32mAna Kel\u001b[0m'])(
+  'the name %j is one plain line',
+  async (name) => {
+    expect(await read(`Name,Role\n"${name}",Nurse`)).toMatchObject([{ name: 'Ana Kel' }]);
+  },
+);
+
+test('GeoJSON properties fill a contact’s own fields', async () => {
+  const feature = { type: 'Feature', geometry: null, properties: { name: 'Ana', phone: '555 0101', beds: 4 } };
+  expect(await read(JSON.stringify(feature))).toMatchObject([{ details: { phone: '555 0101' }, other: [['beds', 4]] }]);
+});
+
 describe('refusals', () => {
   const nested = (depth) => zipSync(depth ? { 'a.zip': nested(depth - 1) } : { 'a.kml': utf8(kml('')) });
   function declaring(size) {

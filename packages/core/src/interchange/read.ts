@@ -1,7 +1,8 @@
-import { ensureString } from 'ensure-string';
 import { UserError } from '../errors';
 import { runInSlices, type Steps, stretch, type Watch } from '../steps';
+import { oneLine } from '../text';
 import { COLUMNS, type ColumnKey } from './columns';
+import { decode } from './decode';
 import { readEvent } from './formats/cot';
 import { readGeoJson } from './formats/geojson';
 import { readGpx } from './formats/gpx';
@@ -9,8 +10,8 @@ import { readKml } from './formats/kml';
 import { readRows } from './formats/rows';
 import { readVCards } from './formats/vcard';
 import { findAll, parseXml } from './formats/xml';
-import { checkGeometry, type Item, orSkip, skip } from './item';
-import { checkCount, checkFileSize, LIMITS } from './limits';
+import { checkGeometry, type Item, LONG_TEXT, orSkip, skip, valueText } from './item';
+import { checkCount, checkFileSize, LIMITS, OverLimit, tally } from './limits';
 import { recogniser } from './table/header';
 import { type Table, tablesOf } from './table/read';
 import { readSheets } from './table/sheets';
@@ -32,6 +33,7 @@ function* readXml(text: string): Steps<Item[]> {
   if (root && /^(kml|document|folder|placemark)$/.test(root.name)) return yield* stretch(readKml(root), 0.8, 1);
   const events = findAll({ name: '', attributes: {}, text: '', children }, ['event']);
   if (events.length === 0) throw new UserError('This file is XML, but not KML, GPX or Cursor-on-Target.');
+  checkCount(events.length, 'events');
   return events.map(readEvent);
 }
 
@@ -39,12 +41,12 @@ function* readXml(text: string): Steps<Item[]> {
 function* readText(text: string): Steps<Item[] | null> {
   const start = text.trimStart();
   if (/^<[?!a-z]/i.test(start)) return yield* readXml(text);
-  if (/^(\{|\[\s*\{)|"type": ?"FeatureCollection"/.test(start.slice(0, 1000))) return readGeoJson(start);
+  if (/^(\{|\[\s*\{)|"type": ?"FeatureCollection"/.test(start.slice(0, 1000))) return yield* readGeoJson(start);
   return /^[ \t]*BEGIN:VCARD/im.test(start.slice(0, 1000)) ? yield* readVCards(start) : null;
 }
 
 function* readMember(bytes: Uint8Array, allowance: Allowance, depth: number): Steps<Item[]> {
-  const items = yield* isZip(bytes) ? readArchive(bytes, allowance, depth + 1) : readText(ensureString(bytes));
+  const items = yield* isZip(bytes) ? readArchive(bytes, allowance, depth + 1) : readText(decode(bytes));
   if (!items) throw new UserError('This file is not what its name says.');
   return items;
 }
@@ -73,7 +75,7 @@ function* readArchive(bytes: Uint8Array, allowance: Allowance, depth: number): S
         items.push(members.length > 1 ? { ...item, where } : item);
       }
     } catch (error) {
-      if (!(error instanceof UserError) || members.length === 1 || allowance.bytes < 0) throw error;
+      if (!(error instanceof UserError) || error instanceof OverLimit || members.length === 1) throw error;
       items.push(skip(file, error.message));
     }
     checkCount(items.length, 'items');
@@ -89,7 +91,7 @@ function* readArchive(bytes: Uint8Array, allowance: Allowance, depth: number): S
 }
 
 function* readItems(bytes: Uint8Array): Steps<Item[] | null> {
-  if (!isZip(bytes)) return yield* readText(ensureString(bytes));
+  if (!isZip(bytes)) return yield* readText(decode(bytes));
   return listZip(bytes).some(({ name }) => WORKBOOK.test(name)) ? null : yield* readArchive(bytes, newAllowance(), 1);
 }
 
@@ -108,11 +110,20 @@ export async function readSource(bytes: Uint8Array, watch?: Watch): Promise<Sour
 /** Each item either has a `problem` or is fit to save and write. */
 export function* itemsOf(source: Source, swap = false): Steps<Item[]> {
   const items = source.table ? yield* readRows(source.table, swap) : source.items;
-  return items.map((item) =>
-    orSkip(item.where, item.name, () => ({
+  const addCharacters = tally('characters of text', LIMITS.characters);
+  function measure(text: string) {
+    addCharacters(text.length + 1);
+    if (text.length > LIMITS.cellLength) throw new UserError(LONG_TEXT);
+  }
+  function check(item: Item): Item {
+    for (const text of [item.name, ...Object.values(item.details)]) measure(text);
+    for (const [heading, value] of item.other ?? []) measure(heading + valueText(value));
+    return {
       ...item,
+      name: oneLine(item.name),
       geometry: item.geometry && checkGeometry(item.geometry, swap && !source.table),
       colour: /^#[0-9a-f]{6}$/i.test(item.colour ?? '') ? item.colour : undefined,
-    })),
-  );
+    };
+  }
+  return items.map((item) => orSkip(item.where, item.name, () => check(item)));
 }

@@ -1,6 +1,6 @@
 import { type UnzipFileInfo, unzipSync } from 'fflate';
 import { UserError } from '../errors';
-import { checkCount, LIMITS, megabytes } from './limits';
+import { checkCount, LIMITS, megabytes, OverLimit } from './limits';
 
 export const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] ?? 9) < 9;
 
@@ -34,7 +34,7 @@ export function unzip(bytes: Uint8Array, wanted: (name: string) => boolean, allo
     allowance.bytes -= Math.max(size, originalSize);
   }
   if (allowance.bytes < 0) {
-    throw new UserError(`This file unpacks to more than ${megabytes(LIMITS.unpackedBytes)}. Split it.`);
+    throw new OverLimit(`This file unpacks to more than ${megabytes(LIMITS.unpackedBytes)}. Split it.`);
   }
   return unpack(bytes, ({ name }) => wanted(name));
 }

@@ -1,35 +1,15 @@
-import { Parser } from 'htmlparser2';
+import { textOfHtml } from '../interchange/html';
 import { type Row, readDelimited } from '../interchange/table/sheets';
 
 const SEPARATORS = new Map(
   Object.entries({ comma: ',', semicolon: ';', tab: '\t', space: ' ', pipe: '|', colon: ':' }),
 );
 const SETTING = /^#(separator|html|columns|tags|deck|notetype|if matches|(?:tags|deck|notetype|guid) column):(.*)$/i;
-const BREAKS = new Set(['br', 'div', 'p', 'li', 'tr']);
-const UNSEEN = new Set(['style', 'script']);
 const MARKUP = /<(br ?\/?|\/(div|p|b|i|u|span|li))>|&nbsp;/i;
 
 export const hasMarkup = (text: string) => MARKUP.test(text);
 
-export function textOfHtml(html: string): string {
-  let text = '';
-  let hidden = false;
-  const edge = (tag: string, opens: boolean) => {
-    if (UNSEEN.has(tag)) hidden = opens;
-    if (BREAKS.has(tag) && !text.endsWith('\n')) text += '\n';
-  };
-  new Parser({
-    onopentagname: (tag) => edge(tag, true),
-    onclosetag: (tag) => edge(tag, false),
-    ontext(piece) {
-      if (!hidden) text += piece;
-    },
-  }).end(html);
-  return text
-    .replaceAll('\u00a0', ' ')
-    .replace(/\[sound:[^[\]]*\]/g, '')
-    .trim();
-}
+export const sideOfHtml = (html: string) => textOfHtml(html.replace(/\[sound:[^[\]]*\]/g, ''));
 
 const CLOZE = /\{\{c\d+::([^{}]*)\}\}/g;
 

@@ -1,12 +1,12 @@
-import { ensureString } from 'ensure-string';
 import { UserError } from '../errors';
+import { decode, linesOf } from '../interchange/decode';
 import { checkCount } from '../interchange/limits';
 import { recogniser } from '../interchange/table/header';
 import { tableOf, textAt } from '../interchange/table/read';
-import { type Row, readSheets, type Sheet } from '../interchange/table/sheets';
+import { HEADER_ROWS, type Row, readSheets, type Sheet } from '../interchange/table/sheets';
 import type { Values } from '../records/catalog';
 import { LIST_LIMIT } from '../records/fields';
-import { words } from '../text';
+import { oneLine, words } from '../text';
 
 type Item = Values<'checklist'>['items'][number];
 
@@ -26,7 +26,7 @@ function toItem(text: string, flag: string, row: Row): Item[] {
       `Row ${row.number}: “${flag.slice(0, 40)}” does not say whether it is critical. Use yes or no.`,
     );
   }
-  const worded = text.replace(NUMBERING, '');
+  const worded = oneLine(text).replace(NUMBERING, '');
   if (!worded && YES.test(flag)) throw new UserError(`Row ${row.number} is critical but says nothing to check.`);
   return words(worded).length > 0
     ? [{ text: worded.replace(CRITICAL_MARK, '').trim(), critical: YES.test(flag) || CRITICAL_MARK.test(worded) }]
@@ -61,7 +61,7 @@ function fromColumns(sheet: Sheet): Item[] | undefined {
 }
 
 const fromLines = (text: string) =>
-  text.split(/\r\n?|\n/).flatMap((line, index) => {
+  linesOf(text).flatMap((line, index) => {
     // A spreadsheet quotes a lone cell that holds a comma.
     const unquoted = line.trim().replace(/^"((?:[^"]|"")*)"$/, (_, inner: string) => inner.replaceAll('""', '"'));
     return toItem(unquoted, '', { number: index + 1, cells: [] });
@@ -70,7 +70,8 @@ const fromLines = (text: string) =>
 /** Reads a table with an item and a critical column, or text with one item a line. */
 export async function readChecklist(bytes: Uint8Array): Promise<Item[]> {
   const sheet = (await readSheets(bytes, recogniser(COLUMNS))).find(({ rows }) => rows.length > 0);
-  const items = (sheet && fromColumns(sheet)) ?? (sheet ? fromLines(ensureString(bytes)) : []);
+  checkCount((sheet?.rows.length ?? 0) - HEADER_ROWS, 'items', LIST_LIMIT);
+  const items = (sheet && fromColumns(sheet)) ?? (sheet ? fromLines(decode(bytes)) : []);
   if (items.length === 0) throw new UserError('This file has no items.');
   checkCount(items.length, 'items', LIST_LIMIT);
   return items;

@@ -1,19 +1,11 @@
-import { ensureString } from 'ensure-string';
 import * as v from 'valibot';
 import { UserError } from '../errors';
-import { checkCount, checkFileSize } from '../interchange/limits';
+import { decode, linesOf } from '../interchange/decode';
+import { checkCount, checkFileSize, countSigns, OverLimit, tally } from '../interchange/limits';
 import { mapColumns, recogniser } from '../interchange/table/header';
-import { tableOf, textAt } from '../interchange/table/read';
-import {
-  HEADER_ROWS,
-  isOldWorkbook,
-  type Row,
-  readDelimited,
-  readSheets,
-  type Sheet,
-} from '../interchange/table/sheets';
-import { isZip } from '../interchange/zip';
-import { clozeSides, hasMarkup, readAnki, textOfHtml } from './anki';
+import { at, tableOf, textAt } from '../interchange/table/read';
+import { HEADER_ROWS, isWorkbook, type Row, readDelimited, readSheets, type Sheet } from '../interchange/table/sheets';
+import { clozeSides, hasMarkup, readAnki, sideOfHtml } from './anki';
 import type { CardText } from './decks';
 import { CARD_LIMIT, cardText } from './records';
 
@@ -22,6 +14,9 @@ const COLUMNS = {
   a: { names: ['answer', 'answers', 'back', 'definition', 'definitions', 'a', 'meaning', 'response'] },
   source: { names: ['source', 'reference', 'ref'] },
 };
+
+/** A hundred for each card of a full deck. */
+const MOST_SEPARATORS = 100 * CARD_LIMIT;
 
 export interface DeckFile {
   cards: CardText[];
@@ -34,7 +29,7 @@ function toCards(rows: readonly Row[], html = false): DeckFile {
   checkCount(rows.length, 'cards', CARD_LIMIT);
   const file: DeckFile = { cards: [], skipped: [] };
   for (const { number, cells } of rows) {
-    const [front = '', back = '', source = ''] = cells.map((cell) => (html ? textOfHtml(cell) : cell.trim()));
+    const [front = '', back = '', source = ''] = cells.map((cell) => (html ? sideOfHtml(cell) : cell.trim()));
     const [q, a] = clozeSides(front) ?? [front, back];
     const card = v.safeParse(cardText, { q, a, source });
     if (card.success) file.cards.push(card.output);
@@ -57,13 +52,10 @@ function underHeader(sheet: Sheet): Row[] | undefined {
     throw new UserError(`This file has no column headed “${'q' in found ? 'answer' : 'question'}”. Add or rename it.`);
   }
   const table = tableOf(sheet, COLUMNS);
-  return table.rows.map((row) => {
-    try {
-      return { ...row, cells: (['q', 'a', 'source'] as const).map((key) => textAt(table, row, key)) };
-    } catch (cause) {
-      throw cause instanceof UserError ? new UserError(`Row ${row.number}: ${cause.message}`) : cause;
-    }
-  });
+  return table.rows.map((row) => ({
+    ...row,
+    cells: at(`Row ${row.number}`, () => (['q', 'a', 'source'] as const).map((key) => textAt(table, row, key))),
+  }));
 }
 
 /** The first two columns, after any that is empty or only numbers the cards. */
@@ -87,7 +79,7 @@ function readQuizlet(lines: readonly string[], separator: RegExp): Row[] {
   for (const [index, piece] of (oneLine ? (filled[0] as string).split(';') : lines).entries()) {
     const cells = piece.split(separator);
     const last = rows.at(-1)?.cells;
-    if (!piece.trim()) continue;
+    if (!piece.trim() || piece.startsWith('```')) continue;
     if (cells.filter((cell) => cell.trim()).length > 2) {
       throw new UserError(
         `Row ${index + 1} has more than two parts. Put a tab between question and answer, and nowhere else.`,
@@ -104,7 +96,8 @@ function asTable(text: string): Sheet | undefined {
   try {
     return readDelimited(text, recogniser(COLUMNS));
   } catch (error) {
-    if (error instanceof UserError && text.includes('\t') && !text.includes('\0')) return undefined;
+    if (error instanceof UserError && !(error instanceof OverLimit) && text.includes('\t') && !text.includes('\0'))
+      return undefined;
     throw error;
   }
 }
@@ -134,12 +127,13 @@ function rowsIn(text: string, lines: readonly string[]): Row[] {
 /** Reads CSV, a workbook, or the text that Anki or Quizlet exports. */
 export async function readDeck(bytes: Uint8Array): Promise<DeckFile> {
   checkFileSize(bytes.length);
-  if (isZip(bytes) || isOldWorkbook(bytes)) {
+  if (isWorkbook(bytes)) {
     const sheets = await readSheets(bytes);
     return toCards(sheets.flatMap((sheet) => underHeader(sheet) ?? firstTwo(sheet.rows)));
   }
-  const text = ensureString(bytes);
-  const lines = text.trimEnd().split(/\r\n?|\n/);
+  const text = decode(bytes);
+  const lines = linesOf(text.trimEnd());
+  countSigns(text, '\t,;', tally('separators', MOST_SEPARATORS));
   const anki = readAnki(lines);
   if (!anki) return toCards(rowsIn(text, lines), hasMarkup(text));
   const { q, a, source = -1 } = mapColumns(COLUMNS, anki.headings);

@@ -94,7 +94,7 @@ export function ExportLayers() {
       />
       <SwitchField
         label="Include names and notes"
-        hint="Without them, pins read “Contact 1”. Overlays and sites keep their labels, unless one holds a contact’s name."
+        hint="Without them, pins read “Contact 1”. Overlays and sites keep their labels, unless one holds any part of a contact’s name."
         value={personal}
         onChange={setPersonal}
       />

@@ -27,8 +27,9 @@ interface Props {
 }
 
 export function PlannedRow({ item, reason, onToggle }: Props) {
-  const title = item.name || item.details.organisation || item.details.email || 'No name';
-  const detail = joinPresent([item.where, reason ?? describe(item)]);
+  const name = item.name || item.details.organisation || item.details.email || item.details.place;
+  const title = name || item.where;
+  const detail = joinPresent([name && item.where, reason ?? describe(item)]);
   if (!onToggle) return <Row title={title} detail={detail} leading={<Icon glyph={Ban} ink="warning" />} unclipped />;
   const box = <Icon glyph={reason ? Square : SquareCheck} ink={reason ? 'muted' : 'accent'} />;
   return <Row title={title} detail={detail} leading={box} checked={!reason} onPress={onToggle} />;

@@ -1,9 +1,11 @@
 import { UserError } from '../../errors';
 import { toMgrs } from '../../geo/mgrs';
 import type { Position } from '../../records/fields';
+import { VERTEX_LIMIT } from '../../records/overlay';
 import type { Steps } from '../../steps';
-import { closedRings, decimal, type Geometry, type Item, pointAt, skip, valueText } from '../item';
-import { LIMITS } from '../limits';
+import { closedRings, DETAILS, decimal, type Geometry, type Item, pointAt, skip, valueText } from '../item';
+import { parseJson } from '../json';
+import { checkCount } from '../limits';
 
 type Json = Record<string, unknown>;
 
@@ -15,12 +17,17 @@ const object = (value: unknown) => (typeof value === 'object' && value !== null 
 const list = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
 const figure = (value: unknown) => (typeof value === 'number' ? value : decimal(valueText(value)));
 const position = (value: unknown): Position => [figure(list(value)[0]), figure(list(value)[1])];
-const path = (value: unknown) => list(value).map(position);
+/** Stops just past the most that a closed shape may have, which is enough for it to be skipped. */
+const path = (value: unknown) =>
+  list(value)
+    .slice(0, VERTEX_LIMIT + 2)
+    .map(position);
 
 /** Empty for a type that GeoJSON does not have. */
 export function simpleGeometries(value: unknown): Geometry[] {
   const { type, coordinates, geometries } = object(value);
   const kind = valueText(type).toLowerCase();
+  checkCount(list(kind.startsWith('multi') || kind === 'polygon' ? coordinates : geometries).length, 'shapes');
   if (kind === 'point') return [pointAt(position(coordinates))];
   if (kind === 'linestring') return [{ shape: 'line', coords: path(coordinates), holes: [] }];
   if (kind === 'polygon') {
@@ -41,43 +48,36 @@ function readFeature(feature: Json, index: number): Item[] {
     return value;
   }
   const [name, notes, colour] = [take(NAMES), take(NOTES), take(COLOURS)];
+  const details: Item['details'] = { notes };
+  for (const detail of DETAILS)
+    if (!(detail in details) && typeof rest.get(detail) === 'string') details[detail] = take([detail]);
   // It is worked out again from the position.
   rest.delete('mgrs');
-  const shared = { where, name, details: { notes }, other: [...rest], colour };
+  const shared = { where, name, details, other: [...rest], colour };
   if (feature.geometry === null) return [{ ...shared, geometry: null }];
   const parts = simpleGeometries(feature.geometry ?? feature);
   if (parts.length === 0) return [skip(where, 'It has no point, line or polygon.', name)];
   return parts.map((geometry) => ({ ...shared, geometry }));
 }
 
-function tooDeep(value: unknown, left: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return left === 0 || (Array.isArray(value) ? value : Object.values(value)).some((each) => tooDeep(each, left - 1));
-}
-
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new UserError(`This file is not valid JSON: ${(cause as Error).message}`, { cause });
-  }
-}
-
-export function readGeoJson(text: string): Item[] {
-  const parsed = parse(text);
-  if (tooDeep(parsed, LIMITS.nesting))
-    throw new UserError(`This file is nested more than ${LIMITS.nesting} levels deep.`);
+export function* readGeoJson(text: string): Steps<Item[]> {
+  const parsed = parseJson(text);
   const root = object(parsed);
   const system = valueText(object(object(root.crs).properties).name);
   if (system && !/(CRS:?84|4326|4979)$/i.test(system)) {
     throw new UserError(`This file’s coordinates are in ${system.slice(0, 60)}. Save it in WGS 84 (EPSG:4326).`);
   }
-  const features = list(root.features ?? (Array.isArray(parsed) ? parsed : [root])).map(object);
+  const features = list(root.features ?? (Array.isArray(parsed) ? parsed : [root]));
   const known = /^(feature|geometrycollection|(multi)?(point|linestring|polygon))$/i;
-  if (!/^featurecollection$/i.test(valueText(root.type)) && !known.test(valueText(features[0]?.type))) {
+  if (!/^featurecollection$/i.test(valueText(root.type)) && !known.test(valueText(object(features[0]).type))) {
     throw new UserError('This file is JSON, but not GeoJSON.');
   }
-  return features.flatMap(readFeature);
+  const items: Item[] = [];
+  for (const [index, feature] of features.entries()) {
+    for (const item of readFeature(object(feature), index)) checkCount(items.push(item), 'shapes');
+    yield index / features.length;
+  }
+  return items;
 }
 
 export function toGeoJson(geometry: Geometry) {

@@ -1,5 +1,6 @@
 import type { Position } from '../../records/fields';
 import { decimal, type Geometry, type Item, pointAt } from '../item';
+import { checkCount } from '../limits';
 import { childrenOf, type Element, findAll, plainText, textOf } from './xml';
 
 const positionOf = ({ attributes }: Element): Position => [decimal(attributes.lon), decimal(attributes.lat)];
@@ -13,7 +14,9 @@ function partsOf(feature: Element): Geometry[] {
 
 /** Each segment of a track is a line of its own, since the gaps between them were not travelled. */
 export function readGpx(root: Element): Item[] {
-  return findAll(root, ['wpt', 'rte', 'trk']).flatMap((feature, index) => {
+  const features = findAll(root, ['wpt', 'rte', 'trk']);
+  checkCount(Math.max(features.length, findAll(root, ['trkseg']).length), 'shapes');
+  return features.flatMap((feature, index) => {
     const notes = new Set([plainText(textOf(feature, 'desc')), textOf(feature, 'cmt')].filter(Boolean));
     const shared = {
       where: `Feature ${index + 1}`,

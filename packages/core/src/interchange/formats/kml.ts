@@ -1,6 +1,8 @@
 import type { Position } from '../../records/fields';
+import { VERTEX_LIMIT } from '../../records/overlay';
 import type { Steps } from '../../steps';
 import { closedRings, decimal, type Geometry, type Item, notesOf, skip } from '../item';
+import { checkCount, LIMITS, type Tally, tally } from '../limits';
 import { childOf, childrenOf, type Element, escapeXml, findAll, plainText, textOf, XML_HEAD } from './xml';
 
 const NOT_SHAPES = new Map([
@@ -9,51 +11,69 @@ const NOT_SHAPES = new Map([
   ['screenoverlay', 'It is a picture on the screen, not a shape.'],
   ['photooverlay', 'It is a photo, not a shape.'],
 ]);
-const STYLES = { point: 'iconstyle', line: 'linestyle', polygon: 'linestyle' };
 
-function coordinatesIn(element: Element | undefined): Position[] {
-  const text = textOf(element, 'coordinates').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
-  return (text ? text.split(' ') : []).map((tuple) => {
-    const [lon, lat, , tooMany] = tuple.split(',');
+/** Stops just past the most that a closed shape may have, which is enough for it to be skipped. */
+function coordinatesIn(element: Element | undefined, addPoints: Tally): Position[] {
+  const text = textOf(element, 'coordinates');
+  const tuples = text ? text.split(/(?<![\s,])\s+(?![\s,])/, VERTEX_LIMIT + 2) : [];
+  addPoints(tuples.length);
+  return tuples.map((tuple) => {
+    const [lon, lat, , tooMany] = tuple.split(',', 4);
     // Four figures are decimal commas, which KML cannot tell from its own.
     return [tooMany ? Number.NaN : decimal(lon), decimal(lat)];
   });
 }
 
 function trackPoint({ text }: Element): Position {
-  const [lon, lat] = text.trim().split(/[\s,]+/);
+  const [lon, lat] = text.trim().split(/[\s,]+/, 2);
   return [decimal(lon), decimal(lat)];
 }
 
-function geometryOf(element: Element): Geometry {
+function geometryOf(element: Element, addPoints: Tally): Geometry {
   if (element.name === 'polygon') {
     const holes = childrenOf(element, 'innerboundaryis').flatMap((inner) => childrenOf(inner, 'linearring'));
-    const coords = coordinatesIn(childOf(element, 'outerboundaryis', 'linearring'));
-    return { shape: 'polygon', coords, holes: holes.map(coordinatesIn) };
+    const coords = coordinatesIn(childOf(element, 'outerboundaryis', 'linearring'), addPoints);
+    return { shape: 'polygon', coords, holes: holes.map((hole) => coordinatesIn(hole, addPoints)) };
   }
-  const coords = element.name === 'track' ? childrenOf(element, 'coord').map(trackPoint) : coordinatesIn(element);
+  const coords =
+    element.name === 'track' ? childrenOf(element, 'coord').map(trackPoint) : coordinatesIn(element, addPoints);
   return { shape: element.name === 'point' ? 'point' : 'line', coords, holes: [] };
 }
 
-function colourFinder(root: Element) {
-  const styles = new Map(findAll(root, ['style', 'stylemap']).map((style) => [`#${style.attributes.id}`, style]));
-  return (placemark: Element, { shape }: Geometry) => {
-    const named = styles.get(textOf(placemark, 'styleurl'));
-    const normal = childrenOf(named, 'pair').find((pair) => textOf(pair, 'key') === 'normal');
-    const style = childOf(placemark, 'style') ?? styles.get(textOf(normal, 'styleurl')) ?? named;
-    const [, blue, green, red] = /^#?\w\w(\w\w)(\w\w)(\w\w)$/.exec(textOf(style, STYLES[shape], 'color')) ?? [];
+type Colours = Partial<Record<Geometry['shape'], string>>;
+
+function coloursOf(style: Element | undefined): Colours {
+  const colour = (part: string) => {
+    const [, blue, green, red] = /^#?\w\w(\w\w)(\w\w)(\w\w)$/.exec(textOf(style, part, 'color')) ?? [];
     return red && `#${red}${green}${blue}`;
   };
+  const line = colour('linestyle');
+  return { point: colour('iconstyle'), line, polygon: line };
+}
+
+/** By the address that placemarks give. A style map has the colours of its normal style. */
+function sharedColours(root: Element): Map<string, Colours | undefined> {
+  const styles = findAll(root, ['style', 'stylemap']);
+  const colours = new Map<string, Colours | undefined>(
+    styles.map((style) => [`#${style.attributes.id}`, coloursOf(style)]),
+  );
+  for (const style of styles) {
+    const normal = childrenOf(style, 'pair').find((pair) => textOf(pair, 'key') === 'normal');
+    if (normal) colours.set(`#${style.attributes.id}`, colours.get(textOf(normal, 'styleurl')));
+  }
+  return colours;
 }
 
 export function* readKml(root: Element): Steps<Item[]> {
-  const colourOf = colourFinder(root);
+  const shared = sharedColours(root);
+  const addPoints = tally('points', LIMITS.points);
   const features = findAll({ ...root, children: [root] }, ['placemark', ...NOT_SHAPES.keys()]);
   const items: Item[] = [];
   for (const [index, feature] of features.entries()) {
     const where = `Feature ${index + 1}`;
     const name = textOf(feature, 'name');
-    const parts = findAll(feature, ['point', 'linestring', 'linearring', 'polygon', 'track']).map(geometryOf);
+    const parts = findAll(feature, ['point', 'linestring', 'linearring', 'polygon', 'track']);
+    checkCount(items.length + parts.length, 'shapes');
     const problem = NOT_SHAPES.get(feature.name) ?? (parts.length === 0 && 'It has no point, line or polygon.');
     if (problem) {
       items.push(skip(where, problem, name));
@@ -64,8 +84,12 @@ export function* readKml(root: Element): Steps<Item[]> {
       data.attributes.name ?? 'Data',
       textOf(data, 'value') || textOf(data),
     ]);
-    for (const geometry of parts)
-      items.push({ where, name, geometry, details, other, colour: colourOf(feature, geometry) });
+    const style = childOf(feature, 'style');
+    const colours = style ? coloursOf(style) : shared.get(textOf(feature, 'styleurl'));
+    for (const part of parts) {
+      const geometry = geometryOf(part, addPoints);
+      items.push({ where, name, geometry, details, other, colour: colours?.[geometry.shape] });
+    }
     yield index / features.length;
   }
   return items;

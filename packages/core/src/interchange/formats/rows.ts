@@ -8,7 +8,7 @@ import { joinPresent } from '../../text';
 import type { ColumnKey } from '../columns';
 import { decimal, type Geometry, type Item, orSkip, pointAt, samePlace, valueText } from '../item';
 import { checkCount, LIMITS } from '../limits';
-import { type Table, textAt } from '../table/read';
+import { type Table, textAt, whyNotData } from '../table/read';
 import type { Row } from '../table/sheets';
 import { headingAt } from '../table/table';
 import { type Cell, writeCsv } from '../table/write';
@@ -17,8 +17,6 @@ import { readWkt, toWkt } from './wkt';
 type Cells = (key: ColumnKey) => string;
 
 const NOTHING = /^(n\/?a|none|null|nan|unknown|tbd|[-–—?]+)$/i;
-const TOTAL = /^(grand )?totals?:?$/i;
-const FILLER = /^([-–—=`]+\w{0,3}|[([][^\d]{1,20}[)\]])$/;
 /** Beyond the corner-to-centre distance of the coarsest grid in use, a kilometre square. */
 const AGREEMENT_METRES = 1500;
 
@@ -66,23 +64,25 @@ const listed = (text: string, between: RegExp) =>
     '\n',
   );
 
+/** Beside "Prénom", "Nom" is the family name; beside "Apellido", "Nombre" is the given one. */
+function nameOf(cell: Cells): string {
+  const [name, given, family] = [cell('name'), cell('givenName'), cell('familyName')];
+  return joinPresent([!name.includes(given) && given, name, !name.includes(family) && family], ' ');
+}
+
 function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
   const cell: Cells = (key) => textAt(table, row, key);
-  // Only the last, since a fuel station may be called Total.
-  if (row === table.rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? ''))
-    throw new UserError('It is a row of totals.');
-  if (row.cells.every((text) => !text || FILLER.test(text))) throw new UserError('It holds only units or dashes.');
+  const aside = whyNotData(table, row);
+  if (aside) throw new UserError(aside);
   const phone = listed(`${cell('phone')}\n${cell('otherPhone')}`, /[\n;,] ?(?=[+(\d][\d ()-]{6})|\n| \/ |:::/);
   if (/\d[.,]\d+E\+\d/i.test(phone)) {
     throw new UserError(`A spreadsheet cut its phone number to ${phone.slice(0, 40)}. Format that column as text.`);
   }
-  const [name, given, family] = [cell('name'), cell('givenName'), cell('familyName')];
   const placed = Object.values(table.columns);
   return {
     where: `Row ${row.number}`,
-    // Beside "Prénom", "Nom" is the family name; beside "Apellido", "Nombre" is the given one.
-    name: joinPresent([!name.includes(given) && given, name, !name.includes(family) && family], ' '),
-    person: Boolean(given || family || phone || cell('email') || cell('role')),
+    name: nameOf(cell),
+    person: Boolean(cell('givenName') || cell('familyName') || phone || cell('email') || cell('role')),
     geometry: geometryOf(cell, swap),
     details: {
       type: cell('type'),
@@ -103,7 +103,7 @@ function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
 export function* readRows(table: Table<ColumnKey>, swap: boolean): Steps<Item[]> {
   const items: Item[] = [];
   for (const row of table.rows) {
-    const name = row.cells[table.columns.name ?? -1] ?? '';
+    const name = nameOf((key) => row.cells[table.columns[key] ?? -1] ?? '');
     yield items.push(orSkip(`Row ${row.number}`, name, () => readRow(table, row, swap))) / table.rows.length;
   }
   return items;
@@ -132,5 +132,6 @@ export function* writeRows(items: readonly Item[]): Steps<Uint8Array> {
     yield rows.push(row) / items.length;
   }
   const header = [...headings];
+  checkCount(header.length * rows.length, 'cells', LIMITS.pieces);
   return writeCsv([header, ...rows.map((row) => header.map((heading) => row.get(heading)))]);
 }

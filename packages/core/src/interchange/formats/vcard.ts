@@ -3,8 +3,8 @@ import { UserError } from '../../errors';
 import { parsePosition } from '../../geo/position';
 import type { Steps } from '../../steps';
 import { joinPresent } from '../../text';
-import { type Item, orSkip, pointAt, skip } from '../item';
-import { checkCount } from '../limits';
+import { type Item, LONG_TEXT, orSkip, pointAt, skip } from '../item';
+import { checkCount, LIMITS } from '../limits';
 
 interface Property {
   name: string;
@@ -26,7 +26,7 @@ function colonIn(line: string): number {
 
 /** Joins folded lines, and the soft breaks of version 2.1, which Android still writes and vCard libraries misread. */
 function* propertiesOf(text: string): Generator<Property> {
-  const lines = text.split(/\r*\n|\r/);
+  const lines = text.split('\n');
   for (let at = 0; at < lines.length; at++) {
     const pieces = [(lines[at] as string).trimStart()];
     const encoded = isQuotedPrintable(pieces[0]?.split(':', 1)[0]?.toUpperCase() ?? '');
@@ -38,7 +38,7 @@ function* propertiesOf(text: string): Generator<Property> {
     }
     const line = pieces.join('');
     const colon = colonIn(line);
-    if (colon < 0) continue;
+    if (colon < 0 || colon > LIMITS.cellLength) continue;
     const [grouped = '', ...parameters] = line.slice(0, colon).toUpperCase().split(';');
     const name = grouped.slice(grouped.indexOf('.') + 1).trim();
     yield { name, parameters: parameters.join(';'), value: line.slice(colon + 1) };
@@ -46,6 +46,7 @@ function* propertiesOf(text: string): Generator<Property> {
 }
 
 function decoded({ parameters, value }: Property): string {
+  if (value.length > LIMITS.cellLength) throw new UserError(LONG_TEXT);
   if (!isQuotedPrintable(parameters)) return value;
   const encoding = /CHARSET=([\w-]+)/.exec(parameters)?.[1];
   // Split on a capture, so the odd pieces are the escaped bytes.
@@ -108,12 +109,16 @@ function readCard(card: Property[], where: string): Item {
   };
 }
 
+/** For a card that cannot be read in full. */
+const nameIn = (card: Property[]) =>
+  card.find(({ name, parameters }) => name === 'FN' && !isQuotedPrintable(parameters))?.value ?? '';
+
 /** Versions 2.1, 3.0 and 4.0. Photos are left behind. */
 export function* readVCards(text: string): Steps<Item[]> {
   const items: Item[] = [];
   const where = () => `Card ${items.length + 1}`;
-  const cutShort = () => items.push(skip(where(), 'The card is cut short.'));
   let card: Property[] | null = null;
+  const cutShort = () => items.push(skip(where(), 'The card is cut short.', nameIn(card ?? [])));
   let read = 0;
   for (const property of propertiesOf(text)) {
     read += property.name.length + property.parameters.length + property.value.length;
@@ -122,10 +127,10 @@ export function* readVCards(text: string): Steps<Item[]> {
       card = [];
     } else if (property.name === 'END' && card) {
       const whole = card;
-      items.push(orSkip(where(), '', () => readCard(whole, where())));
+      items.push(orSkip(where(), nameIn(whole), () => readCard(whole, where())));
       card = null;
       yield read / text.length;
-    } else card?.push(property);
+    } else if (card) checkCount(card.push(property), 'lines in one card', LIMITS.columns);
     checkCount(items.length, 'cards');
   }
   if (card) cutShort();

@@ -1,6 +1,7 @@
 import { UserError } from '../../errors';
 import type { Position } from '../../records/fields';
 import { closedRings, type Geometry } from '../item';
+import { parseJson } from '../json';
 import { simpleGeometries } from './geojson';
 
 const path = (points: Position[]) => `(${points.map((point) => point.join(' ')).join(', ')})`;
@@ -22,7 +23,7 @@ export function readWkt(text: string): Geometry {
     .replaceAll(')', ']');
   let parts: Geometry[];
   try {
-    const nested = JSON.parse(json);
+    const nested = parseJson(json) as unknown[];
     parts = simpleGeometries({ type, coordinates: /^point$/i.test(type) ? nested[0] : nested });
   } catch (cause) {
     throw new UserError('Its shape is not a point, line or polygon in well-known text.', { cause });

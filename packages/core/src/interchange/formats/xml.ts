@@ -1,7 +1,8 @@
 import { Parser } from 'htmlparser2';
 import { UserError } from '../../errors';
 import type { Steps } from '../../steps';
-import { checkCount, LIMITS } from '../limits';
+import { textOfHtml } from '../html';
+import { checkNesting, countSigns, LIMITS, tally } from '../limits';
 
 export interface Element {
   /** In lower case, without its prefix. */
@@ -14,22 +15,21 @@ export interface Element {
 const CHUNK = 65_536;
 /** People type HTML straight into these, unclosed tags and all, so their insides are kept as text. */
 const FREE_TEXT = new Set(['description', 'desc', 'text']);
+/** Each unclosed <br> there counts as a level, so it is allowed many more. */
+const LEVELS_IN_TEXT = 20;
 
 /** The top-level elements. Entities that a file declares for itself are never expanded, and nothing is fetched. */
 export function* parseXml(xml: string): Steps<Element[]> {
+  countSigns(xml, '<=', tally('XML tags and attributes', LIMITS.pieces));
   const top: Element = { name: '', attributes: {}, children: [], text: '' };
   const open = [top];
-  let elements = 0;
   let depthInText = 0;
   let openedAt = -1;
   const current = () => open.at(-1) as Element;
   const parser: Parser = new Parser(
     {
       onopentag(tag, attributes) {
-        checkCount(++elements, 'XML elements', LIMITS.xmlElements);
-        if (open.length + depthInText > LIMITS.nesting * (depthInText ? 20 : 1)) {
-          throw new UserError(`This file is nested more than ${LIMITS.nesting} levels deep.`);
-        }
+        checkNesting(open.length + depthInText / LEVELS_IN_TEXT);
         if (FREE_TEXT.has(current().name)) {
           depthInText += 1;
           current().text += `<${tag}>`;
@@ -79,28 +79,10 @@ export function findAll(parent: Element | undefined, names: readonly string[], f
 }
 
 const HTML = /<\/?(a|b|i|p|br|div|span|font|img|table|tr|td|ul|li|h\d|html)[\s/>]/i;
-const HTML_GAPS = new Map(Object.entries({ br: '\n', p: '\n', div: '\n', tr: '\n', li: '\n', td: ' ', th: ' ' }));
 
 /** A description's words, whether it is plain text or a page of HTML. */
-export function plainText(description: string): string {
-  if (!HTML.test(description) || description.length > LIMITS.cellLength) return description;
-  let text = '';
-  let hidden = false;
-  new Parser({
-    onopentagname(tag) {
-      hidden = tag === 'script' || tag === 'style';
-      text += HTML_GAPS.get(tag) ?? '';
-    },
-    onclosetag() {
-      hidden = false;
-    },
-    ontext(piece) {
-      if (!hidden) text += piece.replace(/\s+/g, ' ');
-    },
-  }).end(description);
-  const lines = text.split('\n').map((line) => line.trim().replace(/ +/g, ' '));
-  return lines.filter(Boolean).join('\n');
-}
+export const plainText = (description: string) =>
+  description.length <= LIMITS.cellLength && HTML.test(description) ? textOfHtml(description) : description;
 
 export const XML_HEAD = '<?xml version="1.0" encoding="UTF-8"?>\n';
 

@@ -1,6 +1,6 @@
 import { UserError } from '../../errors';
+import { checkCount, LIMITS } from '../limits';
 import { type Columns, isTagRow, mapColumns, recogniser } from './header';
-import { type DecimalMark, decimalMarkOf, readNumber } from './numbers';
 import { HEADER_ROWS, type Row, readSheets, type Sheet, usualWidth } from './sheets';
 import type { Table } from './table';
 
@@ -21,13 +21,16 @@ export function tableOf<Key extends string>(sheet: Sheet, columns: Columns<Key>)
   const top = sheet.rows.slice(0, HEADER_ROWS);
   const named = findHeader(top, columns);
   // A lone tag-like cell far from the header, such as #water in a note, is data.
-  const tagged = top.findIndex(({ cells }, at) => isTagRow(cells) && (at <= named || cells.filter(Boolean).length > 1));
+  const tagged = top.findIndex(
+    ({ cells }, index) => isTagRow(cells) && (index <= named || cells.filter(Boolean).length > 1),
+  );
   const tags = top[tagged]?.cells ?? [];
   const cells = top[tagged < 0 ? named : tagged - 1]?.cells ?? [];
-  const headings = Array.from({ length: Math.max(cells.length, tags.length) }, (_, at) => cells[at] ?? '');
+  const headings = Array.from({ length: Math.max(cells.length, tags.length) }, (_, index) => cells[index] ?? '');
   // Exports that were printed or pasted together repeat their header.
-  const repeats = (row: Row) => cells.length > 1 && cells.every((cell, at) => cell === row.cells[at]);
+  const repeats = (row: Row) => cells.length > 1 && cells.every((cell, index) => cell === row.cells[index]);
   const rows = sheet.rows.slice((tagged < 0 ? named : tagged) + 1).filter((row) => !repeats(row));
+  checkCount(rows.length * headings.length, 'cells', LIMITS.pieces);
   return { sheet, headings, tags, columns: mapColumns(columns, headings, tags), rows };
 }
 
@@ -59,18 +62,21 @@ export function textAt<Key extends string>(table: Table<Key>, row: Row, key: Key
   return row.cells[table.columns[key] ?? -1] ?? '';
 }
 
-/**
- * Gives a row's number in a column, or null for an empty cell. The column's other cells settle what `1,250` means.
- * Like `textAt`, it leaves the row's number for the caller to put before the message of what it throws.
- */
-export function numberReader<Key extends string>(table: Table<Key>) {
-  const marks = new Map<Key, DecimalMark | null>();
-  return (row: Row, key: Key): number | null => {
-    const text = textAt(table, row, key);
-    if (!text) return null;
-    if (!marks.has(key)) marks.set(key, decimalMarkOf(table.rows.map((r) => r.cells[table.columns[key] ?? -1] ?? '')));
-    // Spreadsheets that write decimal commas never separate with commas, and a workbook's numbers come with points.
-    const pointIsDecimal = [',', null].includes(table.sheet.separator) && !text.includes(',');
-    return readNumber(text, pointIsDecimal ? '.' : marks.get(key));
-  };
+const TOTAL = /^((grand )?totals?|average|avg):?$/i;
+const FILLER = /^([-–—=`]+\w{0,3}|[([][^\d]{1,20}[)\]])$/;
+
+/** Why a row under the header is not data, if it is not. */
+export function whyNotData(table: Table<string>, row: Row): string | undefined {
+  // Only the last, since a fuel station may be called Total.
+  if (row === table.rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? '')) return 'It is a row of totals.';
+  return row.cells.every((text) => !text || FILLER.test(text)) ? 'It holds only units or dashes.' : undefined;
+}
+
+/** Runs `read`, and puts where it was reading before the message of a refusal. */
+export function at<Value>(place: string, read: () => Value): Value {
+  try {
+    return read();
+  } catch (cause) {
+    throw cause instanceof UserError ? new UserError(`${place}: ${cause.message}`) : cause;
+  }
 }

@@ -1,7 +1,7 @@
-import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { UserError } from '../../errors';
-import { checkCount, checkFileSize, LIMITS } from '../limits';
+import { decode } from '../decode';
+import { checkCount, checkFileSize, countSigns, LIMITS, OverLimit, tally } from '../limits';
 import { isZip } from '../zip';
 
 export interface Row {
@@ -24,12 +24,13 @@ export const HEADER_ROWS = 50;
 const SEPARATORS = ['\t', ';', ',', '|'];
 
 /** The apostrophe that `writeCsv` and others put before a formula's sign, and the `="007"` that keeps zeros. */
-const unguard = (cell: string) => cell.replace(/^'(?='*[=+\-@])/, '').replace(/^="([^"]*)"$/, '$1');
+const unguard = (cell: string) =>
+  !/^['=]/.test(cell) ? cell : cell.replace(/^'(?='*[=+\-@])/, '').replace(/^="([^"]*)"$/, '$1');
 
 function toRow(raw: string[], number: number): Row | null {
   checkCount(raw.length, 'columns', LIMITS.columns);
   if (raw.some((cell) => cell.length > LIMITS.cellLength)) {
-    throw new UserError(`Row ${number} has a cell of more than 100,000 characters. Is a closing quote missing?`);
+    throw new OverLimit(`Row ${number} has a cell of more than 100,000 characters. Is a closing quote missing?`);
   }
   const cells = raw.map((cell) => unguard(cell.trim()));
   return cells.some(Boolean) ? { number, cells } : null;
@@ -55,12 +56,21 @@ function chooseSeparator(text: string, recognise: Recognise): string {
   return best?.rows ? best.delimiter : ',';
 }
 
+/** Excel can save a million rows of bare separators under a sheet's last. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && '\n,;\t'.includes(text.charAt(end - 1))) end--;
+  return text.slice(0, text.indexOf('\n', end) + 1 || undefined);
+}
+
+/** For text that came through `decode`. */
 export function readDelimited(whole: string, recognise: Recognise = () => 0): Sheet {
   if (whole.includes('\0')) throw new UserError('This file is not a table. Save it as CSV or XLSX.');
-  const lines = whole.replace(/\r\n?/g, '\n');
+  const lines = withoutEmptyEnd(whole);
   const declared = /^"?sep=(.)"?[^\n\w]*\n/i.exec(lines);
   const text = lines.slice(declared?.[0].length);
   const separator = declared?.[1] ?? chooseSeparator(text, recognise);
+  countSigns(text, separator, tally('cells', LIMITS.pieces));
   const rows: Row[] = [];
   let number = 0;
   // People who type a space after each separator put it before an opening quote too, where Papa Parse allows none.
@@ -80,21 +90,20 @@ export function readDelimited(whole: string, recognise: Recognise = () => 0): Sh
   return { name: '', separator, rows };
 }
 
-export const isOldWorkbook = (bytes: Uint8Array) => [0xd0, 0xcf, 0x11, 0xe0].every((byte, at) => bytes[at] === byte);
+export const isWorkbook = (bytes: Uint8Array) =>
+  isZip(bytes) || [0xd0, 0xcf, 0x11, 0xe0].every((byte, at) => bytes[at] === byte);
 
 /** Every visible sheet of a workbook, or the one of a text file. For a file that may have no header. */
 export async function readSheets(bytes: Uint8Array, recognise?: Recognise): Promise<Sheet[]> {
   checkFileSize(bytes.length);
-  if (!isZip(bytes) && !isOldWorkbook(bytes)) return [readDelimited(ensureString(bytes), recognise)];
+  if (!isWorkbook(bytes)) return [readDelimited(decode(bytes), recognise)];
   const { readWorkbook } = await import('./workbook');
+  const addCharacters = tally('characters of text', LIMITS.characters);
   return readWorkbook(bytes).map(({ name, grid }) => {
-    const rows = grid.flatMap(
-      (cells, at) =>
-        toRow(
-          Array.from(cells, (cell) => cell ?? ''),
-          at + 1,
-        ) ?? [],
-    );
+    const rows = grid.flatMap((cells, at) => {
+      addCharacters(cells.reduce((sum, cell) => sum + cell.length, 0));
+      return toRow(cells, at + 1) ?? [];
+    });
     checkCount(rows.length - HEADER_ROWS, 'rows');
     return { name, separator: null, rows };
   });

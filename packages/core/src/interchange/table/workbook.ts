@@ -1,6 +1,7 @@
 import { type CellObject, read, SSF, type WorkBook } from '@e965/xlsx';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import { UserError } from '../../errors';
+import { checkCount, countSigns, LIMITS, tally } from '../limits';
 import { isZip, unzip } from '../zip';
 
 function numberText(value: number, format: string, date1904: boolean): string {
@@ -21,20 +22,56 @@ function cellText(cell: CellObject | undefined, date1904: boolean): string {
 
 function gridsOf(book: WorkBook) {
   const date1904 = book.Workbook?.WBProps?.date1904 ?? false;
+  const addCells = tally('cells', LIMITS.pieces);
   return book.SheetNames.filter((_, at) => !book.Workbook?.Sheets?.[at]?.Hidden).map((name) => {
     const cells: CellObject[][] = book.Sheets[name]?.['!data'] ?? [];
-    return { name, grid: cells.map((row) => row.map((cell) => cellText(cell, date1904))) };
+    checkCount(cells.length, 'lines', LIMITS.pieces);
+    const grid = cells.map((row) => {
+      addCells(row.length);
+      return Array.from(row, (cell) => cellText(cell, date1904));
+    });
+    return { name, grid };
   });
 }
 
-/** Dates come out as ISO text, and numbers in full with a decimal point. Empty rows and cells are holes. */
+const SHEET = /^xl\/worksheets\/[^/]+\.xml$/;
+const OPEN_DOCUMENT_PART = /<table:table-(row|cell)\b[^<>]*>/g;
+
+/** OpenDocument can repeat one cell a billion times in a few bytes, and SheetJS makes every copy. */
+function countRepeats(xml: string): void {
+  const add = tally('cells', LIMITS.pieces);
+  let rows = 1;
+  for (const [tag, part] of xml.matchAll(OPEN_DOCUMENT_PART)) {
+    const times = Number(/-repeated=["'](\d+)/.exec(tag)?.[1] ?? 1);
+    if (part === 'row') rows = times;
+    else if (tag.includes('value') || !tag.endsWith('/>')) add(rows * times);
+  }
+}
+
+/** SheetJS has no limits of its own, so it gets a copy that is inflated, counted and cut down to the cells. */
+function bareCopy(zip: Uint8Array): Uint8Array {
+  const parts = unzip(zip, (name) => !/\/(media|embeddings)\/|calcChain/.test(name));
+  const addTags = tally('XML tags', LIMITS.pieces);
+  for (const [name, bytes] of Object.entries(parts)) {
+    if (!name.endsWith('.xml')) continue;
+    const xml = strFromU8(bytes);
+    countSigns(xml, '<', addTags);
+    if (name === 'content.xml') countRepeats(xml);
+    // A link comes after the cells, and one over a whole sheet would be copied into each of its 17 billion.
+    const links = SHEET.test(name) ? xml.search(/<(\w+:)?hyperlink/) : -1;
+    if (links >= 0) parts[name] = strToU8(xml.slice(0, links));
+  }
+  return zipSync(parts, { level: 0 });
+}
+
+/** Dates come out as ISO text, and numbers in full with a decimal point. Empty rows are holes. */
 export function readWorkbook(bytes: Uint8Array) {
-  // SheetJS inflates without limit, so it gets a copy that is already inflated, less the pictures.
-  const parts = isZip(bytes) && unzip(bytes, (name) => !/\/(media|embeddings)\//.test(name));
+  const file = isZip(bytes) ? bareCopy(bytes) : bytes;
   try {
     const options = { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
-    return gridsOf(read(parts ? zipSync(parts, { level: 0 }) : bytes, options));
+    return gridsOf(read(file, options));
   } catch (cause) {
+    if (cause instanceof UserError) throw cause;
     throw new UserError('This is not a workbook, or it is damaged or locked with a password.', { cause });
   }
 }
