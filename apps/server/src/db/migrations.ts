@@ -47,8 +47,23 @@ async function createAccounts({ schema }: Kysely<unknown>): Promise<void> {
   await schema.createIndex('attemptsByReset').on('attempts').column('resetAt').execute();
 }
 
+async function createMemberships(db: Db): Promise<void> {
+  await db.schema
+    .createTable('memberships')
+    .addColumn('teamId', 'text', (column) => column.notNull().references('teams.id').onDelete('cascade'))
+    .addColumn('userId', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+    .addPrimaryKeyConstraint('membershipsKey', ['teamId', 'userId'])
+    .execute();
+  const members = db.selectFrom('users').select(['teamId', 'id']).where('teamId', 'is not', null);
+  await db.insertInto('memberships').columns(['teamId', 'userId']).expression(members).execute();
+}
+
 /** They run in the order of their names. A released one is never edited. */
-const migrations: Record<string, Migration> = { '001-accounts': { up: createAccounts }, ...syncMigrations };
+const migrations: Record<string, Migration> = {
+  '001-accounts': { up: createAccounts },
+  '003-memberships': { up: createMemberships },
+  ...syncMigrations,
+};
 
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

@@ -20,6 +20,8 @@ export interface Tables {
   };
   /** One row for each sign-in. Revoking deletes it. */
   devices: { id: string; userId: string; name: string; tokenHash: string; signedInAt: number; lastSeenAt: number };
+  /** Everyone who is or has been in a team, so that what they wrote keeps its author's name. */
+  memberships: { teamId: string; userId: string };
   attempts: { key: string; count: number; resetAt: number };
 }
 

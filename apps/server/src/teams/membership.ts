@@ -32,8 +32,16 @@ export async function profileOf(db: Db, userId: string): Promise<Profile> {
     .orderBy('name')
     .orderBy('id')
     .execute();
+  const everyone = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'name'])
+    .where('memberships.teamId', '=', team.id)
+    .orderBy('userId')
+    .execute();
+  const former = everyone.filter((each) => !members.some((member) => member.userId === each.userId));
   const invite = role === 'lead' ? { code: team.inviteCode, expiresAt: team.inviteExpiresAt } : null;
-  return { user, team: { id: team.id, name: team.name, role, members, invite } };
+  return { user, team: { id: team.id, name: team.name, role, members, former, invite } };
 }
 
 /** The team that this code invites to, locked so that the code is not replaced meanwhile. */
@@ -53,6 +61,11 @@ export async function enterTeam(trx: Db, userId: string, teamId: string, role: R
     .where('teamId', 'is', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new Refusal('already-in-team');
+  await trx
+    .insertInto('memberships')
+    .values({ teamId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function createTeam(trx: Db, clock: Clock, userId: string, name: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { HOUR } from '@ca/core/clock';
 import { expect, test } from 'vitest';
-import { refusalOf, testServer, watch } from '../../test/server';
+import { PASSWORD, refusalOf, testServer, watch } from '../../test/server';
 
 const roster = (client) => client.session.team.members.map(({ name, role }) => `${name}: ${role}`);
 
@@ -90,6 +90,18 @@ test('removing a member ends their feed and replaces the invite', async () => {
   expect(await refusalOf(member.account.joinTeam(code))).toBe('code-invalid');
   await member.account.reload();
   expect(member.session.team).toBeNull();
+});
+
+test('a former member keeps their name in the team until they rejoin or delete their account', async () => {
+  const server = await testServer();
+  const { lead, members } = await server.team('Lead', 'Returns', 'Deletes');
+  const former = async () => lead.account.reload().then(() => lead.session.team.former.map(({ name }) => name).sort());
+  await members[0].account.leaveTeam();
+  await lead.account.removeMember(members[1].userId);
+  expect(await former()).toEqual(['Deletes', 'Returns']);
+  await members[0].account.joinTeam(lead.session.team.invite.code);
+  await members[1].account.delete(PASSWORD);
+  expect(await former()).toEqual([]);
 });
 
 test('the last lead names a successor before leaving, and the last member takes the team along', async () => {

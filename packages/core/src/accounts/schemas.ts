@@ -51,6 +51,8 @@ export const team = v.object({
   /** The caller's own. */
   role,
   members: v.array(member),
+  /** Those who have left, for as long as their account exists. */
+  former: v.optional(v.array(v.object({ userId: id, name: v.string() })), []),
   /** For leads only. */
   invite: v.nullable(v.object({ code: v.string(), expiresAt: v.number() })),
 });
