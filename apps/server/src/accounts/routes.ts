@@ -2,7 +2,7 @@ import * as schemas from '@ca/core/accounts/schemas';
 import { id } from '@ca/core/records/fields';
 import * as v from 'valibot';
 import type { Api } from '../context';
-import { byAccount, byAddress, guess } from '../http/limit';
+import { byAccount, byAddress, bySignIn, guess } from '../http/limit';
 import { route } from '../http/route';
 import { profileOf } from '../teams/membership';
 import type { Caller } from './caller';
@@ -28,7 +28,7 @@ export function registerSessions(api: Api): void {
       reply: schemas.signedIn,
     },
     async ({ body, request }) => {
-      const limits = [byAddress(request.ip), byAccount(body.email)];
+      const limits = [byAddress(request.ip)];
       return startSession(await guess(api, limits, () => createUser(api, body)), body.deviceName);
     },
   );
@@ -44,7 +44,7 @@ export function registerSessions(api: Api): void {
       reply: schemas.signedIn,
     },
     async ({ body: { email, password, deviceName }, request }) => {
-      const limits = [byAddress(request.ip), byAccount(email)];
+      const limits = [byAddress(request.ip), ...bySignIn(email, request.ip)];
       return startSession(await guess(api, limits, () => checkCredentials(db, email, password)), deviceName);
     },
   );
