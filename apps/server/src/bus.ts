@@ -1,11 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { SECOND } from '@ca/core/clock';
 import { sql } from 'kysely';
 import type { Db } from './db/tables';
 
+export interface Commit {
+  /** Where the team's log now ends. */
+  seq: number;
+  /** For the team's sockets, encoded once. */
+  message: string;
+  /** The device that made it, and has had its reply. */
+  deviceId?: string;
+}
+
 export type BusEvent =
-  /** A team's records changed. `deviceId` made the change, and so needs no waking. */
-  | { type: 'records'; teamId: string; deviceId?: string }
+  | { type: 'records'; teamId: string; commit: Commit }
   /** A team's roster, roles or invite changed. */
   | { type: 'team'; teamId: string }
   /** One of a user's devices was revoked, or the account was disabled or deleted. */
@@ -16,28 +24,33 @@ export type BusEvent =
 export interface Bus {
   /** Call it after the commit. It reaches this node at once and the others shortly. */
   publish(event: BusEvent): void;
-  subscribe(listener: (event: BusEvent) => void): () => void;
+  /** To the events that concern this team or this user. */
+  subscribe(about: { teamId: string; userId: string }, listener: (event: BusEvent) => void): () => void;
   close(): Promise<void>;
 }
 
-const CHANNEL = 'ca_planner';
+export type OnError = (error: unknown) => void;
+
+function topicOf(event: BusEvent): string {
+  if (event.type === 'anything') return event.type;
+  return event.type === 'user' ? event.userId : event.teamId;
+}
 
 /** The bus within one process. */
 export function localBus(): Bus {
-  const listeners = new Set<(event: BusEvent) => void>();
+  const emitter = new EventEmitter().setMaxListeners(0);
   return {
-    publish(event) {
-      for (const listener of [...listeners]) listener(event);
+    publish: (event) => void emitter.emit(topicOf(event), event),
+    subscribe({ teamId, userId }, listener) {
+      const topics = [teamId, userId, 'anything'];
+      for (const topic of topics) emitter.on(topic, listener);
+      return () => {
+        for (const topic of topics) emitter.off(topic, listener);
+      };
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    close: async () => listeners.clear(),
+    close: async () => void emitter.removeAllListeners(),
   };
 }
-
-type OnError = (error: unknown) => void;
 
 /** SQLite has one node, but `ca-planner admin` writes from another process, which raises the data version. */
 export async function sqliteBus(db: Db, onError: OnError): Promise<Bus> {
@@ -51,48 +64,4 @@ export async function sqliteBus(db: Db, onError: OnError): Promise<Bus> {
   }
   const timer = setInterval(() => check().catch(onError), SECOND / 2);
   return { ...bus, close: async () => clearInterval(timer) };
-}
-
-/** Tells every PostgreSQL node but `sender`. */
-export async function notifyNodes(db: Db, event: BusEvent, sender?: string): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ sender, event })})`.execute(db);
-}
-
-export async function postgresBus(db: Db, url: string, onError: OnError): Promise<Bus> {
-  const { default: pg } = await import('pg');
-  const { connectionOptions } = await import('./db/postgres');
-  const bus = localBus();
-  const self = randomUUID();
-  let client: InstanceType<typeof pg.Client>;
-  let retry: NodeJS.Timeout | undefined;
-  let closed = false;
-
-  async function listen() {
-    client = new pg.Client(connectionOptions(url));
-    client.on('error', onError);
-    client.once('end', () => {
-      if (!closed) retry = setTimeout(() => listen().catch(onError), SECOND);
-    });
-    client.on('notification', ({ payload = '' }) => {
-      const { sender, event } = JSON.parse(payload) as { sender?: string; event: BusEvent };
-      if (sender !== self) bus.publish(event);
-    });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    bus.publish({ type: 'anything' });
-  }
-  await listen();
-
-  return {
-    subscribe: bus.subscribe,
-    publish(event) {
-      bus.publish(event);
-      notifyNodes(db, event, self).catch(onError);
-    },
-    async close() {
-      closed = true;
-      clearTimeout(retry);
-      await client.end();
-    },
-  };
 }

@@ -2,6 +2,7 @@ import type { Clock } from '@ca/core/clock';
 import type { FastifyInstance } from 'fastify';
 import type { AccessTokens } from './accounts/tokens';
 import type { Bus } from './bus';
+import type { Transact } from './db/group-commit';
 import type { Db } from './db/tables';
 
 /** What the server's rules work with. */
@@ -15,4 +16,5 @@ export interface Context {
 export interface Api extends Context {
   app: FastifyInstance;
   tokens: AccessTokens;
+  transact: Transact;
 }

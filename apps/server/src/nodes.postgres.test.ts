@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { EVENTUALLY, shareContacts, spawnNode, syncThrough } from '../test/nodes';
 import { newStorage, refusalOf, testServer, watch } from '../test/server';
+import { openDatabase } from './db/database';
+import { MESSAGE_BYTES } from './sync/live';
 
 /** Both start at once on an empty database. */
 async function twoNodes() {
@@ -17,7 +19,7 @@ test('a change or a revocation on one node reaches a device on the other', async
   expect(two.enrolmentCode).toBe(one.enrolmentCode);
   const { teamId, lead, member } = await one.team('Lead', 'Member');
   const seen = await watch(two, member);
-  one.api.bus.publish({ type: 'records', teamId });
+  one.api.bus.publish({ type: 'records', teamId, commit: { seq: 1, message: '' } });
   await expect.poll(() => seen, EVENTUALLY).toContain('records');
   await lead.account.revokeDevice(member.session.deviceId);
   await expect.poll(() => seen, EVENTUALLY).toContain('device-revoked');
@@ -38,6 +40,34 @@ test('a node that lost its database connections catches up on a revocation that 
     where datname = current_database() and query like 'listen %'`.execute(one.api.db);
   await lead.account.revokeDevice(member.session.deviceId);
   await expect.poll(() => seen, EVENTUALLY).toContain('device-revoked');
+});
+
+test('a database’s own defaults weaken neither the team lock nor durability', async () => {
+  const storage = await newStorage();
+  const before = await openDatabase(storage);
+  const name = sql.id(new URL(storage.databaseUrl).pathname.slice(1));
+  await sql`alter database ${name} set synchronous_commit = off`.execute(before);
+  await sql`alter database ${name} set default_transaction_isolation = 'repeatable read'`.execute(before);
+  await before.destroy();
+  const { api } = await testServer({ storage });
+  const settings = sql`select current_setting('synchronous_commit') a, current_setting('transaction_isolation') b`;
+  expect((await api.transact((trx) => settings.execute(trx))).rows).toEqual([{ a: 'on', b: 'read committed' }]);
+});
+
+test('a database that cannot hold every script is refused at start', async () => {
+  const { api, storage } = await testServer();
+  await sql`create database latin template template0 encoding 'LATIN1'`.execute(api.db);
+  const databaseUrl = new URL('latin', storage.databaseUrl).href;
+  await expect(openDatabase({ ...storage, databaseUrl })).rejects.toThrow('its encoding is LATIN1');
+});
+
+test('the largest notice, with every character quoted, reaches the other node', async () => {
+  const [one, two] = await twoNodes();
+  const { teamId, member } = await one.team('Lead', 'Member');
+  const seen = await watch(two, member);
+  const commit = { seq: 2 ** 53, message: '"'.repeat(MESSAGE_BYTES), deviceId: member.session.deviceId };
+  one.api.bus.publish({ type: 'records', teamId, commit });
+  await expect.poll(() => seen, EVENTUALLY).toContain('records');
 });
 
 test('with one of two nodes killed mid-sync, every record arrives once through the other', async () => {

@@ -4,6 +4,7 @@ import { isLoopback } from '@ca/core/accounts/address';
 import { Refusal } from '@ca/core/accounts/refusals';
 import { type Clock, MINUTE, SECOND, systemClock } from '@ca/core/clock';
 import { UserError } from '@ca/core/errors';
+import { COMPRESS_FROM } from '@ca/core/sync/protocol';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -13,9 +14,10 @@ import { accessTokens } from './accounts/tokens';
 import { enrolmentCode } from './accounts/users';
 import type { AssistantOptions } from './assistant/options';
 import { registerAssistant } from './assistant/routes';
-import { postgresBus, sqliteBus } from './bus';
+import { sqliteBus } from './bus';
 import type { Api } from './context';
 import { openDatabase, type Storage } from './db/database';
+import { groupCommits } from './db/group-commit';
 import { registerFiles } from './files';
 import { answerError } from './http/errors';
 import { type LogOptions, loggerOptions, logRequests } from './http/logging';
@@ -62,7 +64,7 @@ async function createApp({ tls, tlsProxy, log }: ServerOptions): Promise<Fastify
   logRequests(app);
   // Pinning https would stop a new phone from clicking through to fetch a local authority's certificate.
   await addSecurityHeaders(app, { https: tls ? !tls.authority : Boolean(tlsProxy) });
-  await app.register(compress, { threshold: 256, encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  await app.register(compress, { threshold: COMPRESS_FROM, encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
   await app.register(websocket, { options: { maxPayload: BODY_LIMIT } });
   await describeApi(app);
   if (tls?.authority) app.get('/ca.crt', (_, reply) => reply.type('application/x-x509-ca-cert').send(tls.authority));
@@ -94,8 +96,10 @@ export async function startServer(options: ServerOptions) {
   const app = await createApp(options);
   const db = await openDatabase(options);
   const onError = (err: unknown) => app.log.error({ err }, 'event bus failed');
-  const bus = await (databaseUrl ? postgresBus(db, databaseUrl, onError) : sqliteBus(db, onError));
-  const api: Api = { app, db, bus, clock, tokens: await accessTokens(db, clock) };
+  const bus = databaseUrl
+    ? await (await import('./postgres-bus')).postgresBus(db, databaseUrl, onError)
+    : await sqliteBus(db, onError);
+  const api: Api = { app, db, bus, clock, tokens: await accessTokens(db, clock), transact: groupCommits(db) };
 
   /** Stops listening, lets requests under way finish, then closes the database. */
   async function close() {

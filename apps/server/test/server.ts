@@ -7,8 +7,9 @@ import { sessionOf } from '@ca/core/accounts/session';
 import { manualClock, newDevice } from '@ca/core/testing/device';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import { authenticate, watchTeam } from '../src/accounts/caller';
+import { authenticate } from '../src/accounts/caller';
 import { startServer } from '../src/server';
+import { watchTeam } from '../src/sync/watch';
 
 export const PASSWORD = 'correct horse battery staple';
 
@@ -98,7 +99,8 @@ export async function watch(server, client) {
   const caller = await authenticate(server.api, await client.connection.token());
   const seen = [];
   const stop = watchTeam(server.api, caller, {
-    onRecords: () => seen.push('records'),
+    onCommit: () => seen.push('records'),
+    onCheck() {},
     onTeam: () => seen.push('team'),
     onEnd: (reason) => seen.push(reason.code),
   });

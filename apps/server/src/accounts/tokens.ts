@@ -1,7 +1,8 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { Refusal } from '@ca/core/accounts/refusals';
 import { type Clock, SECOND } from '@ca/core/clock';
-import { jwtVerify, SignJWT } from 'jose';
+import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { setting } from '../db/settings';
 import type { Db } from '../db/tables';
 
@@ -21,6 +22,13 @@ export async function accessTokens(db: Db, clock: Clock) {
     'sign',
     'verify',
   ]);
+  // Checking a signature takes a trip to the thread pool, where it would queue behind password hashes.
+  const verified = new LRUCache<string, JWTPayload>({ max: 10_000 });
+  async function verify(token: string): Promise<JWTPayload> {
+    const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'], currentDate: new Date(clock.now()) });
+    verified.set(token, payload);
+    return payload;
+  }
   return {
     async issue(deviceId: string) {
       const accessToken = await new SignJWT({ sub: deviceId })
@@ -30,10 +38,9 @@ export async function accessTokens(db: Db, clock: Clock) {
       return { accessToken, expiresIn: ACCESS_SECONDS };
     },
     async deviceOf(token: string): Promise<string> {
-      const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
-      const verified = await jwtVerify(token, key, options).catch(() => undefined);
-      if (!verified?.payload.sub) throw new Refusal('token-invalid');
-      return verified.payload.sub;
+      const { sub, exp = 0 } = verified.get(token) ?? (await verify(token).catch(() => undefined)) ?? {};
+      if (!sub || exp * SECOND <= clock.now()) throw new Refusal('token-invalid');
+      return sub;
     },
   };
 }

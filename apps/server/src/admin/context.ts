@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { systemClock } from '@ca/core/clock';
 import { UserError } from '@ca/core/errors';
-import { localBus, notifyNodes } from '../bus';
+import { localBus } from '../bus';
 import type { Context } from '../context';
 import { openDatabase, type Storage, sqlitePath } from '../db/database';
 
@@ -17,7 +17,7 @@ export async function administer<Result>(
   const db = await openDatabase(storage);
   try {
     const result = await work({ db, bus: localBus(), clock: systemClock });
-    if (storage.databaseUrl) await notifyNodes(db, { type: 'anything' });
+    if (storage.databaseUrl) await (await import('../postgres-bus')).notifyNodes(db, [{ type: 'anything' }]);
     return result;
   } finally {
     await db.destroy();

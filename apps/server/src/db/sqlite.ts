@@ -1,8 +1,11 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { DatabaseSync } from '@photostructure/sqlite';
-import { SqliteAdapter, type SqliteDatabase, SqliteDialect } from 'kysely';
+import { SqliteAdapter, type SqliteDatabase, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 const BUSY_TIMEOUT = 30_000;
+/** Of SQL. A long statement is a bulk one, which seldom recurs and would keep its values in memory. */
+const CACHED_CHARACTERS = { maxSize: 50_000, maxEntrySize: 1000 };
 
 /** SQLite can migrate inside a transaction, though Kysely assumes not. Without one, a kill could leave it half done. */
 class AtomicAdapter extends SqliteAdapter {
@@ -21,6 +24,22 @@ function open(path: string): SqliteDatabase {
   const sqlite = new DatabaseSync(path, { timeout: BUSY_TIMEOUT });
   // FULL syncs the log at each commit, so an acknowledged write survives a power cut.
   sqlite.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on');
+  // Savepoints keep the pages that they change, which would otherwise spill into the system's temporary folder.
+  sqlite.exec('pragma temp_store = memory');
+  const statements = new LRUCache<string, SqliteStatement>({
+    ...CACHED_CHARACTERS,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod(sql) {
+      const statement = sqlite.prepare(sql);
+      return {
+        reader: statement.columns().length > 0,
+        all: (parameters) => statement.all(...parameters),
+        run: (parameters) => statement.run(...parameters),
+        // An iterator needs its statement to itself.
+        iterate: (parameters) => sqlite.prepare(sql).iterate(...parameters),
+      };
+    },
+  });
   return {
     close() {
       // The binding closes the file only once its statements are collected, which would leave commits in the log.
@@ -30,16 +49,8 @@ function open(path: string): SqliteDatabase {
     get inTransaction() {
       return sqlite.isTransaction;
     },
-    prepare(sql) {
-      // A deferred transaction fails instead of waiting when `ca-planner admin` writes between its read and its write.
-      const statement = sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql);
-      return {
-        reader: statement.columns().length > 0,
-        all: (parameters) => statement.all(...parameters),
-        run: (parameters) => statement.run(...parameters),
-        iterate: (parameters) => statement.iterate(...parameters),
-      };
-    },
+    // A deferred transaction fails instead of waiting when `ca-planner admin` writes between its read and its write.
+    prepare: (sql) => statements.memo(sql === 'begin' ? 'begin immediate' : sql),
   };
 }
 

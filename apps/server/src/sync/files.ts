@@ -37,7 +37,7 @@ export function registerRecordFiles(api: Api): void {
       bodyLimit: BUDGET.most,
     },
     ({ caller, params: target, query: { offset, size }, body }) =>
-      inTeam(api.db, caller, async (trx, member) => {
+      inTeam(api, caller, async (trx, member) => {
         const [record] = await teamLog(trx, member.teamId).get([target]);
         if (!namesFile(record, target.file)) throw new Refusal('not-found');
         if (!mayUpload(member, record)) throw new Refusal('forbidden');

@@ -2,15 +2,13 @@ import { Refusal } from '@ca/core/accounts/refusals';
 import { HEARTBEAT, type Notice } from '@ca/core/sync/protocol';
 import { encodeNotice } from '@ca/core/sync/wire';
 import type { WebSocket } from 'ws';
-import { authenticate, requireMember, watchTeam } from '../accounts/caller';
-import type { BusEvent } from '../bus';
+import { authenticate, requireMember } from '../accounts/caller';
 import type { Api, Context } from '../context';
 import { teamLog } from './team-log';
-
-type RecordsEvent = Extract<BusEvent, { type: 'records' }> & { message: string };
+import { watchTeam } from './watch';
 
 /** PostgreSQL refuses a notification of 8,000 bytes, and quoting can double a message. */
-const MESSAGE_BYTES = 3500;
+export const MESSAGE_BYTES = 3500;
 /** A socket this far behind is dropped. Its device then catches up over HTTP, compressed. */
 const BACKLOG_BYTES = 64 * 1024;
 const INTERNAL_ERROR = 1011;
@@ -22,8 +20,7 @@ export function announce({ bus }: Context, teamId: string, notice: Notice | unde
   if (!notice) return;
   const full = encodeNotice(notice);
   const message = Buffer.byteLength(full) <= MESSAGE_BYTES ? full : encodeNotice({ ...notice, pull: undefined });
-  const event: RecordsEvent = { type: 'records', teamId, deviceId, message };
-  bus.publish(event);
+  bus.publish({ type: 'records', teamId, commit: { seq: notice.mark[0], message, deviceId } });
 }
 
 function send(socket: WebSocket, message: string): void {
@@ -36,35 +33,33 @@ function refuse(socket: WebSocket, reason: unknown): void {
   else socket.close(INTERNAL_ERROR);
 }
 
+async function join(api: Api, socket: WebSocket, teamId: string, token: string): Promise<void> {
+  const caller = requireMember(await authenticate(api, token), teamId);
+  if (socket.readyState !== socket.OPEN) return;
+  const log = teamLog(api.db, teamId);
+  let announced = 0;
+  async function hello() {
+    const mark = await log.end();
+    announced = mark[0];
+    send(socket, encodeNotice({ mark }));
+  }
+  const stop = watchTeam(api, caller, {
+    onCommit({ seq, message, deviceId }) {
+      announced = Math.max(announced, seq);
+      if (deviceId !== caller.deviceId) send(socket, message);
+    },
+    onTeam: hello,
+    async onCheck() {
+      if ((await log.end())[0] > announced) await hello();
+    },
+    onEnd: (reason) => refuse(socket, reason),
+  });
+  socket.once('close', stop);
+  await hello();
+}
+
 /** The team's channel. The client sends its access token and nothing more: all writes go over HTTP. */
 export function registerLive(api: Api): void {
-  const teams = new Map<string, Map<WebSocket, string>>();
-  api.bus.subscribe((event) => {
-    if (event.type !== 'records') return;
-    for (const [socket, deviceId] of teams.get(event.teamId) ?? []) {
-      if (deviceId !== event.deviceId) send(socket, (event as RecordsEvent).message);
-    }
-  });
-
-  async function join(socket: WebSocket, teamId: string, token: string): Promise<void> {
-    const caller = requireMember(await authenticate(api, token), teamId);
-    if (socket.readyState !== socket.OPEN) return;
-    const sockets = teams.get(teamId) ?? new Map();
-    teams.set(teamId, sockets.set(socket, caller.deviceId));
-    const hello = async () => send(socket, encodeNotice({ mark: await teamLog(api.db, teamId).end() }));
-    const stop = watchTeam(api, caller, {
-      onRecords() {},
-      onTeam: () => void hello().catch((reason) => refuse(socket, reason)),
-      onEnd: (reason) => refuse(socket, reason),
-    });
-    socket.once('close', () => {
-      stop();
-      sockets.delete(socket);
-      if (sockets.size === 0) teams.delete(teamId);
-    });
-    await hello();
-  }
-
   api.app.get<{ Params: { teamId: string } }>('/teams/:teamId/live', { websocket: true }, (socket, { params }) => {
     // A socket that never sends its token is dropped at the first beat.
     let answered = false;
@@ -81,7 +76,7 @@ export function registerLive(api: Api): void {
       socket.on('pong', () => {
         answered = true;
       });
-      join(socket, params.teamId, String(token)).catch((reason) => refuse(socket, reason));
+      join(api, socket, params.teamId, String(token)).catch((reason) => refuse(socket, reason));
     });
   });
 }

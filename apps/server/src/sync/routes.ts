@@ -35,7 +35,7 @@ export async function registerSync(api: Api): Promise<void> {
       const { teamId, userId, deviceId } = caller;
       const changes = push ? unpack(push) : [];
       const carries = changes.some(({ versions }) => versions.some(({ version }) => version.author !== userId));
-      const { reply, notice } = await inTeam(api.db, caller, async (trx, { role }) => {
+      const { reply, notice } = await inTeam(api, caller, async (trx, { role }) => {
         const leads = carries ? await leadsOf(trx, teamId) : [];
         const roleOf = (author: string) => (author === userId ? role : leads.includes(author) ? 'lead' : 'member');
         return serve(servingOf(trx, teamId, api.clock.now()), { userId, role, roleOf }, position, changes);

@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { DAY } from '@ca/core/clock';
 import { conflictsOf } from '@ca/core/sync/conflicts';
 import { fetchFile } from '@ca/core/sync/files';
 import { outboxOf, takeBatch } from '@ca/core/sync/outbox';
+import { HEARTBEAT } from '@ca/core/sync/protocol';
 import { PAUSED_KEY, syncSettingsTable, teamIn, uploadTable } from '@ca/core/sync/tables';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { testServer } from '../../test/server';
-import { byHand, running } from '../../test/syncing';
+import { byHand, listen, running } from '../../test/syncing';
 import { purgeTrash } from './purge';
 
 const eventually = (check) => vi.waitFor(check, { timeout: 40_000 });
@@ -70,6 +72,21 @@ test('an edit and a new role arrive over the socket, and nothing is sent while s
   expect(member.link.fetch).not.toHaveBeenCalled();
   await member.do((tx) => tx.put(syncSettingsTable, PAUSED_KEY, false));
   await eventually(() => expect(names(lead)).toEqual(['Amina', 'Bilal']));
+});
+
+test('a commit or a revocation that was never announced reaches a socket at its next check', async () => {
+  const { server, lead, member } = await setUp();
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const [leads, members] = [await listen(lead, lead.session.team.id), await listen(member, lead.session.team.id)];
+  server.api.bus.publish = () => {};
+  await share(member, 'Amina');
+  await member.sync();
+  await lead.account.revokeDevice(member.session.deviceId);
+  vi.advanceTimersByTime(HEARTBEAT);
+  expect(await members.closed).toBe(4401);
+  const told = JSON.stringify({ mark: teamIn(member.store).mark });
+  while (!leads.heard.includes(told)) await once(leads.socket, 'message');
 });
 
 test('without a socket, polling brings a teammate’s edit', async () => {

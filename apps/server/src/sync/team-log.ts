@@ -1,8 +1,10 @@
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { keyOf } from '@ca/core/sync/parts';
 import { EMPTY_LOG, fileKey } from '@ca/core/sync/protocol';
 import type { Serving, TeamLog } from '@ca/core/sync/serve';
 import type { TeamRecord } from '@ca/core/sync/team-record';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 /** Both databases limit the parameters of one statement. */
@@ -14,50 +16,60 @@ function* chunks<Item>(items: readonly Item[]): Generator<Item[]> {
 
 export const parseRecord = ({ state }: { state: string }) => JSON.parse(state) as TeamRecord;
 
+const recordsOf = (db: Db, teamId: string) => db.selectFrom('records').where('teamId', '=', teamId);
+const commitsOf = (db: Db, teamId: string) =>
+  db.selectFrom('commits').select(['seq', 'tag']).where('teamId', '=', teamId);
+
+// Limits are literal, because SQLite plans a statement again whenever a bound limit is set.
+const lastCommit = prepared((db, teamId: string) => commitsOf(db, teamId).orderBy('seq', 'desc').limit(sql.lit(1)));
+const commitAt = prepared((db, teamId: string, seq: number) => commitsOf(db, teamId).where('seq', '=', seq));
+const recordsNamed = prepared((db, teamId: string, keys: string[]) =>
+  recordsOf(db, teamId).select('state').where('key', 'in', keys),
+);
+const recordsAfter = prepared((db, teamId: string, cursor: number) =>
+  recordsOf(db, teamId).select('state').where('seq', '>', cursor).orderBy('seq').limit(sql.lit(ROWS_AT_A_TIME)),
+);
+const addCommit = prepared((db, teamId: string, seq: number, tag: string) =>
+  db.insertInto('commits').values({ teamId, seq, tag }),
+);
+
+type Row = [key: string, seq: number, deletedAt: number | null, state: string];
+const rowOf = (record: TeamRecord): Row => [keyOf(record), record.seq, record.deletedAt, JSON.stringify(record)];
+
+const putRecords = prepared((db, teamId: string, rows: Row[]) =>
+  db
+    .insertInto('records')
+    .values(rows.map(([key, seq, deletedAt, state]) => ({ teamId, key, seq, deletedAt, state })))
+    .onConflict((conflict) =>
+      conflict.columns(['teamId', 'key']).doUpdateSet(({ ref }) => ({
+        seq: ref('excluded.seq'),
+        deletedAt: ref('excluded.deletedAt'),
+        state: ref('excluded.state'),
+      })),
+    ),
+);
+
 export function teamLog(db: Db, teamId: string): TeamLog {
-  const records = db.selectFrom('records').where('teamId', '=', teamId);
-  const commits = db.selectFrom('commits').select(['seq', 'tag']).where('teamId', '=', teamId);
   return {
     async end() {
-      const last = await commits.orderBy('seq', 'desc').limit(1).executeTakeFirst();
+      const [last] = await lastCommit(db, teamId);
       return last ? [last.seq, last.tag] : EMPTY_LOG;
     },
-    has: async ([seq, tag]) => (await commits.where('seq', '=', seq).executeTakeFirst())?.tag === tag,
+    has: async ([seq, tag]) => (await commitAt(db, teamId, seq))[0]?.tag === tag,
     async get(wanted) {
       const found: TeamRecord[] = [];
-      for (const keys of chunks(wanted.map(keyOf))) {
-        found.push(...(await records.select('state').where('key', 'in', keys).execute()).map(parseRecord));
-      }
+      for (const keys of chunks(wanted.map(keyOf)))
+        found.push(...(await recordsNamed(db, teamId, keys)).map(parseRecord));
       return found;
     },
-    async after(cursor, limit) {
-      return (await records.select('state').where('seq', '>', cursor).orderBy('seq').limit(limit).execute()).map(
-        parseRecord,
-      );
-    },
+    after: async (cursor) => (await recordsAfter(db, teamId, cursor)).map(parseRecord),
     async countAfter(cursor) {
-      const query = records.select(({ fn }) => fn.countAll<number>().as('count')).where('seq', '>', cursor);
-      return (await query.executeTakeFirstOrThrow()).count;
+      const query = recordsOf(db, teamId).select(({ fn }) => fn.countAll<number>().as('count'));
+      return (await query.where('seq', '>', cursor).executeTakeFirstOrThrow()).count;
     },
     async commit(written, [seq, tag]) {
-      for (const some of chunks(written)) {
-        const rows = some.map((record) => {
-          const { seq, deletedAt } = record;
-          return { teamId, key: keyOf(record), seq, deletedAt, state: JSON.stringify(record) };
-        });
-        await db
-          .insertInto('records')
-          .values(rows)
-          .onConflict((conflict) =>
-            conflict.columns(['teamId', 'key']).doUpdateSet(({ ref }) => ({
-              seq: ref('excluded.seq'),
-              deletedAt: ref('excluded.deletedAt'),
-              state: ref('excluded.state'),
-            })),
-          )
-          .execute();
-      }
-      await db.insertInto('commits').values({ teamId, seq, tag }).execute();
+      for (const some of chunks(written)) await putRecords(db, teamId, some.map(rowOf));
+      await addCommit(db, teamId, seq, tag);
     },
     async removeFiles(record, files) {
       for (const keys of chunks(files.map((file) => fileKey({ ...record, file })))) {
@@ -71,5 +83,5 @@ export function teamLog(db: Db, teamId: string): TeamLog {
 export const servingOf = (trx: Db, teamId: string, now: number): Serving => ({
   log: teamLog(trx, teamId),
   now,
-  tag: randomBytes(6).toString('base64url'),
+  tag: randomUUID().slice(-12),
 });

@@ -17,7 +17,7 @@ export function registerTeams(api: Api): void {
   const { db, bus, clock } = api;
 
   async function changeTeam(caller: TeamCaller, needed: Role, change: (trx: Db) => Promise<void>) {
-    await inTeam(db, caller, (trx, current) => {
+    await inTeam(api, caller, (trx, current) => {
       requireMember(current, caller.teamId, needed);
       return change(trx);
     });

@@ -6,7 +6,15 @@ import { isRefusal, Refusal, Unreachable } from '../accounts/refusals';
 import { SECOND } from '../clock';
 import type { Bytes } from '../vault/ports';
 import { concatBytes, fromUtf8, utf8 } from '../vault/sealing';
-import { type Change, type FileRef, HEARTBEAT, type Position, type Subscriber, type SyncStore } from './protocol';
+import {
+  type Change,
+  COMPRESS_FROM,
+  type FileRef,
+  HEARTBEAT,
+  type Position,
+  type Subscriber,
+  type SyncStore,
+} from './protocol';
 import { decodeNotice, decodeReply, encodeRequest } from './wire';
 
 /** The part of the standard WebSocket that is used. */
@@ -26,8 +34,6 @@ export interface HttpPorts {
 const STALL = 20 * SECOND;
 /** An upload reports no progress, so it gets the time that half of a 9.6 kbit/s link would take. */
 const SLOWEST_BYTES_PER_SECOND = 600;
-/** Below this, gzip and its header cost more than they save. */
-const COMPRESS_FROM = 300;
 
 export const SIZE_HEADER = 'x-file-size';
 export const storedBytes = v.object({ stored: v.number() });

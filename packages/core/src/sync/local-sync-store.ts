@@ -31,7 +31,7 @@ function memoryLog({ marks, records, files }: LocalData): TeamLog {
     end: async () => marks.at(-1) ?? EMPTY_LOG,
     has: async (mark) => marks.some((each) => sameMark(each, mark)),
     get: async (wanted) => wanted.flatMap((record) => records.get(keyOf(record)) ?? []),
-    after: async (cursor, limit) => after(cursor).slice(0, limit),
+    after: async (cursor) => after(cursor),
     countAfter: async (cursor) => after(cursor).length,
     async commit(written, mark) {
       marks.push(mark);

@@ -81,6 +81,8 @@ export interface SyncStore {
 }
 
 export const BUDGET = { least: 16_000, first: 64_000, most: 1_000_000 };
+/** A smaller body fits one packet anyway, and compressing it would cost more at both ends than it saves. */
+export const COMPRESS_FROM = 800;
 export const REQUEST_LIMIT = 32 * 1024 * 1024;
 /** An open socket says nothing else while the team is idle. */
 export const HEARTBEAT = 30 * SECOND;

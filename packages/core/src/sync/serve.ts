@@ -23,7 +23,8 @@ export interface TeamLog {
   end(): Promise<Mark>;
   has(mark: Mark): Promise<boolean>;
   get(records: readonly Ref[]): Promise<TeamRecord[]>;
-  after(cursor: number, limit: number): Promise<TeamRecord[]>;
+  /** The next records, as many as is convenient to read. */
+  after(cursor: number): Promise<TeamRecord[]>;
   countAfter(cursor: number): Promise<number>;
   commit(records: readonly TeamRecord[], mark: Mark): Promise<void>;
   removeFiles(record: Ref, files: readonly string[]): Promise<void>;
@@ -40,7 +41,6 @@ export interface Asker extends Actor {
   roleOf(userId: string): Role;
 }
 
-const READ_AT_A_TIME = 500;
 /** Sockets do not compress, so a larger commit is cheaper to fetch. */
 const NOTICE_WEIGHT = 1500;
 /** The device of the versions that the server writes. */
@@ -139,7 +139,7 @@ export async function serve(
 async function fill(page: Page, log: TeamLog, budget: number, changeOf: (record: TeamRecord) => Change | undefined) {
   let weight = 0;
   while (page.cursor < page.mark[0]) {
-    const records = await log.after(page.cursor, READ_AT_A_TIME);
+    const records = await log.after(page.cursor);
     if (records.length === 0) page.cursor = page.mark[0];
     for (const record of records) {
       const change = changeOf(record);

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@ca/core/clock';
+import { sql } from 'kysely';
+import pg from 'pg';
+import { type Bus, type BusEvent, localBus, type OnError } from './bus';
+import { connectionOptions } from './db/postgres';
+import type { Db } from './db/tables';
+
+const CHANNEL = 'ca_planner';
+
+/** Tells every node but `sender`, in order. */
+export async function notifyNodes(db: Db, events: BusEvent[], sender?: string): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify({ sender, event }));
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+}
+
+/**
+ * Events are sent after their commit, since a transaction that notifies holds a database-wide lock while it waits for
+ * the disk. One can therefore be lost with its node, which `watchTeam` makes up for.
+ */
+export async function postgresBus(db: Db, url: string, onError: OnError): Promise<Bus> {
+  const bus = localBus();
+  const self = randomUUID();
+  const unsent: BusEvent[] = [];
+  let sending = Promise.resolve();
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  let closed = false;
+
+  function heard({ payload = '' }: pg.Notification) {
+    try {
+      const { sender, event } = JSON.parse(payload) as { sender?: string; event: BusEvent };
+      if (sender !== self) bus.publish(event);
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  async function listen() {
+    const attempt = new pg.Client(connectionOptions(url));
+    client = attempt.on('error', onError).on('notification', heard);
+    attempt.once('end', () => {
+      if (!closed) retry = setTimeout(listen, SECOND);
+    });
+    try {
+      await attempt.connect();
+      await attempt.query(`listen ${CHANNEL}`);
+      bus.publish({ type: 'anything' });
+    } catch (error) {
+      onError(error);
+      // A standby accepts the connection and refuses to listen.
+      await attempt.end();
+    }
+  }
+  await listen();
+
+  return {
+    subscribe: bus.subscribe,
+    publish(event) {
+      bus.publish(event);
+      // One query at a time keeps the order, and takes all that has gathered meanwhile.
+      if (unsent.push(event) > 1) return;
+      sending = sending.then(() => notifyNodes(db, unsent.splice(0), self)).catch(onError);
+    },
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await Promise.all([sending, client.end()]);
+    },
+  };
+}
