@@ -1,3 +1,5 @@
+import { SUBJECTS } from './subjects';
+
 /** One paragraph of a format. Formats use the same key for the same subject, so its text carries over. */
 export interface Outline {
   key: string;
@@ -27,16 +29,21 @@ export interface Template {
   spellsOutOrder: boolean;
 }
 
-type Options = Omit<Outline, 'key' | 'title' | 'hint'>;
-
-export const outline = (key: string, title: string, hint: string, options?: Options): Outline => ({
+/** A subject's paragraph, with whatever this format says differently. */
+export const subject = (key: keyof typeof SUBJECTS, own?: Partial<Outline>): Outline => ({
   key,
-  title,
-  hint,
-  ...options,
+  ...SUBJECTS[key],
+  ...own,
 });
 
-export const group = (key: string, title: string, hint: string, children: Outline[], options?: Options) =>
-  outline(key, title, hint, { children, ...options });
+type Entry = keyof typeof SUBJECTS | Outline;
 
-export const REQUIRED = { required: true };
+export const outlines = (...entries: Entry[]) =>
+  entries.map((entry) => (typeof entry === 'string' ? subject(entry) : entry));
+
+export const group = (key: keyof typeof SUBJECTS, children: Entry[], own?: Partial<Outline>) =>
+  subject(key, { children: outlines(...children), ...own });
+
+// What both formats arrange alike.
+export const CIVIL = group('civil', ['areas', 'structures', 'capabilities', 'organizations', 'people', 'events']);
+export const APPENDIXES = outlines('matrix', 'prcPlan', 'cimPlan');
