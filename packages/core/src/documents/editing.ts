@@ -5,7 +5,7 @@ import type { Opened } from '../store/actions';
 import type { Parts } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import { winner } from '../sync/version';
+import { covers, pointwiseMax, winner } from '../sync/version';
 import { changeSection, createAnnex, draftDocument } from './actions';
 import { annexTitle } from './annex/paragraphs';
 import { type AnnexDetails, annexDetails, type Marking, type Section, section } from './records';
@@ -32,11 +32,19 @@ function edited(before: Section, typed: Partial<Section> & { body: string }): Se
   return { ...before, ...typed, filled: before.filled && body === before.body, sources: body ? before.sources : [] };
 }
 
+/** Whether another device has written the paragraph since `base`. Saving over that is a conflict, which keeps both texts. */
+function writtenElsewhere(tx: Transaction, documentId: string, key: string, base: Parts | undefined): boolean {
+  if (!base) return false;
+  const vectorOf = (parts: Parts | undefined) => pointwiseMax((parts?.[partOf(key)] ?? []).map(({ vv }) => vv));
+  const { [tx.identity.device]: _, ...others } = vectorOf(tx.store.baseOf('document', documentId));
+  return !covers(vectorOf(base), others);
+}
+
 export function saveParagraph(tx: Transaction, documentId: string, key: string, typed: ParagraphValues, base?: Parts) {
   const now = sectionOf(draftDocument(tx, documentId), key);
   const opened = base ? sectionIn(base, key) : now;
-  if (now.body.startsWith(opened.body)) {
-    // Text that was appended while the editor was open, such as the assistant's, stays after what was typed.
+  if (now.body.startsWith(opened.body) && !writtenElsewhere(tx, documentId, key, base)) {
+    // Text that this device appended while the editor was open, such as the assistant's, stays after what was typed.
     const appended = now.body.slice(opened.body.length);
     const body = typed.body.trim() + (appended && !opened.body ? '\n\n' : '') + appended;
     const marking = typed.marking === opened.marking ? now.marking : typed.marking;

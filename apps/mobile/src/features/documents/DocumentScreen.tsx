@@ -1,18 +1,18 @@
 import { DOCUMENT_FORMS } from '@ca/core/documents/records';
 import { distinctSources, orderedSections, sourcesOf } from '@ca/core/documents/sections';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Eye from 'lucide-react-native/icons/eye';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useRecord, useStore } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Card, Prose } from '../../ui/Card';
-import { Inline } from '../../ui/Layout';
+import { Section } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Detail } from '../records';
 import { Photo } from '../sites';
 import { Annex } from './Annex';
+import { Body } from './Body';
 import { type Doc, useAccess, useSetStatus } from './hooks';
 import { InsertIntoAnnex } from './InsertIntoAnnex';
 import { Sources } from './Sources';
@@ -50,27 +50,28 @@ function TitledSections({ doc }: { doc: Doc }) {
       <Text role="heading" aria-level={2} variant="heading">
         {doc.title}
       </Text>
+      {doc.form === 'report' && editable && (
+        <Banner
+          text="A draft, and every page says so."
+          action={{ label: 'Mark final', onPress: () => setStatus('final') }}
+        />
+      )}
       <StatusBanners doc={doc} />
       {sections.map(({ key, heading, body }) =>
         heading ? (
-          <Prose key={key} title={heading} text={body || 'None.'} />
+          <Section key={key} title={heading}>
+            <Body text={body || 'None.'} />
+          </Section>
         ) : (
-          <Card key={key}>
-            <Text selectable>{body}</Text>
-          </Card>
+          <Body key={key} text={body} />
         ),
       )}
       {doc.photos.map((photo) => (
         <Photo key={photo.id} photo={photo} of={doc} />
       ))}
-      <Inline wrap>
-        {doc.form === 'note' && text !== '' && (
-          <Button icon={FileInput} label="Insert into Annex K" onPress={() => setInserting(true)} />
-        )}
-        {doc.form === 'report' && editable && (
-          <Button icon={BadgeCheck} label="Mark final" onPress={() => setStatus('final')} />
-        )}
-      </Inline>
+      {doc.form === 'note' && text !== '' && (
+        <Button icon={FileInput} label="Insert into Annex K" onPress={() => setInserting(true)} />
+      )}
       <Sources sources={sources} />
       {inserting && (
         <InsertIntoAnnex

@@ -5,11 +5,12 @@ import {
   candidatesFor,
   composeFills,
   isTyped,
+  rewritable,
   type WhenTyped,
 } from '@ca/core/documents/annex/fill';
 import { FILLED_FROM } from '@ca/core/documents/annex/writers';
 import type { Stored } from '@ca/core/records/catalog';
-import { count } from '@ca/core/text';
+import { count, joinPresent } from '@ca/core/text';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState } from 'react';
@@ -30,6 +31,9 @@ import type { Doc } from './hooks';
 
 const WHEN_TYPED = { keep: 'Leave as it is', append: 'Add after it', replace: 'Replace it' };
 
+const namesOf = (paragraphs: readonly { name: string }[]) =>
+  paragraphs.length > 2 ? count(paragraphs.length, 'paragraph') : paragraphs.map(({ name }) => name).join(' and ');
+
 /** Chooses the records for one paragraph, or for every one. Each question starts at the answer that risks nothing. */
 export function FillSheet({ annex, section, onClose }: { annex: Doc; section?: string; onClose(): void }) {
   const store = useStore();
@@ -48,23 +52,34 @@ export function FillSheet({ annex, section, onClose }: { annex: Doc; section?: s
   const isTicked = ({ id, ticked }: Candidate) => ticks[id] ?? ticked;
   const listed = offered.filter(({ record }) => allows(record));
   const ticked = listed.filter(isTicked);
-  const typed = [...new Set(ticked.map(({ paragraph }) => paragraph))].filter(({ key }) => isTyped(store, annex, key));
+  const chosenFor = new Set(ticked.map(({ paragraph }) => paragraph));
+  const typed = [...chosenFor].filter(({ key }) => isTyped(store, annex, key));
+  const emptied = rewritable(store, annex, allows, section).filter((paragraph) => !chosenFor.has(paragraph));
   const tickAll = (value: boolean) => setTicks(Object.fromEntries(listed.map(({ id }) => [id, value])));
 
   const fill = () =>
     run(async () => {
       const chosen = offered.map((candidate) => ({ ...candidate, ticked: isTicked(candidate) }));
-      const fills = composeFills(chosen, { from: store, records, allows });
+      const fills = composeFills(chosen, { from: store, records, allows }, emptied);
       const written = await store.transact((tx) => applyFills(tx, annex.id, fills, whenTyped));
       onClose();
-      toast({ text: `${count(written, 'paragraph')} filled` });
+      const filled = written - emptied.length;
+      toast({
+        text: joinPresent(
+          [`${count(filled, 'paragraph')} filled`, emptied.length > 0 && `${emptied.length} emptied`],
+          ', ',
+        ),
+      });
     });
 
   const questions = (
     <Stack gap="s">
+      {emptied.length > 0 && (
+        <Banner tone="warning" text={`No record is left for ${namesOf(emptied)}, so the old text will be removed.`} />
+      )}
       {typed.length > 0 && (
         <ChoiceField
-          label={`Typed text in ${typed.length > 2 ? count(typed.length, 'paragraph') : typed.map(({ name }) => name).join(' and ')}`}
+          label={`Typed text in ${namesOf(typed)}`}
           options={WHEN_TYPED}
           value={whenTyped}
           onChange={setWhenTyped}
@@ -104,7 +119,13 @@ export function FillSheet({ annex, section, onClose }: { annex: Doc; section?: s
       footer={
         <>
           <Banner tone="danger" text={error} />
-          <Button kind="primary" label="Fill" busy={busy} disabled={ticked.length === 0} onPress={fill} />
+          <Button
+            kind="primary"
+            label="Fill"
+            busy={busy}
+            disabled={ticked.length + emptied.length === 0}
+            onPress={fill}
+          />
         </>
       }
     >

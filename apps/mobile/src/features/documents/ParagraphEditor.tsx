@@ -15,13 +15,14 @@ import { useDraftForm } from '../../state/draft-form';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Prose } from '../../ui/Card';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Inline } from '../../ui/Layout';
 import { usePrompts } from '../../ui/Prompts';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { DraftBanner } from '../records';
+import { Body } from './Body';
 import { FillSheet } from './FillSheet';
 import { type Doc, useAccess } from './hooks';
 import { Sources, useChangedSources } from './Sources';
@@ -122,6 +123,15 @@ export function ParagraphFields({ editor }: { editor: ReturnType<typeof useParag
             hint="A blank line starts a new subparagraph. Numbers and markings are added for you."
             {...form.field('body')}
           />
+          {form.dirty && body !== form.opened.values.body && (
+            <>
+              <Banner
+                tone="warning"
+                text="This paragraph was changed while you were typing. Copy in what you need from it; a text that loses is kept under Conflicts."
+              />
+              <Prose title="As it stands now" text={body} />
+            </>
+          )}
           <ChoiceField
             label="Marking"
             options={PORTION_MARKINGS}
@@ -130,11 +140,7 @@ export function ParagraphFields({ editor }: { editor: ReturnType<typeof useParag
           />
         </>
       ) : (
-        <Card>
-          <Text selectable ink={body ? 'text' : 'muted'}>
-            {body || standing || 'Nothing is written here.'}
-          </Text>
-        </Card>
+        <Body text={body || standing || 'Nothing is written here.'} />
       )}
       <Sources sources={sources} />
       {filling && <FillSheet annex={annex} section={key} onClose={() => setFilling(false)} />}

@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { newDevice } from '../../../test/device';
 import { loadSample } from '../../sample/load';
+import { conflictTable } from '../../sync/tables';
 import { appendToAnnex, createAnnex, setStatus } from '../actions';
 import { modelOf } from '../build';
 import { acceptSources, baseFor, saveDetails, saveParagraph } from '../editing';
 import { plainText } from '../plain-text';
 import { checkAnnex } from './check';
-import { allMaterial, applyFills, candidatesFor, composeFills } from './fill';
+import { allMaterial, applyFills, candidatesFor, composeFills, rewritable } from './fill';
 
 async function desk(id = 'sample-annex') {
   const device = await newDevice();
@@ -16,7 +17,11 @@ async function desk(id = 'sample-annex') {
   const annex = () => store.get('document', id);
   function fill(whenTyped, allows = () => true) {
     const records = allMaterial(store);
-    const fills = composeFills(candidatesFor(annex(), records), { from: store, records, allows });
+    const fills = composeFills(
+      candidatesFor(annex(), records),
+      { from: store, records, allows },
+      rewritable(store, annex(), allows),
+    );
     return store.transact((tx) => applyFills(tx, id, fills, whenTyped));
   }
   return {
@@ -83,6 +88,37 @@ test('a paragraph shows when a source has changed, until the user stands by it',
   expect(problems()).toEqual(['1f(2) Structures: 1 source changed after this was written.']);
   await store.transact((tx) => acceptSources(tx, 'sample-annex', 'structures'));
   expect(problems()).toEqual([]);
+});
+
+test('a refill empties a paragraph whose records are all gone, but not one that was typed in', async () => {
+  const { store, fill, type, body, problems } = await desk();
+  await type('areas', 'My own words.');
+  const doomed = store.list('finding').filter(({ ascope }) => ascope === 'events' || ascope === 'areas');
+  await store.transact((tx) => doomed.map(({ id }) => tx.trash('finding', id)));
+  await fill('replace');
+  expect([body('events'), body('areas')]).toEqual(['', 'My own words.']);
+  expect(problems().join()).not.toContain('Events');
+});
+
+test('a refill keeps a paragraph written from records that it may not use', async () => {
+  const { fill, body } = await desk();
+  await fill('keep', ({ kind }) => kind !== 'finding');
+  expect(body('events')).toContain('Market days');
+});
+
+test('what another device wrote meanwhile is a conflict, never an addition to the typed text', async () => {
+  const { store, clock, type, body } = await desk('new');
+  const base = baseFor(store, 'new', 'enemy');
+  const { device } = store.identity;
+  await store.transact((tx) => tx.setIdentity({ device: 'teammate' }));
+  await type('enemy', 'No hostile forces.');
+  await store.transact((tx) => tx.setIdentity({ device }));
+  clock.advance(1000);
+  await type('enemy', 'Looters operate at night.', base);
+  expect(body('enemy')).toBe('Looters operate at night.');
+  expect([...store.rows(conflictTable).values()].map(({ version }) => version.body.body)).toEqual([
+    'No hostile forces.',
+  ]);
 });
 
 test('text inserted while a paragraph is being edited is kept', async () => {

@@ -4,8 +4,8 @@ import { draftKey, draftTable } from '../../store/drafts';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { draftDocument } from '../actions';
-import { SECTION_LIMIT, SOURCE_LIMIT } from '../records';
-import { distinctSources, joinTexts, sectionOf, sourceOf } from '../sections';
+import { SECTION_LIMIT, SOURCE_LIMIT, type Source } from '../records';
+import { distinctSources, hasChanged, joinTexts, sectionOf, sourceOf } from '../sections';
 import { type AnnexParagraph, detailsOf, paragraphsOf } from './paragraphs';
 import { FILLED_FROM, type Material, WRITERS, type Writer } from './writers';
 
@@ -87,14 +87,36 @@ function write(writer: Writer, chosen: Stored[], { from, records, allows }: Read
   return { body: joinTexts(writer.write(material)), sources: [...sources.values()] };
 }
 
-/** The text for each paragraph that has a ticked record. Nothing is saved yet. */
-export function composeFills(candidates: readonly Candidate[], reading: Reading): Fill[] {
-  return [...new Set(candidates.map((candidate) => candidate.paragraph))].flatMap((paragraph) => {
+/**
+ * The paragraphs that hold nothing but a fill's text, less those that cite a record which `usable` is false for or this
+ * device never had, such as a teammate's private one: their text could not be written again here.
+ */
+export function rewritable(store: Store, annex: Annex, usable: (record: Stored) => boolean, only?: string) {
+  const isKnown = (source: Source) => {
+    const record = store.find(source);
+    return record ? record.deleted || usable(record) : source.sample || hasChanged(store, source);
+  };
+  return paragraphsOf(annex).filter(({ key }) => {
+    const { body, sources } = sectionOf(annex, key);
+    return (!only || key === only) && body !== '' && !isTyped(store, annex, key) && sources.every(isKnown);
+  });
+}
+
+/**
+ * The text for each paragraph that has a ticked record. Those of `rewritable` that have none are emptied, or the annex would
+ * go on stating what has been deleted. Nothing is saved yet.
+ */
+export function composeFills(
+  candidates: readonly Candidate[],
+  reading: Reading,
+  rewritable: readonly AnnexParagraph[] = [],
+): Fill[] {
+  return [...new Set([...candidates.map((candidate) => candidate.paragraph), ...rewritable])].flatMap((paragraph) => {
     const writer = WRITERS[paragraph.key];
     const own = candidates.filter((candidate) => candidate.paragraph === paragraph);
     const chosen = own.filter(({ ticked, record }) => ticked && reading.allows(record)).map(({ record }) => record);
-    if (!writer || chosen.length === 0) return [];
-    const { body, sources } = write(writer, chosen, reading);
+    if (!writer || (chosen.length === 0 && !rewritable.includes(paragraph))) return [];
+    const { body, sources } = chosen.length > 0 ? write(writer, chosen, reading) : { body: '', sources: [] };
     if (body.length > SECTION_LIMIT || sources.length > SOURCE_LIMIT) {
       throw new UserError(`That is too much for one paragraph. Tick fewer records under ${paragraph.name}.`);
     }
