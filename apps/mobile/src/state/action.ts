@@ -11,6 +11,9 @@ export function messageOf(error: unknown): string {
   return 'That did not work. Try again; if it keeps failing, reopen the app.';
 }
 
+/** Quicker work never shows as busy, since a spinner that flashes is noise. */
+const NOTICEABLE_MS = 150;
+
 /** Runs work one at a time, so a double tap does it once, and keeps its failure for the screen to show. */
 export function useAction() {
   const running = useRef(false);
@@ -19,13 +22,14 @@ export function useAction() {
   const run = useCallback(async (work: () => Promise<unknown>) => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const slow = setTimeout(() => setBusy(true), NOTICEABLE_MS);
     setError(undefined);
     try {
       await work();
     } catch (failure) {
       setError(messageOf(failure));
     } finally {
+      clearTimeout(slow);
       running.current = false;
       setBusy(false);
     }

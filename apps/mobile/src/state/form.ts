@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -7,7 +8,8 @@ import {
   type Resolver,
   useForm as useHookForm,
 } from 'react-hook-form';
-import type * as v from 'valibot';
+import * as v from 'valibot';
+import { revealFault } from '../ui/faults';
 import { useAction } from './action';
 
 /** The first message in a field's errors, which nest when the field is a list or an object. */
@@ -28,7 +30,11 @@ export function useForm<Values extends FieldValues>(schema: v.GenericSchema, ini
   });
   const action = useAction();
   const values = hookForm.watch();
-  const { errors, isSubmitted } = hookForm.formState;
+  const { errors, isSubmitted, submitCount } = hookForm.formState;
+  // An effect, so that the errors are drawn and any folded field is open by then.
+  useEffect(() => {
+    if (submitCount > 0) revealFault();
+  }, [submitCount]);
 
   function set<Name extends keyof Values & string>(name: Name, value: Values[Name] | null) {
     hookForm.setValue(name as string as Path<Values>, value as never);
@@ -59,6 +65,10 @@ export function useForm<Values extends FieldValues>(schema: v.GenericSchema, ini
     /** `field`, for a choice that can be cleared. */
     optional: <Name extends keyof Values & string>(name: Name) => ({ ...field(name), onClear: () => set(name, null) }),
     /** Calls `accept` when the values are valid. If it throws, the message becomes `error` and the values stay. */
-    submit: (accept: (valid: Values) => Promise<unknown>) => action.run(hookForm.handleSubmit(accept)),
+    submit(accept: (valid: Values) => Promise<unknown>) {
+      const typed = { ...hookForm.getValues() };
+      // handleSubmit redraws the whole form before it calls back, so it is used only to show errors.
+      return action.run(v.is(schema, typed as unknown) ? () => accept(typed) : hookForm.handleSubmit(accept));
+    },
   };
 }

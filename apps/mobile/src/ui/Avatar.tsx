@@ -3,8 +3,14 @@ import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
+const HONORIFIC = /^(dr|mr|mrs|ms|prof|rev)\.?\s+/i;
+
 function initials(name: string): string {
-  const letters = name.match(/(?:^|\s)\p{L}/gu)?.map((start) => start.trim()) ?? [];
+  const letters =
+    name
+      .replace(HONORIFIC, '')
+      .match(/(?:^|\s)\p{L}/gu)
+      ?.map((start) => start.trim()) ?? [];
   // The joiner keeps two Arabic initials from reading as a word.
   return (letters.length > 1 ? `${letters[0]}\u200c${letters.at(-1)}` : (letters[0] ?? '')).toUpperCase();
 }

@@ -30,7 +30,7 @@ export function Disclosure({ label, startOpen = false, forceOpen = false, childr
           {label}
         </Text>
       </Touchable>
-      {open && <Stack>{children}</Stack>}
+      {open && <Stack style={{ paddingBottom: space.s }}>{children}</Stack>}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
-import type { TextStyle } from 'react-native';
-import { Stack } from './Layout';
+import type { PropsWithChildren, RefObject } from 'react';
+import { type TextInput, type TextStyle, View } from 'react-native';
+import { useFault } from './faults';
 import { Text, typeScale } from './Text';
 import { radius, space, type Theme, TOUCH } from './theme';
 
@@ -13,15 +13,18 @@ export interface FieldProps<Value> {
   hint?: string;
 }
 
+interface Props extends PropsWithChildren {
+  label?: string;
+  error?: string;
+  hint?: string;
+  /** Takes the focus when a save is refused over this field. */
+  input?: RefObject<TextInput | null>;
+}
+
 /** A control with its label above, and its error or hint below. */
-export function Field({
-  label,
-  error,
-  hint,
-  children,
-}: PropsWithChildren<{ label?: string; error?: string; hint?: string }>) {
+export function Field({ label, error, hint, input, children }: Props) {
   return (
-    <Stack gap="xs">
+    <View ref={useFault(Boolean(error), input)} tabIndex={error ? -1 : undefined} style={{ gap: space.xs }}>
       {label && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error || hint) && (
@@ -34,7 +37,7 @@ export function Field({
           {error || hint}
         </Text>
       )}
-    </Stack>
+    </View>
   );
 }
 

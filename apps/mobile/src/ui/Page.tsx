@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './Banner';
 import { IconButton } from './Button';
+import { FaultsContext, useFaultScroller } from './faults';
 import { Inline, Stack } from './Layout';
 import { column } from './List';
 import { Text } from './Text';
@@ -30,7 +31,7 @@ export function Page({ title, onBack, actions, footer, error, fill, children }: 
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Inline gap="none" style={[styles.header, !fill && column, !onBack && styles.noBack]}>
           {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
-          <Text role="heading" aria-level={1} variant="heading" grow numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant="heading" grow numberOfLines={2}>
             {title}
           </Text>
           {actions}
@@ -51,14 +52,14 @@ export function Page({ title, onBack, actions, footer, error, fill, children }: 
 
 /** Scrolling content at a readable width, with the page's margins. */
 export function Scroll({ gap = 'l', children }: PropsWithChildren<{ gap?: keyof typeof space }>) {
+  const styles = useStyles(sheets);
+  const { faults, scroller, content } = useFaultScroller();
   return (
     // Focusable, so that a page with nothing to tap can still be scrolled by keyboard.
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useStyles(sheets).content, { gap: space[gap] }]}
-    >
-      {children}
+    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+      <View ref={content} collapsable={false} style={[styles.content, { gap: space[gap] }]}>
+        <FaultsContext value={faults}>{children}</FaultsContext>
+      </View>
     </ScrollView>
   );
 }
@@ -66,6 +67,7 @@ export function Scroll({ gap = 'l', children }: PropsWithChildren<{ gap?: keyof 
 const sheets = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.background },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   header: { minHeight: 60, paddingHorizontal: space.xs },
   noBack: { paddingLeft: space.l },
   content: { ...column, flexGrow: 1, padding: space.l, paddingTop: space.xs, paddingBottom: space.xl },

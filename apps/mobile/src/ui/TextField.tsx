@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, inputStyle } from './Field';
 import { Inline } from './Layout';
@@ -29,9 +29,12 @@ export function TextField({
   hideLabel,
   trailing,
   style,
+  ref,
   ...input
 }: TextFieldProps) {
   const theme = useTheme();
+  const own = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => own.current as TextInput);
   const [contentHeight, setContentHeight] = useState(0);
   const area = lines && {
     minHeight: Math.max(lines * LINE_HEIGHT + PADDING, value ? Math.min(contentHeight, TALLEST) : 0),
@@ -39,9 +42,10 @@ export function TextField({
     textAlignVertical: 'top' as const,
   };
   return (
-    <Field label={hideLabel ? undefined : label} error={error} hint={hint}>
+    <Field label={hideLabel ? undefined : label} error={error} hint={hint} input={own}>
       <Inline gap="xs">
         <TextInput
+          ref={own}
           aria-label={label}
           aria-invalid={Boolean(error)}
           // Browsers keep autofill history unencrypted, and their spelling check may use a remote service.
@@ -51,6 +55,8 @@ export function TextField({
           placeholderTextColor={theme.muted}
           multiline={Boolean(lines)}
           onContentSizeChange={lines ? (event) => setContentHeight(event.nativeEvent.contentSize.height) : undefined}
+          // Far above any field's own limit, whose error the user still sees.
+          maxLength={lines ? 1_000_000 : 10_000}
           {...input}
           value={value}
           onChangeText={onChange}
