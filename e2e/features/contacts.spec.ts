@@ -16,7 +16,7 @@ test('a contact is saved, found by another spelling, and survives a reload', asy
   await app.reload();
   await app.fill({ 'Search contacts': 'اورلو' });
   await app.row('Nadia Orlu').click();
-  await expect(app.text('Cooperative, 4 of 5')).toBeVisible();
+  await expect(app.find('img', 'Relationship 4 of 5')).toBeVisible();
   await expect(app.text('+999 555 0101, 555 0102')).toBeVisible();
   await app.expectAccessible();
 });

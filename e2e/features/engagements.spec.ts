@@ -110,3 +110,47 @@ test('on a laptop a detail opens beside its list, by keyboard alone, and Back cl
   await app.page.keyboard.press('Space');
   await expect(app.page.getByRole('button', { name: /^Structures: \d+ findings/ })).toBeVisible();
 });
+
+test('a refused save brings its field into view and focuses it, each time, even from a folded part', async ({
+  app,
+}) => {
+  await app.tap('New engagement');
+  await app.tap('Location and mission objectives');
+  await app.fill({ Position: 'behind the market' });
+  await app.tap('Location and mission objectives');
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await app.field('Contacts').click();
+    await app.tap('Save');
+    await expect(app.field('Position')).toBeFocused();
+    await expect(app.field('Position')).toBeInViewport();
+  }
+  await app.fill({ 'Date and time': '' });
+  await app.field('Position').click();
+  await app.tap('Save');
+  await expect(app.text(/^Choose a date and time$/)).toBeInViewport();
+});
+
+test('an engagement’s editor lists what is linked to it, and links a known finding', async ({ app }) => {
+  await app.loadSample();
+  await app.row('East pump has been dry').click();
+  await app.tap('Edit');
+  await expect(app.row('Repair the east pump station')).toBeVisible();
+  await app.tap('Link a known finding');
+  await app.fill({ Search: 'radio mast' });
+  await app.row('runs on batteries').click();
+  await app.save();
+  await app.row('runs on batteries').click();
+  await expect(app.row('East pump has been dry')).toBeVisible();
+});
+
+test('a follow-up from a shared meeting stays in its writer’s own tasks', async ({ newDevice, server }) => {
+  await createTeam(server, [LEAD]);
+  const app = await signIn(await newDevice(), server, LEAD);
+  await app.tap('New engagement');
+  await app.tap('Add follow-up');
+  await app.fill({ 'Follow-up 1': 'Ask about diesel' });
+  await app.find('switch', 'Share with team').click();
+  await app.save();
+  await app.tab('Plan');
+  await expect(app.row('Ask about diesel')).toBeVisible();
+});

@@ -22,8 +22,11 @@ test('lines of the notes become a request, a promise and a task in two taps each
   await app.expectAccessible();
   await app.row('Survey of the east pump').click();
   await app.tap('Make it a task');
-  await expect(app.row('To do')).toContainText('Survey of the east pump');
-  await app.choose('Kept');
+  await app.row('To do').click();
+  await app.choose('Done');
+  await app.tap('Mark kept');
+  await app.tap('Back');
+  await expect(app.find('radio', 'Kept')).toBeChecked();
   await app.expectAccessible();
   await app.row(/^Nadia Orlu$/).click();
   await expect(app.text('We kept 1 of 1 promise')).toBeVisible();

@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { plainDate } from '../dates';
 import type { Stored } from '../records/catalog';
 import { contact } from '../records/contact';
-import { day, line, listOf, maybe, prose, refsTo } from '../records/fields';
+import { day, id, line, listOf, maybe, prose, refsTo } from '../records/fields';
 import { findingCore } from '../records/finding';
 import { promiseCore } from '../records/promise';
 import { taskTitle } from '../records/task';
 import { type Edited, type Opened, saveRecord } from '../store/actions';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { ownFollowUp } from '../tasks/actions';
 import { lastRank } from '../tasks/order';
 
 /** What an engagement's editor can create along with it. */
@@ -17,6 +18,8 @@ export const additions = v.object({
   /** A name typed but not yet added, which counts as one more new contact. */
   typedContact: line(),
   newFindings: listOf(findingCore),
+  /** Existing findings that this meeting bears out. */
+  citingFindingIds: listOf(id),
   newTasks: listOf(v.object({ title: taskTitle, description: prose(), dueOn: maybe(day) })),
   /** `with` is a known contact's id, or a new contact's name. */
   newPromises: listOf(v.object({ ...promiseCore, with: maybe(v.string()) })),
@@ -28,6 +31,7 @@ export const noAdditions = (): Additions => ({
   newContacts: [],
   typedContact: '',
   newFindings: [],
+  citingFindingIds: [],
   newTasks: [],
   newPromises: [],
 });
@@ -42,7 +46,10 @@ export function saveEngagement(
   values: Edited<'engagement'> & Partial<Additions>,
   opened?: Opened,
 ): string {
-  const { newContacts, typedContact, newFindings, newTasks, newPromises } = v.parse(additions, values);
+  const { newContacts, typedContact, newFindings, citingFindingIds, newTasks, newPromises } = v.parse(
+    additions,
+    values,
+  );
   const { shared, objectiveIds, startAt } = values;
   const people = typedContact ? [...newContacts, { name: typedContact }] : newContacts;
   const present = new Map((values.contactIds ?? []).map((known) => [known, known]));
@@ -56,15 +63,19 @@ export function saveEngagement(
   for (const finding of newFindings) {
     tx.create('finding', { ...finding, asOf, objectiveIds, sources: refsTo('engagement', id) }, { shared });
   }
+  for (const findingId of citingFindingIds) {
+    const sources = tx.get('finding', findingId)?.sources.filter((source) => source.id !== id);
+    if (sources) tx.update('finding', findingId, { sources: [...sources, ...refsTo('engagement', id)] });
+  }
   for (const promise of newPromises) {
     // With several people in the room, nobody is named unless the user said who.
     const contactId = contactIds.length === 1 ? contactIds[0] : present.get(promise.with ?? '');
-    tx.create('promise', { ...promise, contactId, engagementId: id }, { shared });
+    tx.create('promise', { ...promise, madeOn: asOf, contactId, engagementId: id }, { shared });
   }
   let rank: string | undefined;
   for (const task of newTasks) {
     rank = lastRank(tx.store, rank);
-    tx.create('task', { ...task, rank, objectiveIds, engagementId: id }, { shared });
+    tx.create('task', { ...task, ...ownFollowUp(tx.store, shared), rank, objectiveIds, engagementId: id }, { shared });
   }
   return id;
 }

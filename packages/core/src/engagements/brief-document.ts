@@ -1,4 +1,5 @@
 import { dateTimeGroup, formatDate, formatDateTime } from '../dates';
+import { sentences } from '../documents/annex/wording';
 import { type DocumentModel, facts, title } from '../documents/model';
 import { formatMgrs } from '../geo/mgrs';
 import { currentMission } from '../mission/picture';
@@ -10,12 +11,13 @@ import { waterSupply } from '../sites/reading';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
 import type { Brief } from './brief';
+import { noteLines } from './notes';
 
 const GIST = 240;
 
 /** What came of a meeting, short enough to leave the brief one page. */
 export function gistOf({ outcome, notes, objectives }: Stored<'engagement'>): string {
-  const text = (outcome || notes || objectives || 'Nothing was written down.').replace(/\s*\n\s*/g, ' / ');
+  const text = sentences(...noteLines(outcome || notes || objectives || 'Nothing was written down'));
   return text.length > GIST ? `${text.slice(0, GIST)}…` : text;
 }
 

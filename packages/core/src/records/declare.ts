@@ -31,6 +31,8 @@ export interface RecordType<Input = unknown, Output = Fields> {
   /** A link is stored once, on the child; the store finds the way back. */
   links?(record: Output): Ref[];
   position?(record: Output): Position | null;
+  /** For a kind with no position of its own: it lies where the first of these that has one does. */
+  placedBy?(record: Output): Ref[];
   /** Ids of the sealed files that are purged with it. */
   files?(record: Output): string[];
   /** Lists are kept in the order of this key. */

@@ -29,6 +29,16 @@ const WORDING: Record<PromiseStatus, Record<Side, string>> = {
 
 export const standingOf = ({ side, status }: { side: Side; status: PromiseStatus }) => WORDING[status][side];
 
+/** Nobody ever agreed to it. */
+export const isRequest = ({ status }: { status?: PromiseStatus }) => status === 'requested' || status === 'declined';
+
+export const isSettled = ({ status }: { status?: PromiseStatus }) => status !== 'requested' && status !== 'promised';
+
+function timingOf(p: { status: PromiseStatus; dueOn: string | null; settledOn: string | null }) {
+  if (isSettled(p) && p.settledOn) return formatDate(p.settledOn);
+  return p.dueOn && `${p.status === 'requested' ? 'wanted by' : 'due'} ${formatDate(p.dueOn)}`;
+}
+
 /** The least that makes a promise, as it is jotted down inside an engagement. */
 export const promiseCore = {
   text: required('Write what was asked or promised', PROSE_LIMIT),
@@ -40,11 +50,20 @@ export const promiseCore = {
 export const promise = declareRecord({
   noun: 'Promise',
   shareable: true,
-  schema: v.object({ ...promiseCore, contactId: maybe(id), engagementId: maybe(id), notes: prose() }),
+  schema: v.object({
+    ...promiseCore,
+    /** The day it was promised or, for a request, asked. */
+    madeOn: maybe(day),
+    /** The day it was kept, broken or declined. */
+    settledOn: maybe(day),
+    contactId: maybe(id),
+    engagementId: maybe(id),
+    notes: prose(),
+  }),
   title: (p) => firstLine(p.text),
-  summary: (p) =>
-    joinPresent([standingOf(p), p.dueOn && `${p.status === 'requested' ? 'wanted by' : 'due'} ${formatDate(p.dueOn)}`]),
+  summary: (p) => joinPresent([standingOf(p), timingOf(p)]),
   text: (p) => [p.text, p.notes],
   links: (p) => [...refsTo('contact', p.contactId), ...refsTo('engagement', p.engagementId)],
+  placedBy: (p) => [...refsTo('engagement', p.engagementId), ...refsTo('contact', p.contactId)],
   sortKey: (p) => p.dueOn ?? 'undated',
 });

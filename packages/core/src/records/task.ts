@@ -31,6 +31,8 @@ export const task = declareRecord({
     description: prose(),
     level: v.optional(oneOf(TASK_LEVELS), 'med'),
     status: v.optional(oneOf(TASK_STATUSES), 'todo'),
+    /** Set while it is done. Reports go by this, since a later edit says nothing of when the work was finished. */
+    doneOn: maybe(day),
     rank,
     dueOn: maybe(day),
     assigneeId: maybe(id),
@@ -41,9 +43,12 @@ export const task = declareRecord({
     promiseId: maybe(id),
     objectiveIds: listOf(id),
   }),
-  parts: { assigneeId: 'access', status: 'status', rank: 'rank' },
+  parts: { assigneeId: 'access', status: 'status', doneOn: 'status', rank: 'rank' },
   title: (t) => t.title,
-  summary: (t) => joinPresent([TASK_STATUSES[t.status], t.dueOn && `due ${formatDate(t.dueOn)}`]),
+  summary: ({ status, doneOn, dueOn }) =>
+    status === 'done' && doneOn
+      ? `Done ${formatDate(doneOn)}`
+      : joinPresent([TASK_STATUSES[status], dueOn && `due ${formatDate(dueOn)}`]),
   text: (t) => [t.description, t.unit],
   links: (t) => [
     ...refsTo('task', t.parentId),

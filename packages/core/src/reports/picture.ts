@@ -130,7 +130,7 @@ export function runningEstimate(scope: Scope): Report {
         '3. Courses of action',
         each(
           all('task').filter(({ status, parentId }) => status !== 'done' && !parentId),
-          (task) => `Under way: ${taskLine(task)}`,
+          taskLine,
         ),
       ),
       objectivesSection('4. Analysis', scope),

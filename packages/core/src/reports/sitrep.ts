@@ -3,6 +3,7 @@ import { dateTimeGroup, formatDate, plainDate, toDate } from '../dates';
 import { findingText } from '../documents/annex/wording';
 import { groupOf } from '../promises/ledger';
 import { wasHeld } from '../records/engagement';
+import { isRequest } from '../records/promise';
 import { isOverdue } from '../tasks/tree';
 import { joinPresent } from '../text';
 import { each, listing, meetingLine, promiseLine, type Report, type Scope, taskLine, visitLine } from './writing';
@@ -17,7 +18,7 @@ export interface Period {
 
 export function sitrep({ store, all }: Scope, { from, to }: Period): Report {
   const now = store.clock.now();
-  const within = (moment: string) => plainDate(moment) >= from && plainDate(moment) <= to;
+  const within = (moment: string | null) => moment !== null && plainDate(moment) >= from && plainDate(moment) <= to;
   // From noon, so that a change to or from summer time cannot shift the day.
   const horizon = plainDate(toDate(to).getTime() + (DAYS_AHEAD + 0.5) * DAY);
   const [mission] = all('mission');
@@ -27,8 +28,7 @@ export function sitrep({ store, all }: Scope, { from, to }: Period): Report {
   const pledges = all('promise');
   const days = from === to ? formatDate(to) : `${formatDate(from)} to ${formatDate(to)}`;
   const promised = (promise: (typeof pledges)[number]) => promiseLine(store, promise);
-  const isRequest = ({ status }: (typeof pledges)[number]) => status === 'requested' || status === 'declined';
-  const moved = pledges.filter(({ updatedAt }) => within(updatedAt));
+  const moved = pledges.filter(({ madeOn, settledOn }) => within(madeOn) || within(settledOn));
   const heading = [
     mission?.team && `From: ${mission.team}`,
     mission && `To: ${mission.supportedUnit}`,
@@ -47,7 +47,7 @@ export function sitrep({ store, all }: Scope, { from, to }: Period): Report {
         ),
         ...each(visits, (visit) => visitLine(store, visit)),
         ...each(
-          tasks.filter((task) => task.status === 'done' && within(task.updatedAt)),
+          tasks.filter((task) => task.status === 'done' && within(task.doneOn)),
           taskLine,
         ),
       ]),

@@ -3,6 +3,7 @@ import { findingText, personText, placeName, sentences } from '../documents/anne
 import { currentMission } from '../mission/picture';
 import { type Stored, titleOf } from '../records/catalog';
 import { ENGAGEMENT_NAMES, ENGAGEMENT_STATUSES } from '../records/engagement';
+import { isRequest } from '../records/promise';
 import { assessmentLines, previousVisit, waterSupply } from '../sites/reading';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
@@ -17,7 +18,7 @@ export function engagementReport(store: Store, meeting: Stored<'engagement'>): R
     .flatMap((contactId) => store.get('contact', contactId) ?? [])
     .filter(({ deleted }) => !deleted);
   const pledges = store.linkedTo('promise', id);
-  const asked = pledges.filter(({ status }) => status === 'requested' || status === 'declined');
+  const asked = pledges.filter(isRequest);
   const where = placeName(place, position);
   const supports = meeting.objectiveIds
     .map((objectiveId) => nameOf(store, 'objective', objectiveId))
@@ -49,7 +50,7 @@ export function engagementReport(store: Store, meeting: Stored<'engagement'>): R
       listing(
         '6. Promises',
         each(
-          pledges.filter((promise) => !asked.includes(promise)),
+          pledges.filter((promise) => !isRequest(promise)),
           (promise) => promiseLine(store, promise),
         ),
       ),

@@ -7,7 +7,7 @@ import { type Kind, type Stored, summaryOf, titleOf } from '../records/catalog';
 import { ENGAGEMENT_NAMES } from '../records/engagement';
 import { conditionText, waterSupply } from '../sites/reading';
 import type { Store } from '../store/store';
-import { count, joinPresent } from '../text';
+import { count, firstLine, joinPresent } from '../text';
 
 export interface Report {
   title: string;
@@ -67,7 +67,9 @@ export function meetingLine(store: Store, meeting: Stored<'engagement'>, held = 
     [`${formatDate(meeting.startAt)}: ${ENGAGEMENT_NAMES[meeting.type]}`, who && `with ${who}`, where && `at ${where}`],
     ' ',
   );
-  return sentences(opening, held ? gistOf(meeting) : meeting.objectives);
+  const result =
+    held && (meeting.outcome || meeting.notes) && `${meeting.outcome ? 'Outcome' : 'Notes'}: ${gistOf(meeting)}`;
+  return sentences(opening, firstLine(meeting.objectives), result);
 }
 
 export const promiseLine = (store: Store, promise: Stored<'promise'>) =>

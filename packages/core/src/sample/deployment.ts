@@ -262,6 +262,6 @@ function addTasks(tx: Transaction): void {
   let rank: string | undefined;
   for (const [name, task] of Object.entries(tasks)) {
     rank = lastRank(tx.store, rank);
-    add('task', `task-${name}`, { ...task, rank });
+    add('task', `task-${name}`, { ...task, rank, doneOn: task.status === 'done' ? task.dueOn : null });
   }
 }

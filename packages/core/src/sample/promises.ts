@@ -1,3 +1,4 @@
+import { learnedOn } from '../engagements/actions';
 import type { PromiseStatus, Side } from '../records/promise';
 import type { Transaction } from '../store/transaction';
 import { sampleId, sampleKit } from './kit';
@@ -15,11 +16,14 @@ const PROMISES: [side: Side, status: PromiseStatus, contact: string, meeting: st
 export function addPromises(tx: Transaction): void {
   const { add, day } = sampleKit(tx);
   for (const [index, [side, status, contact, meeting, dueIn, text]] of PROMISES.entries()) {
+    const madeOn = learnedOn(tx.get('engagement', sampleId(meeting))?.startAt, tx.store.clock.now());
     add('promise', `promise-${index + 1}`, {
       text,
       side,
       status,
       dueOn: day(dueIn),
+      madeOn,
+      settledOn: { kept: day(dueIn), declined: madeOn }[status as string],
       contactId: sampleId(contact),
       engagementId: sampleId(meeting),
     });

@@ -64,6 +64,7 @@ const assessment = declareRecord({
     ...refsTo('contact', ...a.contactIds),
     ...refsTo('engagement', a.engagementId),
   ],
+  placedBy: (a) => refsTo('site', a.siteId),
   files: (a) => a.photos.map((each) => each.id),
   sortKey: (a) => a.visitedAt,
   descending: true,

@@ -1,6 +1,9 @@
+import { plainDate } from '../dates';
 import { UserError } from '../errors';
+import type { Input, Stored } from '../records/catalog';
 import { TITLE_LIMIT } from '../records/task';
 import { type Edited, type Opened, saveRecord } from '../store/actions';
+import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { firstLine } from '../text';
 import { descendants } from './tree';
@@ -12,8 +15,19 @@ export function saveTask(tx: Transaction, values: Edited<'task'>, opened?: Opene
       throw new UserError('A task cannot be part of itself or of one of its own subtasks.');
     }
   }
-  return saveRecord(tx, 'task', values.shared ? values : { ...values, assigneeId: null }, opened);
+  const task = { ...values, doneOn: doneOn(tx, values), ...(!values.shared && { assigneeId: null }) };
+  return saveRecord(tx, 'task', task, opened);
 }
+
+const doneOn = (tx: Transaction, task: Pick<Input<'task'>, 'status' | 'doneOn'>) =>
+  task.status === 'done' ? (task.doneOn ?? plainDate(tx.store.clock.now())) : null;
+
+export function setTaskStatus(tx: Transaction, id: string, status: Stored<'task'>['status']): void {
+  tx.update('task', id, { status, doneOn: doneOn(tx, { status, doneOn: tx.get('task', id)?.doneOn }) });
+}
+
+/** A shared task that nobody is assigned leaves Mine, where its writer would look for it. */
+export const ownFollowUp = (store: Store, shared: boolean) => ({ assigneeId: shared ? store.identity.userId : null });
 
 /** Text too long for a title is cut there and kept whole in the description. */
 export function taskFromText(text: string): { title: string; description: string } {

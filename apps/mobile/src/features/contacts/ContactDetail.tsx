@@ -16,8 +16,17 @@ import { ContactHeader } from './ContactHeader';
 
 export function ContactDetail({ id }: { id: string }) {
   const go = useGo();
+  const meet = (
+    <Button
+      kind="primary"
+      icon={Plus}
+      label="New engagement"
+      name="New engagement with this contact"
+      onPress={() => go.to('editEngagement', { contactId: id })}
+    />
+  );
   return (
-    <Detail kind="contact" id={id} onEdit={() => go.to('editContact', { id })}>
+    <Detail kind="contact" id={id} onEdit={() => go.to('editContact', { id })} footer={meet}>
       {(contact) => (
         <>
           <ContactHeader contact={contact} />
@@ -34,21 +43,7 @@ export function ContactDetail({ id }: { id: string }) {
           </Stack>
           <Prose title="Notes" text={contact.notes} />
           <PromisesSection contactId={id} />
-          <LinkedSection
-            title="Engagement history"
-            kind="engagement"
-            to={id}
-            whenEmpty="No meetings logged yet."
-            action={
-              <Button
-                kind="quiet"
-                icon={Plus}
-                label="New"
-                name="New engagement with this contact"
-                onPress={() => go.to('editEngagement', { contactId: id })}
-              />
-            }
-          />
+          <LinkedSection title="Engagement history" kind="engagement" to={id} whenEmpty="No meetings logged yet." />
           <LinkedSection title="Sites" kind="site" to={id} />
           <AssessmentsSection to={id} />
         </>

@@ -2,10 +2,12 @@ import { type Stored, summaryOf } from '@ca/core/records/catalog';
 import { RATINGS } from '@ca/core/records/contact';
 import { wasHeld } from '@ca/core/records/engagement';
 import { count, joinPresent } from '@ca/core/text';
+import { View } from 'react-native';
 import { useLinkedTo, useStore } from '../../state/store';
 import { Avatar } from '../../ui/Avatar';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 
 /** Who someone is, and how the team stands with them. */
 export function ContactHeader({ contact }: { contact: Stored<'contact'> }) {
@@ -21,10 +23,33 @@ export function ContactHeader({ contact }: { contact: Stored<'contact'> }) {
           {name}
         </Text>
         {summary !== '' && <Text ink="muted">{summary}</Text>}
-        <Text variant="small" ink="accent">
-          {joinPresent([rating ? `${RATINGS[rating - 1]}, ${rating} of 5` : 'Not rated', count(meetings, 'meeting')])}
-        </Text>
+        <Inline>
+          {rating && <Dots rating={rating} />}
+          <Text variant="small" ink={rating ? 'accent' : 'muted'} grow>
+            {joinPresent([rating ? RATINGS[rating - 1] : 'Not rated', count(meetings, 'meeting')])}
+          </Text>
+        </Inline>
       </Stack>
+    </Inline>
+  );
+}
+
+function Dots({ rating }: { rating: number }) {
+  const { accent, line } = useTheme();
+  return (
+    <Inline
+      accessible
+      role="img"
+      aria-label={`Relationship ${rating} of ${RATINGS.length}`}
+      gap="none"
+      style={{ gap: 3 }}
+    >
+      {RATINGS.map((word, index) => (
+        <View
+          key={word}
+          style={{ width: 9, height: 9, borderRadius: 5, backgroundColor: index < rating ? accent : line }}
+        />
+      ))}
     </Inline>
   );
 }

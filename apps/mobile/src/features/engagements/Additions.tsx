@@ -1,10 +1,12 @@
+import type { Stored } from '@ca/core/records/catalog';
 import { ASCOPE, PMESII } from '@ca/core/records/finding';
 import { SIDES } from '@ca/core/records/promise';
+import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { linesOf } from '../../state/lines';
-import { useStore } from '../../state/store';
+import { useSelect, useStore } from '../../state/store';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, Chips } from '../../ui/Chip';
@@ -12,7 +14,7 @@ import { ChoiceField, SelectField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
 import { Stack } from '../../ui/Layout';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
-import { linkTitle } from '../records';
+import { LinkChip, linkTitle, RecordPicker } from '../records';
 import type { EngagementForm } from './form';
 
 const AGREED = { requested: 'Only asked for', promised: 'Promised' };
@@ -23,7 +25,13 @@ export function Additions({ form }: { form: EngagementForm }) {
   const findings = linesOf(form, 'newFindings');
   const promises = linesOf(form, 'newPromises');
   const tasks = linesOf(form, 'newTasks');
-  const { contactIds = [], newContacts = [], typedContact } = form.values;
+  const { contactIds = [], newContacts = [], typedContact, citingFindingIds = [] } = form.values;
+  const [linking, setLinking] = useState(false);
+  const findingsExist = useSelect(() => store.list('finding').length > 0);
+  const mayLink = (finding: Stored<'finding'>) =>
+    store.mayEdit(finding) &&
+    !citingFindingIds.includes(finding.id) &&
+    !finding.sources.some(({ id }) => id === form.record?.id);
   const newNames = [...newContacts.map(({ name }) => name), typedContact].flatMap((name) => name.trim() || []);
   const present = [
     ...contactIds.map((id) => [id, linkTitle(store, { kind: 'contact', id })]),
@@ -73,6 +81,19 @@ export function Additions({ form }: { form: EngagementForm }) {
         </Addition>
       ))}
       <Chips>
+        {citingFindingIds.map((id) => (
+          <LinkChip
+            key={id}
+            kind="finding"
+            id={id}
+            onRemove={() =>
+              form.set(
+                'citingFindingIds',
+                citingFindingIds.filter((other) => other !== id),
+              )
+            }
+          />
+        ))}
         <Chip icon={Plus} label="Finding" name="Add finding" onPress={() => findings.add({ text: '' })} />
         <Chip
           icon={Plus}
@@ -81,7 +102,18 @@ export function Additions({ form }: { form: EngagementForm }) {
           onPress={() => promises.add({ text: '', side: 'ours', status: 'requested' })}
         />
         <Chip icon={Plus} label="Follow-up" name="Add follow-up" onPress={() => tasks.add({ title: '' })} />
+        {findingsExist && (
+          <Chip icon={Link} label="Known finding" name="Link a known finding" onPress={() => setLinking(true)} />
+        )}
       </Chips>
+      {linking && (
+        <RecordPicker
+          title="A finding that this meeting bears out"
+          records={store.list('finding').filter(mayLink)}
+          onPick={({ id }) => form.set('citingFindingIds', [...citingFindingIds, id])}
+          onClose={() => setLinking(false)}
+        />
+      )}
     </Stack>
   );
 }

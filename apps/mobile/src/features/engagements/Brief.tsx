@@ -5,6 +5,7 @@ import { cellName } from '@ca/core/records/finding';
 import type { Store } from '@ca/core/store/store';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { useCallback, useMemo } from 'react';
 import { useGo } from '../../navigation/go';
@@ -68,6 +69,7 @@ export function PrintBrief({ id }: { id: string }) {
 function Content({ brief }: { brief: BriefData }) {
   const go = useGo();
   const { engagement, people, questions } = brief;
+  const mayEdit = useStore().mayEdit(engagement);
   return (
     <>
       {people.map((contact) => (
@@ -77,6 +79,13 @@ function Content({ brief }: { brief: BriefData }) {
       <Banner tone="warning" text={engagement.doNotPromise && `Do not promise: ${engagement.doNotPromise}`} />
       <Prose title="Objectives" text={engagement.objectives} />
       <Prose title="Talking points" text={engagement.talkingPoints} />
+      {mayEdit && !engagement.talkingPoints && (
+        <Button
+          icon={Plus}
+          label="Add talking points"
+          onPress={() => go.to('editEngagement', { id: engagement.id, step: 'prepare' })}
+        />
+      )}
       <RecordsSection
         title="Open promises"
         records={brief.promises}

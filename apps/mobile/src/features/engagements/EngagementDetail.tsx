@@ -5,9 +5,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useGo } from '../../navigation/go';
 import { useRecord } from '../../state/store';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
-import { Inline } from '../../ui/Layout';
+import { Inline, Stack } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, LinksSection } from '../records';
 import { AssessmentsSection } from '../sites';
@@ -17,30 +18,22 @@ import { WhenAndWhere } from './WhenAndWhere';
 
 export function EngagementDetail({ id }: { id: string }) {
   const go = useGo();
-  const { type, status } = useRecord('engagement', id) ?? {};
+  const status = useRecord('engagement', id)?.status;
   const brief = status === 'planned' && (
     <Button kind="primary" icon={FileText} label="Meeting brief" onPress={() => go.to('brief', { id })} />
   );
   return (
-    <Detail
-      kind="engagement"
-      id={id}
-      title={type && ENGAGEMENT_NAMES[type]}
-      onEdit={() => go.to('editEngagement', { id })}
-      footer={brief}
-      actions={
-        <IconButton
-          label="Write report"
-          icon={FileOutput}
-          onPress={() => go.to('newReport', { type: 'engagement', about: id })}
-        />
-      }
-    >
+    <Detail kind="engagement" id={id} onEdit={() => go.to('editEngagement', { id })} footer={brief}>
       {(engagement) => (
         <>
-          <Inline wrap>
-            <Badges engagement={engagement} />
-          </Inline>
+          <Stack gap="s">
+            <Text role="heading" aria-level={2} variant="heading">
+              {ENGAGEMENT_NAMES[engagement.type]}
+            </Text>
+            <Inline wrap>
+              <Badges engagement={engagement} />
+            </Inline>
+          </Stack>
           <WhenAndWhere engagement={engagement} />
           <LinksSection title="Contacts" links={refsTo('contact', ...engagement.contactIds)} />
           <Prose title="Objectives" text={engagement.objectives} />
@@ -79,6 +72,11 @@ export function EngagementDetail({ id }: { id: string }) {
           />
           <AssessmentsSection to={id} />
           <LinksSection title="Supports" links={refsTo('objective', ...engagement.objectiveIds)} />
+          <Button
+            icon={FileOutput}
+            label="Write report"
+            onPress={() => go.to('newReport', { type: 'engagement', about: id })}
+          />
           <ReviewSection engagement={engagement} />
         </>
       )}

@@ -1,3 +1,4 @@
+import { noteLines } from '@ca/core/engagements/notes';
 import { ASCOPE, PMESII } from '@ca/core/records/finding';
 import { taskFromText } from '@ca/core/tasks/actions';
 import Check from 'lucide-react-native/icons/check';
@@ -28,9 +29,7 @@ const keysOf = <Key extends string>(labels: Record<Key, string>) => Object.keys(
 export function NoteLines({ form }: { form: EngagementForm }) {
   const [picked, setPicked] = useState<string>();
   const { notes = '', newFindings = [], newPromises = [], newTasks = [] } = form.values;
-  const lines = [
-    ...new Set(notes.split('\n').flatMap((line) => line.replace(/^\s*[-*•]\s+/, '').trim() || [])),
-  ].reverse();
+  const lines = noteLines(notes).reverse();
   if (lines.length === 0) return null;
   const used = new Set([
     ...[...newFindings, ...newPromises].map(({ text }) => text),
@@ -84,10 +83,10 @@ function LineSheet({ form, text, onClose }: { form: EngagementForm; text: string
           {choice('Follow-up task', () => linesOf(form, 'newTasks').add(taskFromText(text)))}
         </Chips>
       </Field>
-      <Field label="A finding about">
+      <Field label="A finding, by ASCOPE category">
         <Chips>{keysOf(ASCOPE).map((ascope) => choice(ASCOPE[ascope], () => findings.add({ text, ascope })))}</Chips>
       </Field>
-      <Field label="A finding under">
+      <Field label="Or by PMESII-PT variable">
         <Chips>{keysOf(PMESII).map((pmesii) => choice(PMESII[pmesii], () => findings.add({ text, pmesii })))}</Chips>
       </Field>
     </Sheet>

@@ -7,7 +7,7 @@ import { EngagementList } from './EngagementList';
 declare module '../../navigation/feature' {
   interface Screens {
     engagement: { id: string };
-    editEngagement: { id?: string; contactId?: string; step?: 'notes' };
+    editEngagement: { id?: string; contactId?: string; step?: 'prepare' | 'notes' };
     brief: { id: string };
     printBrief: { id: string };
   }

@@ -101,15 +101,17 @@ interface EditorProps extends PropsWithChildren {
     ReturnType<typeof useRecordEditor>,
     'title' | 'record' | 'save' | 'busy' | 'error' | 'sharing' | 'resumedFrom' | 'discard'
   >;
+  /** In place of “New …” or “Edit …”. */
+  title?: string;
   /** For an editor that asks about sharing in its own words. */
   withoutShareSwitch?: boolean;
 }
 
 /** The screen around a record's fields. */
-export function Editor({ editor, withoutShareSwitch, children }: EditorProps) {
+export function Editor({ editor, title, withoutShareSwitch, children }: EditorProps) {
   return (
     <Screen
-      title={editor.title}
+      title={title ?? editor.title}
       error={editor.error}
       footer={<Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />}
     >

@@ -17,6 +17,7 @@ import { Prose, Rows, Section } from '../../ui/Card';
 import { Inline } from '../../ui/Layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { PositionFact } from '../map';
 import { Detail, LinkedSection, LinkRow, LinksSection, SyncBadge } from '../records';
 import { ConditionBadge } from './AssessmentRow';
 import { Photo } from './Photos';
@@ -26,18 +27,7 @@ type Assessment = Stored<'assessment'>;
 export function AssessmentDetail({ id }: { id: string }) {
   const go = useGo();
   return (
-    <Detail
-      kind="assessment"
-      id={id}
-      onEdit={() => go.to('editAssessment', { id })}
-      actions={
-        <IconButton
-          label="Write report"
-          icon={FileOutput}
-          onPress={() => go.to('newReport', { type: 'assessment', about: id })}
-        />
-      }
-    >
+    <Detail kind="assessment" id={id} onEdit={() => go.to('editAssessment', { id })}>
       {(assessment) => (
         <>
           <Rows>
@@ -48,6 +38,7 @@ export function AssessmentDetail({ id }: { id: string }) {
             <ConditionBadge condition={assessment.condition} />
             <SyncBadge record={assessment} />
           </Inline>
+          <PositionFact record={assessment} />
           <Answers assessment={assessment} />
           {assessment.photos.map((photo) => (
             <Photo key={photo.id} photo={photo} of={assessment} />
@@ -72,6 +63,11 @@ export function AssessmentDetail({ id }: { id: string }) {
             title="Met there"
             links={[...refsTo('contact', ...assessment.contactIds), ...refsTo('engagement', assessment.engagementId)]}
           />
+          <Button
+            icon={FileOutput}
+            label="Write report"
+            onPress={() => go.to('newReport', { type: 'assessment', about: id })}
+          />
         </>
       )}
     </Detail>
@@ -83,6 +79,7 @@ function Answers({ assessment }: { assessment: Assessment }) {
   const lines = assessmentLines(assessment, previous);
   // Not having found something out this time is no change in the site.
   const changed = lines.filter(({ was, value }) => was && was !== UNKNOWN && value !== UNKNOWN);
+  const unknown = lines.filter(({ value }) => value === UNKNOWN).map(({ label }) => label);
   const water = waterSupply(assessment.answers);
   return (
     <>
@@ -99,9 +96,12 @@ function Answers({ assessment }: { assessment: Assessment }) {
       )}
       <Section title="Answers">
         <Rows>
-          {lines.map((line) => (
-            <Answer key={line.label} {...line} />
-          ))}
+          {lines
+            .filter(({ value }) => value !== UNKNOWN)
+            .map((line) => (
+              <Answer key={line.label} {...line} />
+            ))}
+          {unknown.length > 0 && <Row title="Still unknown" detail={unknown.join(' · ')} unclipped />}
         </Rows>
       </Section>
     </>
@@ -109,14 +109,8 @@ function Answers({ assessment }: { assessment: Assessment }) {
 }
 
 function Answer({ label, value }: Line) {
-  const known = value !== UNKNOWN;
   const answer = (
-    <Text
-      variant={known ? 'strong' : 'body'}
-      ink={known ? 'text' : 'muted'}
-      selectable
-      style={{ flex: 1, textAlign: 'right' }}
-    >
+    <Text variant="strong" selectable style={{ maxWidth: '55%', textAlign: 'right' }}>
       {value}
     </Text>
   );

@@ -1,5 +1,6 @@
 import type { Stored } from '@ca/core/records/catalog';
 import { TASK_STATUSES } from '@ca/core/records/task';
+import { setTaskStatus } from '@ca/core/tasks/actions';
 import { useCommit } from '../../state/action';
 import { useSelect } from '../../state/store';
 import { ChoiceField } from '../../ui/ChoiceField';
@@ -14,7 +15,7 @@ export function StatusField({ task, onSaved }: { task: Stored<'task'>; onSaved?(
       options={TASK_STATUSES}
       value={task.status}
       disabled={!allowed || task.deleted}
-      onChange={(status) => commit((tx) => tx.update('task', task.id, { status })).then(onSaved)}
+      onChange={(status) => commit((tx) => setTaskStatus(tx, task.id, status)).then(onSaved)}
     />
   );
 }

@@ -1,9 +1,13 @@
+import { withStatus } from '@ca/core/promises/actions';
 import type { Stored } from '@ca/core/records/catalog';
 import { refsTo } from '@ca/core/records/fields';
 import { TASK_LEVELS } from '@ca/core/records/task';
 import { joinPresent } from '@ca/core/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useGo } from '../../navigation/go';
+import { useCommit } from '../../state/action';
+import { useRecord, useStore, useToday } from '../../state/store';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/Layout';
@@ -21,6 +25,7 @@ export function TaskDetail({ id }: { id: string }) {
         <>
           <Summary task={task} />
           <StatusField task={task} />
+          {task.status === 'done' && <OpenPromise id={task.promiseId} />}
           <Prose title="Description" text={task.description} />
           <LinkedSection
             title="Subtasks"
@@ -45,6 +50,22 @@ export function TaskDetail({ id }: { id: string }) {
         </>
       )}
     </Detail>
+  );
+}
+
+/** Doing the task does not always keep the promise, so that is offered and not assumed. */
+function OpenPromise({ id }: { id: string | null }) {
+  const store = useStore();
+  const commit = useCommit();
+  const today = useToday();
+  const promise = useRecord('promise', id);
+  if (promise?.status !== 'promised' || promise.deleted) return null;
+  const keep = () => commit((tx) => tx.update('promise', promise.id, withStatus(promise, 'kept', today)));
+  return (
+    <Banner
+      text="The promise behind this task is still open."
+      action={store.mayEdit(promise) ? { label: 'Mark kept', onPress: keep } : undefined}
+    />
   );
 }
 

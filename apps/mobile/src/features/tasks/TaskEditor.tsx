@@ -1,9 +1,9 @@
 import type { Stored } from '@ca/core/records/catalog';
 import { canWrite } from '@ca/core/records/permissions';
 import { TASK_LEVELS, TASK_STATUSES } from '@ca/core/records/task';
-import { saveTask } from '@ca/core/tasks/actions';
+import { ownFollowUp, saveTask } from '@ca/core/tasks/actions';
 import { lastRank, SCOPES } from '@ca/core/tasks/order';
-import { useSelect, useStore } from '../../state/store';
+import { useSelect, useStore, useToday } from '../../state/store';
 import { useMembers } from '../../state/team';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
@@ -21,6 +21,7 @@ interface Props {
 
 export function TaskEditor({ id, engagementId, parentId, scope }: Props) {
   const store = useStore();
+  const today = useToday();
   const editor = useRecordEditor({
     kind: 'task',
     id,
@@ -37,6 +38,7 @@ export function TaskEditor({ id, engagementId, parentId, scope }: Props) {
         engagementId,
         objectiveIds: origin?.objectiveIds,
         shared,
+        ...ownFollowUp(store, shared && engagementId !== undefined),
       };
     },
     save: saveTask,
@@ -62,8 +64,9 @@ export function TaskEditor({ id, engagementId, parentId, scope }: Props) {
       <DateField label="Due" optional {...field('dueOn')} />
       <ChoiceField label="Priority" options={TASK_LEVELS} {...field('level')} />
       <TextField label="Description" lines={2} {...field('description')} />
-      <Disclosure label="Status, unit and links" startOpen={Boolean(id)} forceOpen={editor.hasError('unit')}>
+      <Disclosure label="Status, unit and links" startOpen={Boolean(id)} forceOpen={editor.hasError('unit', 'doneOn')}>
         <ChoiceField label="Status" options={TASK_STATUSES} {...field('status')} />
+        {values.status === 'done' && <DateField label="Done on" {...field('doneOn')} value={values.doneOn ?? today} />}
         <TextField label="Unit" hint="Annex K lists the task under this unit" {...field('unit')} />
         <LinkField label="Part of" kind="task" {...field('parentId')} />
         <LinkField label="Follows from" kind="engagement" {...field('engagementId')} />
