@@ -1,9 +1,10 @@
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { parse, resolve } from 'node:path';
 import { UserError } from '@ca/core/errors';
-import { checkFileSize } from '@ca/core/interchange/limits';
 import { FORMATS, type Format } from '@ca/core/interchange/outputs';
+import { oneLine } from '@ca/core/text';
 import { type Command, Option } from 'commander';
+import { readInput } from './input';
 
 interface Options {
   to: Format;
@@ -16,17 +17,14 @@ async function run(file: string, { out, ...options }: Options): Promise<void> {
   if (out && resolve(out) === resolve(file)) throw new UserError('--out names the input file. Choose another name.');
   if (options.to === 'atak' && !out && process.stdout.isTTY)
     throw new UserError('A data package is a zip: add --out FILE.');
-  const found = await stat(file);
-  if (found.isFile()) checkFileSize(found.size);
-  // Node 20 decodes Windows-1252 as Latin-1, which loses curly apostrophes and dashes.
-  Object.assign(globalThis, { TextDecoder: (await import('@exodus/bytes/encoding-lite.js')).TextDecoder });
+  const bytes = await readInput(file);
   const { convert } = await import('@ca/core/interchange/convert');
-  const { output, remarks } = await convert(await readFile(file), {
+  const { output, remarks } = await convert(bytes, {
     ...options,
     title: parse(file).name,
     now: Date.now(),
   });
-  if (remarks.length > 0) console.error(remarks.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n'));
+  if (remarks.length > 0) console.error(remarks.map(oneLine).join('\n'));
   if (out) await writeFile(out, output);
   else process.stdout.write(output);
 }

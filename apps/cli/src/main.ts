@@ -25,5 +25,6 @@ try {
 } catch (error) {
   // Node's own messages for a missing file or a busy port name the cause well enough.
   if (!(error instanceof UserError || (error instanceof Error && 'syscall' in error))) throw error;
-  program.error(`ca-planner: ${error.message}`);
+  // A message may quote a file, whose control characters a terminal would obey.
+  program.error(`ca-planner: ${error.message.replace(/(?!\n)\p{Cc}/gu, ' ')}`);
 }

@@ -1,14 +1,13 @@
-import { readFile, stat } from 'node:fs/promises';
 import { STANDARDS, TEST_NAMES } from '@ca/core/fitness/events';
 import type { RosterOptions } from '@ca/core/fitness/roster';
-import { checkFileSize } from '@ca/core/interchange/limits';
 import { count } from '@ca/core/text';
 import { type Command, Option } from 'commander';
+import { readInput } from './input';
 
 export function addScore(program: Command): void {
   program
     .command('score')
-    .description('score a roster of ACFT or AFT results, and print it as CSV')
+    .description('Score a roster of ACFT or AFT results, and print it as CSV')
     .argument('<file>', 'CSV or XLSX with the columns name, age, sex, mdl, spt, hrp, sdc, plk and run2mi')
     .addOption(
       new Option('--test <test>', 'by default acft, or aft when only the throw is missing').choices(TEST_NAMES),
@@ -18,12 +17,11 @@ export function addScore(program: Command): void {
 }
 
 async function score(file: string, options: RosterOptions): Promise<void> {
+  const bytes = await readInput(file);
   const { OFFICIAL_TABLES } = await import('@ca/core/fitness/official');
   const { scoreRoster } = await import('@ca/core/fitness/roster');
   const { writeCsv } = await import('@ca/core/interchange/table/write');
-  const stats = await stat(file);
-  if (stats.isFile()) checkFileSize(stats.size);
-  const { table, rows, lacking } = await scoreRoster(await readFile(file), OFFICIAL_TABLES, options);
+  const { table, rows, lacking } = await scoreRoster(bytes, OFFICIAL_TABLES, options);
   process.stdout.write(writeCsv(rows));
   const standard = table.test === 'aft' ? `, ${options.standard} standard` : '';
   console.error(`Scored ${count(rows.length - 1, 'row')} by the ${table.version}${standard}.`);

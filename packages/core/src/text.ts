@@ -45,8 +45,11 @@ export function joinPresent(pieces: readonly (string | null | undefined | false)
   return pieces.filter(Boolean).join(separator);
 }
 
+const WINDOWS_DEVICE = /^(con|prn|aux|nul|(com|lpt)\d)$/i;
+
 /** A user's title as a file name that every system accepts and that names no other folder. */
 export function fileName(title: string, extension: string): string {
-  const safe = title.replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, ' ').trim();
-  return `${[...safe].slice(0, 60).join('').trim() || 'Untitled'}.${extension}`;
+  const safe = title.replace(/[^\p{L}\p{M}\p{N}()_-]+/gu, ' ').replace(/^[ -]+/, '');
+  const stem = [...safe].slice(0, 60).join('').trim() || 'Untitled';
+  return `${stem.replace(WINDOWS_DEVICE, '$& file')}.${extension}`;
 }

@@ -114,8 +114,9 @@ function styleXml(colour: string): string {
   return `<Style><IconStyle><color>ff${bgr}</color></IconStyle>${line}<PolyStyle><color>40${bgr}</color></PolyStyle></Style>`;
 }
 
-/** Viewers show a description as HTML, so text with a tag in it is escaped a second time. */
-const asHtml = (text: string) => (text.includes('<') ? `<div>${escapeXml(text).replaceAll('\n', '<br>')}</div>` : text);
+/** Viewers show a description as HTML, so text with a tag or an entity in it is escaped a second time. */
+const asHtml = (text: string) =>
+  /<|&#?\w+;/.test(text) ? `<div>${escapeXml(text).replaceAll('\n', '<br>')}</div>` : text;
 
 function placemarkXml(item: Item): string {
   const notes = notesOf(item);

@@ -7,6 +7,10 @@ export type Cell = string | number | null | undefined;
  * gets an apostrophe, which `readTable` takes off again. Pass numbers as numbers, so that negative ones get none.
  */
 export function writeCsv(rows: readonly (readonly Cell[])[]): Uint8Array {
-  const text = Papa.unparse(rows as Cell[][], { escapeFormulae: /^\s*'*[=+\-@]|^[\t\r]/ });
+  const text = Papa.unparse(rows as Cell[][], {
+    escapeFormulae: /^\s*'*[=+\-@]|^[\t\r]/,
+    // Some spreadsheets split at these too, which would start a new cell in the middle of a text.
+    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
   return new TextEncoder().encode(`\uFEFF${text}\r\n`);
 }
