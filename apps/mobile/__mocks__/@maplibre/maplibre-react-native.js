@@ -1,3 +1,9 @@
 const part = () => (props) => props.children ?? null;
 
-module.exports = { Map: part(), Camera: part(), GeoJSONSource: part(), Layer: part() };
+module.exports = {
+  Map: part(),
+  Camera: part(),
+  GeoJSONSource: part(),
+  Layer: part(),
+  LocationManager: { addListener: jest.fn(), removeListener: jest.fn() },
+};

@@ -1,7 +1,7 @@
 import { formatDate, formatDateTime, plainDate, toDate } from '@ca/core/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, Pressable, Text, type TextStyle, View } from 'react-native';
+import { Keyboard, Platform, Pressable, Text, type TextStyle, View } from 'react-native';
 
 export interface DateInputProps {
   label: string;
@@ -19,6 +19,7 @@ export function DateInput({ label, value, withTime, night, style, onChange }: Da
   const choose = (picked: Date) => onChange(withTime ? picked.toISOString() : plainDate(picked.getTime()));
 
   function open() {
+    Keyboard.dismiss();
     if (Platform.OS === 'ios') {
       // The calendar reports only changes, so the day that it opens on could not be chosen otherwise.
       if (!value) choose(date);

@@ -4,7 +4,8 @@ import { type Camera, MAX_ZOOM } from '@ca/core/map/viewport';
 import type { Position } from '@ca/core/records/fields';
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import * as MapLibre from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState } from 'react';
+import type { FeatureCollection } from 'geojson';
+import { memo, useEffect, useRef, useState } from 'react';
 
 export interface MapViewProps {
   style: StyleSpecification;
@@ -25,26 +26,37 @@ export interface MapViewProps {
 }
 
 const cameraOf = ({ center, zoom }: MapLibre.ViewState): Camera => ({ centre: center, zoom });
+const viewOf = ({ centre, zoom }: Camera) => ({ center: centre, zoom });
 
-export function MapView({
-  style,
-  layers,
-  data,
-  camera,
-  drawing,
-  onMove,
-  onSettle,
-  onGesture,
-  onPress,
-  onLongPress,
-}: MapViewProps) {
+/** A new style gets a new map: on Android, an old one puts the layers back in the order of a hash table. */
+export function MapView({ style, camera, onSettle, ...rest }: MapViewProps) {
+  const [map, setMap] = useState({ style, count: 0 });
+  if (map.style !== style) setMap({ style, count: map.count + 1 });
+  // Where the user has moved it since it was last sent somewhere.
+  const moved = useRef<{ from: Camera; to: Camera }>(null);
+  return (
+    <StyledMap
+      key={map.count}
+      {...rest}
+      style={style}
+      camera={camera}
+      start={moved.current?.from === camera ? moved.current.to : camera}
+      onSettle={(to) => {
+        moved.current = { from: camera, to };
+        onSettle(to);
+      }}
+    />
+  );
+}
+
+function StyledMap({ style, layers, data, camera, start, drawing, ...on }: MapViewProps & { start: Camera }) {
   const control = useRef<MapLibre.CameraRef>(null);
-  const [initial] = useState({ center: camera.centre, zoom: camera.zoom });
+  const [first] = useState({ camera, start });
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (ready) control.current?.easeTo({ center: camera.centre, zoom: camera.zoom, duration: 250 });
-  }, [ready, camera]);
+    if (ready) control.current?.easeTo({ ...viewOf(camera === first.camera ? first.start : camera), duration: 250 });
+  }, [ready, camera, first]);
 
   return (
     <MapLibre.Map
@@ -58,22 +70,32 @@ export function MapView({
       // A surface view ignores clipping and shows through sheets.
       androidView="texture"
       onDidFinishLoadingStyle={() => setReady(true)}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onGesture()}
-      onRegionIsChanging={({ nativeEvent }) => onMove(cameraOf(nativeEvent))}
-      onRegionDidChange={({ nativeEvent }) => onSettle(cameraOf(nativeEvent))}
-      onPress={({ nativeEvent }) => onPress(nativeEvent.lngLat)}
-      onLongPress={({ nativeEvent }) => onLongPress(nativeEvent.lngLat)}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && on.onGesture()}
+      // Before it is ready it may not have been moved to the start yet.
+      onRegionIsChanging={({ nativeEvent }) => ready && on.onMove(cameraOf(nativeEvent))}
+      onRegionDidChange={({ nativeEvent }) => ready && on.onSettle(cameraOf(nativeEvent))}
+      onPress={({ nativeEvent }) => on.onPress(nativeEvent.lngLat)}
+      onLongPress={({ nativeEvent }) => on.onLongPress(nativeEvent.lngLat)}
     >
-      <MapLibre.Camera ref={control} initialViewState={initial} maxZoom={MAX_ZOOM} />
+      <MapLibre.Camera ref={control} initialViewState={viewOf(first.start)} maxZoom={MAX_ZOOM} />
       {Object.entries(data).map(([id, features]) => (
-        <MapLibre.GeoJSONSource key={id} id={id} data={features}>
-          {layers
-            .filter((layer) => 'source' in layer && layer.source === id)
-            .map((layer) => (
-              <MapLibre.Layer key={layer.id} {...(layer as MapLibre.LayerProps)} />
-            ))}
-        </MapLibre.GeoJSONSource>
+        <Source key={id} id={id} features={features} layers={layers} />
       ))}
     </MapLibre.Map>
   );
 }
+
+type SourceProps = Pick<MapViewProps, 'layers'> & { id: string; features: FeatureCollection };
+
+/** Each render turns all of the features into text, so a pan must not render the sources that it leaves alone. */
+const Source = memo(function Source({ id, features, layers }: SourceProps) {
+  return (
+    <MapLibre.GeoJSONSource id={id} data={features}>
+      {layers
+        .filter((layer) => 'source' in layer && layer.source === id)
+        .map((layer) => (
+          <MapLibre.Layer key={layer.id} {...(layer as MapLibre.LayerProps)} />
+        ))}
+    </MapLibre.GeoJSONSource>
+  );
+});

@@ -12,7 +12,7 @@ export async function pickFiles({ multiple = false } = {}): Promise<PickedFile[]
       mime: file.type,
       size: file.size,
       read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
-      release: () => URL.revokeObjectURL(uri),
+      release: () => discard(uri),
     };
   });
 }
@@ -28,6 +28,8 @@ export async function saveFile({ name, mime, content }: OutgoingFile): Promise<v
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+export const discard = (uri: string) => URL.revokeObjectURL(uri);
 
 /** A browser hands files over without copying them. */
 export function eraseClearCopies(): void {}

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@ca/core/clock';
 import { UserError } from '@ca/core/errors';
 import type { Position } from '@ca/core/records/fields';
 import * as Location from 'expo-location';
+import { satelliteFix } from './satellite-fix';
 
 export interface Fix {
   position: Position;
@@ -31,7 +32,8 @@ export async function currentFix(): Promise<Fix | null> {
   const timeout = new Promise<null>((resolve) => {
     timer = setTimeout(() => resolve(null), PATIENCE);
   });
-  const fresh = await Promise.race([Location.getCurrentPositionAsync(OPTIONS).catch(() => null), timeout]);
+  const located = Location.getCurrentPositionAsync(OPTIONS).catch(() => satelliteFix(timeout));
+  const fresh = await Promise.race([located, timeout]);
   clearTimeout(timer);
   // Indoors, the fix from the doorway is the best there is. Its age is shown.
   const found = fresh ?? (await Location.getLastKnownPositionAsync({ maxAge: 10 * MINUTE }));

@@ -1,21 +1,15 @@
 import { FONT } from '@ca/core/map/base-style';
 import type { RenderedFile } from '@ca/core/map/tile-source';
-import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { unzipSync } from 'fflate';
+import { bundledFile } from './bundled-file';
 import { rangesOf } from './map-packs';
 
-/** Copied out of the app's package, because MapLibre on Android cannot read ranges of an asset. */
-async function unpacked(module: number): Promise<File> {
-  const { localUri } = await Asset.fromModule(module).downloadAsync();
-  return new File(localUri as string);
-}
-
-export const bundledPack = async (module: number): Promise<RenderedFile> => rangesOf(await unpacked(module));
+export const bundledPack = async (module: number): Promise<RenderedFile> => rangesOf(await bundledFile(module));
 
 /** Returns the style's address for glyphs. */
 export async function bundledGlyphs(module: number): Promise<string> {
-  const zip = await unpacked(module);
+  const zip = await bundledFile(module);
   const home = new Directory(Paths.cache, `glyphs-${zip.size}`);
   const blocks = Array.from(
     { length: 256 },

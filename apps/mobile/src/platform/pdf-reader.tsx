@@ -1,10 +1,12 @@
 import { UserError } from '@ca/core/errors';
 import type { PdfPage } from '@ca/core/library/pdf';
 import type { PdfReader } from '@ca/core/library/reading';
-import { base64 } from '@scure/base';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { toBase64 } from './base64';
+import PdfPages from './PdfPages';
 
-const PdfPages = lazy(() => import('./PdfPages'));
+const PIECE = 1024 * 1024;
+const TOO_LARGE = 'This phone ran out of memory reading this PDF. Add it in parts.';
 
 const UNSEEN = { containerStyle: { position: 'absolute', width: 1, height: 1, opacity: 0 } } as const;
 
@@ -19,10 +21,16 @@ export function usePdfReader(): { readPdf: PdfReader; host: ReactNode } {
       arrived.push(message);
       wake();
     };
+    // Expo would otherwise restart a web view that the system has killed, and read the same pages again, for ever.
+    const killed = () => void receive(TOO_LARGE);
     setHost(
-      <Suspense>
-        <PdfPages file={base64.encode(bytes)} onPage={receive} onEnd={receive} dom={UNSEEN} />
-      </Suspense>,
+      <PdfPages
+        size={bytes.length}
+        readFrom={async (start) => toBase64(bytes.subarray(start, start + PIECE))}
+        onPage={receive}
+        onEnd={receive}
+        dom={{ ...UNSEEN, onContentProcessDidTerminate: killed, onRenderProcessGone: killed }}
+      />,
     );
     try {
       for (;;) {

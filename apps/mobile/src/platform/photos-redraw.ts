@@ -1,13 +1,9 @@
 import type { Bytes } from '@ca/core/vault/ports';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { discard } from './files';
 
 export type SizeFor = (width: number, height: number) => { width: number; height: number };
-
-export function discard(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
 
 export async function redrawAsJpeg(uri: string, sizeFor: SizeFor, quality: number) {
   const context = ImageManipulator.manipulate(uri);

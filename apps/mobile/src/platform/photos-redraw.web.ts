@@ -1,7 +1,5 @@
 import type { SizeFor } from './photos-redraw';
 
-export const discard = (uri: string) => URL.revokeObjectURL(uri);
-
 // Not expo-image-manipulator: in a browser it leaves unsealed copies behind object URLs that outlive the lock.
 export async function redrawAsJpeg(uri: string, sizeFor: SizeFor, quality: number) {
   const image = new Image();

@@ -1,9 +1,11 @@
 import { UserError } from '@ca/core/errors';
 import { withoutMetadata } from '@ca/core/jpeg';
 import type { Bytes } from '@ca/core/vault/ports';
-import { base64 } from '@scure/base';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { discard, redrawAsJpeg } from './photos-redraw';
+import { toBase64 } from './base64';
+import { discard } from './files';
+import { redrawAsJpeg } from './photos-redraw';
+import { onSystemScreen } from './system-screen';
 
 /** A JPEG that holds pixels and nothing else: no position, time or camera. */
 export interface Photo {
@@ -36,7 +38,7 @@ export async function pickPhoto(from: 'camera' | 'library', longestSide?: number
     throw new UserError('This app may not use the camera. Allow it in the system settings, or choose a photo.');
   }
   const launch = from === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const uri = (await launch({ mediaTypes: ['images'], exif: false })).assets?.[0]?.uri;
+  const uri = (await onSystemScreen(() => launch({ mediaTypes: ['images'], exif: false }))).assets?.[0]?.uri;
   if (!uri) return undefined;
   try {
     return await cleanPhoto(uri, longestSide);
@@ -46,4 +48,4 @@ export async function pickPhoto(from: 'camera' | 'library', longestSide?: number
 }
 
 /** For an `Image`, so that showing a photo writes no unsealed file. */
-export const photoUri = (bytes: Uint8Array) => `data:image/jpeg;base64,${base64.encode(bytes)}`;
+export const photoUri = (bytes: Uint8Array) => `data:image/jpeg;base64,${toBase64(bytes)}`;

@@ -8,9 +8,11 @@ const range = (prefix: string) => [prefix, `${prefix}\x7f`];
 export async function openStorage(): Promise<KeyValue> {
   const database = await openDatabaseAsync('sealed.db');
   // secure_delete and a rollback journal leave no old page behind, such as the key wrapped under an earlier PIN.
+  // Without fullfsync, iOS reports a write as done while it is still in the drive's cache.
   await database.execAsync(`
     PRAGMA journal_mode = DELETE;
     PRAGMA synchronous = FULL;
+    PRAGMA fullfsync = ON;
     PRAGMA secure_delete = ON;
     CREATE TABLE IF NOT EXISTS sealed (key TEXT PRIMARY KEY, value BLOB NOT NULL);
   `);

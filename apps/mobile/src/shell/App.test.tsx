@@ -1,22 +1,14 @@
 import '../platform/runtime';
 import { KINDS, typeOf } from '@ca/core/records/catalog';
-import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import * as ScreenCapture from 'expo-screen-capture';
+import * as SecureStore from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
+import { becomes, pressBack, see, tap, type } from '../../test/phone';
 import { App } from './App';
 import { screens } from './screens';
-
-const SLOW = { timeout: 120_000 };
-const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
-const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
-const see = (text) => screen.findByText(text, {}, SLOW);
-
-function becomes(state) {
-  for (const [event, listener] of AppState.addEventListener.mock.calls)
-    if (event === 'change') act(() => listener(state));
-}
 
 test('every kind of record that can be linked to has a screen', () => {
   expect(KINDS.filter((kind) => typeOf(kind).shareable && !screens[kind])).toEqual([]);
@@ -34,12 +26,14 @@ test('a phone onboards, logs a meeting, locks, unlocks by biometric and by PIN, 
   await tap('Save');
   await see('Planned');
 
-  const protect =
-    Platform.OS === 'ios' ? ScreenCapture.enableAppSwitcherProtectionAsync : ScreenCapture.preventScreenCaptureAsync;
-  expect(protect).toHaveBeenCalled();
-  expect([...Keychain.secrets.values()].map(({ options }) => [options.accessible, options.accessControl])).toEqual([
-    [Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY, undefined],
-    [Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY, Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET],
+  expect(ScreenCapture.window.secure).toBe(true);
+  const [device, ...biometric] = [...Keychain.secrets.values(), ...SecureStore.secrets.values()];
+  const accessible = Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY;
+  expect(device.options).toMatchObject({ accessible });
+  expect(biometric.map(({ options }) => options)).toMatchObject([
+    Platform.OS === 'ios'
+      ? { accessible, accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET }
+      : { requireAuthentication: true },
   ]);
 
   // The app's own picker or share sheet backgrounds it briefly, which must not lock it.
@@ -56,11 +50,22 @@ test('a phone onboards, logs a meeting, locks, unlocks by biometric and by PIN, 
   await tap('Use fingerprint or face');
   await see('Planned');
 
+  // Android makes a new window for the running app, as it does when the text size changes.
   first.unmount();
+  ScreenCapture.window.secure = false;
   render(<App />);
   await type('PIN', '4821');
+  expect(ScreenCapture.window.secure).toBe(true);
+  if (Platform.OS === 'android') expect(pressBack()).toBe('left the app');
   await tap('Unlock');
   await see('Planned');
+
+  if (Platform.OS === 'android') {
+    await tap('New engagement');
+    await type('Contacts', 'Half a na');
+    expect(pressBack()).toBe('handled');
+    await see(/draft/i);
+  }
 
   await tap('Settings');
   await tap(/Wipe all data/);
@@ -68,6 +73,6 @@ test('a phone onboards, logs a meeting, locks, unlocks by biometric and by PIN, 
   await type('Type WIPE to confirm', 'WIPE');
   await tap('Wipe this device');
   await see('Start without an account');
-  expect(Keychain.secrets.size).toBe(0);
+  expect(Keychain.secrets.size + SecureStore.secrets.size).toBe(0);
   expect(databases.get('sealed.db').prepare('SELECT * FROM sealed').all()).toEqual([]);
 });

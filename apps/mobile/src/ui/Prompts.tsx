@@ -1,12 +1,8 @@
-import { createContext, type PropsWithChildren, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from './Banner';
+import { createContext, type PropsWithChildren, useContext, useMemo, useState } from 'react';
 import { Button } from './Button';
-import type { MainAction } from './List';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { radius, space, themedStyles, useStyles } from './theme';
+import { type Toast, ToastHost } from './Toast';
 
 interface Question<Answer extends string> {
   title: string;
@@ -14,12 +10,6 @@ interface Question<Answer extends string> {
   /** The first is the main one. Cancel is added. */
   answers: Record<Answer, string>;
   destructive?: boolean;
-}
-
-interface Toast {
-  text: string;
-  failed?: boolean;
-  action?: MainAction;
 }
 
 interface Prompts {
@@ -47,13 +37,6 @@ export function PromptsProvider({ children }: PropsWithChildren) {
     [],
   );
 
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => setToast(undefined), toast.failed || toast.action ? 8000 : 4000);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   function answer(chosen: string | null) {
     setQuestion(undefined);
     question?.resolve(chosen);
@@ -61,9 +44,10 @@ export function PromptsProvider({ children }: PropsWithChildren) {
 
   return (
     <PromptsContext value={prompts}>
-      {children}
-      {question && <QuestionSheet question={question} onAnswer={answer} />}
-      {toast && <ToastView toast={toast} onDone={() => setToast(undefined)} />}
+      <ToastHost toast={toast} onDone={() => setToast(undefined)}>
+        {children}
+        {question && <QuestionSheet question={question} onAnswer={answer} />}
+      </ToastHost>
     </PromptsContext>
   );
 }
@@ -80,25 +64,3 @@ function QuestionSheet({ question, onAnswer }: { question: OpenQuestion; onAnswe
     </Sheet>
   );
 }
-
-function ToastView({ toast: { text, failed, action }, onDone }: { toast: Toast; onDone(): void }) {
-  const styles = useStyles(sheets);
-  const act = () => {
-    onDone();
-    action?.onPress();
-  };
-  return (
-    // High enough to clear the tab bar and the main action above it.
-    <View style={[styles.lane, { bottom: useSafeAreaInsets().bottom + 152 }]}>
-      <View style={[styles.toast, !action && styles.untouchable]}>
-        <Banner tone={failed ? 'danger' : 'accent'} text={text} action={action && { ...action, onPress: act }} />
-      </View>
-    </View>
-  );
-}
-
-const sheets = themedStyles(() => ({
-  lane: { position: 'absolute', left: space.l, right: space.l, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { width: '100%', maxWidth: 440, borderRadius: radius.m, boxShadow: '0 4px 16px #00000040' },
-  untouchable: { pointerEvents: 'none' },
-}));

@@ -1,10 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Dialog } from '../platform/Dialog';
+import { AboveKeyboard } from '../platform/keyboard';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+import { ToastPlace } from './Toast';
 import { space, themedStyles, useStyles, useWide } from './theme';
 
 interface Props extends PropsWithChildren {
@@ -21,11 +24,8 @@ export function Sheet({ title, onClose, footer, fill, children }: Props) {
   const wide = useWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}
-      >
+    <Dialog label={title} onClose={onClose}>
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred, { paddingTop: top + space.xl }]}>
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
@@ -52,8 +52,9 @@ export function Sheet({ title, onClose, footer, fill, children }: Props) {
             </Stack>
           )}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <ToastPlace style={{ top: top + space.s }} />
+      </AboveKeyboard>
+    </Dialog>
   );
 }
 

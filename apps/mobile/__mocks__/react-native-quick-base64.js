@@ -1,0 +1,1 @@
+exports.fromByteArray = (bytes) => Buffer.from(bytes).toString('base64');
