@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -19,6 +20,23 @@ test('the iOS and Android bundles export', () => {
   for (const platform of ['ios', 'android']) expect(existsSync(join(out, fileMetadata[platform].bundle))).toBe(true);
 });
 
+/** The text of this file in each library that a build for the platform links and that has it. */
+function linked(platform, path) {
+  const ask = (command) =>
+    JSON.parse(
+      execFileSync('npx', ['--no', 'expo-modules-autolinking', command, '--platform', platform, '--json'], {
+        cwd: 'apps/mobile',
+      }),
+    );
+  return [
+    ...ask('resolve').modules.map(({ packageName }) => packageName),
+    ...Object.keys(ask('react-native-config').dependencies),
+  ]
+    .map((name) => join('node_modules', name, path))
+    .filter(existsSync)
+    .map((file) => readFileSync(file, 'utf8'));
+}
+
 describe('the generated native projects', () => {
   const app = join(scratch, 'app');
   const read = (path) => readFileSync(join(app, path), 'utf8');
@@ -30,16 +48,26 @@ describe('the generated native projects', () => {
     expo(['prebuild', '--no-install'], { cwd: app });
   });
 
-  test('Android asks for no more than the app uses', () => {
-    const asked = manifest()
-      .match(/<uses-permission[^>]*>/g)
-      .filter((line) => !line.includes('tools:node="remove"'));
-    expect(asked.map((line) => line.match(/permission\.(\w+)/)[1]).sort()).toEqual([
+  test('Android asks for no more than the app uses, once its libraries’ manifests are merged in', () => {
+    const libraries = linked('android', 'android/src/main/AndroidManifest.xml');
+    const lines = [manifest(), ...libraries].flatMap((xml) => xml.match(/<uses-permission[^>]*>/g) ?? []);
+    const nameIn = (line) => line.match(/permission\.(\w+)/)[1];
+    const removed = lines.filter((line) => line.includes('tools:node="remove"')).map(nameIn);
+    expect([...new Set(lines.map(nameIn))].filter((name) => !removed.includes(name)).sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      // expo-screen-capture crashes at start without it.
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'USE_BIOMETRIC',
     ]);
+  });
+
+  test('Android is 10 or later, where the camera needs no access to storage, and Back reaches the app', () => {
+    expect(read('android/gradle.properties')).toContain('android.minSdkVersion=29');
+    expect(manifest()).toContain('android:enableOnBackInvokedCallback="false"');
   });
 
   test('Android neither backs up nor transfers the data, and trusts the unit’s certificate authority', () => {
@@ -70,6 +98,14 @@ describe('the generated native projects', () => {
   test('iOS keeps the data out of backups and declares no tracking', () => {
     expect(read('ios/CAPlanner/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
     expect(read('ios/CAPlanner/PrivacyInfo.xcprivacy')).toMatch(/<key>NSPrivacyTracking<\/key>\s*<false\/>/);
+  });
+
+  test('iOS declares every kind of restricted call that its libraries make, and keeps transport security on', () => {
+    const kindsIn = (xml) => xml.match(/NSPrivacyAccessedAPICategory\w+/g);
+    const used = linked('ios', 'ios/PrivacyInfo.xcprivacy').flatMap(kindsIn);
+    expect(used).not.toEqual([]);
+    expect(kindsIn(read('ios/CAPlanner/PrivacyInfo.xcprivacy'))).toEqual(expect.arrayContaining(used));
+    expect(read('ios/CAPlanner/Info.plist')).toMatch(/<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   });
 
   test('both have the app’s identifier, icon and splash', () => {

@@ -1,7 +1,14 @@
+const { useEffect } = require('react');
+
 const part = () => (props) => props.children ?? null;
 
+function LoadingMap({ onDidFinishLoadingStyle, children }) {
+  useEffect(() => void onDidFinishLoadingStyle());
+  return children;
+}
+
 module.exports = {
-  Map: part(),
+  Map: LoadingMap,
   Camera: part(),
   GeoJSONSource: part(),
   Layer: part(),

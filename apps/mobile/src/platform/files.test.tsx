@@ -8,6 +8,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const container = Paths.document.parentDirectory;
+container.create({ intermediates: true, idempotent: true });
 const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry));
 const clearCopies = () => filesIn(container).map(({ name }) => name);
 
