@@ -4,6 +4,7 @@ const SHORT = '[A-Z][A-Z\\d]*(?:[-/&][A-Z\\d]+)*';
 const IN_BRACKETS = new RegExp(`\\((?:known as |also called )?(${SHORT})s?\\)`, 'g');
 const ENTRY = /^([^:\n]{2,90}): /;
 const ALSO_CALLED = new RegExp(`Also called (${SHORT})\\b`);
+const LINKING = /^(?:and|of|or|the|to|for|in|on|may|as|by) /;
 const ONLY_SHORT = new RegExp(`^${SHORT}$`);
 
 /** The fewest words at the end of `text` that hold the acronym's letters in order, the first one starting a word. */
@@ -20,7 +21,7 @@ function spelledOut(short: string, text: string): string | undefined {
         at = searched.indexOf(letter, at) + 1;
         return at > 0;
       };
-      return searched.startsWith(letters[0] ?? '') && letters.every(holds);
+      return !LINKING.test(candidate) && searched.startsWith(letters[0] ?? '') && letters.every(holds);
     });
   const start = fits(true) ?? fits(false);
   return start && before.slice(start.index).trim();

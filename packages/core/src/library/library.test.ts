@@ -20,6 +20,8 @@ figure 1-1. Damaged ones are replaced.
 ## Wells
 
 1-3. A flooded well is chlorinated overnight, under the S-4.
+
+1-4. An after action review follows.
 `;
 
 const fileOf = (text, name = 'Unit SOP.md') => ({ name, size: text.length, read: async () => utf8(text) });
@@ -37,6 +39,7 @@ test.each([['\n'], ['\r\n']])('passages keep their number and heading, with %j l
     '1-1 Ferries',
     '1-2 Ferries',
     '1-3 Wells',
+    '1-4 Wells',
   ]);
 });
 
@@ -46,8 +49,20 @@ test.each([
   ['S4', '1-3'],
   ['harbour coordination cell life jackets', '1-2'],
   ['HCC ferry inspection', '1-1'],
+  ['what exactly is the definition of HCC', '1-1'],
+  ['chlori', '1-3'],
+  ['AAR', '1-4'],
 ])('"%s" finds paragraph %s', async (question, para) => {
   expect((await shelved()).find(question)[0]).toBe(para);
+});
+
+test('in plain text, a subheading in title case heads its paragraph and is not the end of the one before', async () => {
+  const text = 'WATER POINTS\n1-1. Wells are tested weekly.\nHand Pumps\n1-2. Seals are replaced yearly.';
+  const { passages } = await readPublication(fileOf(text, 'sop.txt'), readPdfPages);
+  expect(passages).toMatchObject([
+    { para: '1-1', heading: 'Water Points', text: 'Wells are tested weekly.' },
+    { para: '1-2', heading: 'Water Points › Hand Pumps' },
+  ]);
 });
 
 test('nothing is returned when nothing fits, and a file added twice is held once', async () => {

@@ -105,7 +105,64 @@ info: information
 ops: operations
 comms: communications
 govt: government
-hq: headquarters
 wargame, war game: wargame, war game
-LNO: liaison
+city, downtown, slum: urban
+countryside: rural
+woman, women, girl, female: women, gender
+child, kid, youth, orphan: children, youth, vulnerable
+tribe, clan, sect, minority: tribal, ethnic, identity group
+custom, tradition, etiquette, taboo: culture, cultural, norms
+translator, terp: interpreter, linguist, language
+feed, hungry, starve: food, subsistence
+house, lodge, tent: shelter, housing, camp
+roadblock, curfew, id card: populace control, checkpoint, movement restriction
+ration, hoard, smuggle, black market: resources control, rationing
+loot, theft, gang, crook: crime, criminal
+punish, sentence, fine: penal, penalty, offense
+rule, law, decree: ordinance, law, regulation, policy
+treaty, accord, pact: convention, agreement, international law
+bargain, haggle, broker: negotiate, mediate, agreement
+truce, surrender: cease-fire, peace agreement
+hostile, unfriendly: threat, enemy, adversary
+spy, snitch: intelligence, source
+veteran, ex-fighter: former combatant
+own, land, deed: property
+seize, confiscate, commandeer: requisition, seizure, property
+damages, compensate, reimburse: claims, reparation
+tax, bank, currency: finance, fiscal, monetary
+online, internet, facebook, twitter, whatsapp: social media, cyberspace
+phone, radio, cell tower: communications, telecommunications
+power, blackout, outage: electricity, electrical
+announce, broadcast, publicize: publish, disseminate, public
+reliable, trustworthy, loyal: vetting, credible, reliability
+oversee, supervise, watch: oversight, monitor
+set up, stand up, found, form: establish, create
+history, origin, originally, founded: history, established
+disband, shut, close: dissolve, terminate, deactivate
+refresh, redo, revisit: update, revise, reframe
+repeat, duplicate, twice: duplication, redundant
+skip, omit, leave out, blank, unused: omit, not used, none
+section, heading: paragraph
+attachment, enclosure: annex, appendix, tab, attachment
+sign, signature: authenticate, signature
+abbreviate, shorthand: abbreviation, acronym
+sketch, drawing, picture, icon: graphic, overlay, symbol
+sync, synch, line up, deconflict: synchronize, coordinate
+rank, rate, weigh: prioritize, compare, criteria
+pros and cons: advantages and disadvantages
+approve, sign off: approval
+brief, present: briefing
+feedback, lesson, hotwash: after action review, lessons learned
+root cause, driver, trigger: source of instability, driver, cause
+last, lasting, long term: sustainable, enduring, long-term
+buy-in: ownership
+neutral, take sides: impartial, neutrality
+manning, headcount, makeup, made up: organization, composition, consist
+attend, join, member: member, participant, representative
+report to, work for, belong: command relationship, assigned, attached
+reservist: Reserve Component
+medic: medical
+lawful, illegal, legally: legal, law, authority
+State Department: Department of State
+Pentagon: Department of Defense
 `;

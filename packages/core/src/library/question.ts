@@ -1,4 +1,6 @@
 import { distance } from 'fastest-levenshtein';
+import { COMMON_ACRONYMS } from './common-acronyms';
+import { isLight } from './light-words';
 import { PLAIN_WORDS } from './plain-words';
 import { contentWords, stem, stems } from './terms';
 import type { TextIndex } from './text-index';
@@ -37,7 +39,7 @@ export function wordingsOf(indexes: readonly TextIndex[]): Wordings {
     if (!key || to.length === 0 || known.some((wording) => wording.stems.join() === to.join())) return;
     wordings.set(key, [...known, { stems: to, trust, text }]);
   }
-  for (const [short, long] of indexes.flatMap((index) => index.acronyms)) {
+  for (const [short, long] of [...indexes.flatMap((index) => index.acronyms), ...COMMON_ACRONYMS]) {
     add(short, long, TRUST.same);
     // Two letters are too often something else.
     add(long, short, short.length > 2 ? TRUST.same : TRUST.respelled);
@@ -89,8 +91,10 @@ export function readQuestion(
   const typed = contentWords(question).slice(0, LONGEST_QUESTION);
   const reading: Reading = { ideas: [], terms: [], readAs: [] };
   const roots = typed.map((word, at) => {
-    const known = wordings.has(stem(word)) || indexes.some(({ places }) => places.has(stem(word)));
-    const completed = !known && typing && at === typed.length - 1 ? complete(word, indexes) : undefined;
+    const known =
+      isLight(stem(word)) || wordings.has(stem(word)) || indexes.some(({ places }) => places.has(stem(word)));
+    const mayBeCutShort = word.length > 4 || (typing && at === typed.length - 1);
+    const completed = !known && mayBeCutShort ? complete(word, indexes) : undefined;
     const respelled = known || completed ? undefined : respell(word, indexes);
     if (respelled) reading.readAs.push([word, respelled]);
     const root = stem(completed ?? respelled ?? word);

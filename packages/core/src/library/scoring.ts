@@ -1,20 +1,15 @@
+import { isLight } from './light-words';
 import type { Idea, Reading } from './question';
 import { followedBy, phrasePlaces, SPAN, TEXT, type TextIndex, UPPER_HEADINGS } from './text-index';
 
-/** BM25's constants, and what a word counts for in each part of a passage. */
-export const TUNING = {
-  k: 1.2,
-  b: 0.6,
-  own: 2.5,
-  upper: 0.6,
-  lead: 1.6,
-  shortest: 40,
-  term: 0.6,
-  near: 0.3,
-  bridge: 1.2,
-  fit: 0.5,
-  entry: 0.8,
-} as const;
+/** BM25's constants. A passage under `shortest` words gains nothing more from being short. */
+const BM25 = { k: 1.4, b: 0.6, shortest: 40 };
+/** What a word counts for in a passage's own heading, in those above it, and among its first words. */
+const PLACE = { own: 3.2, upper: 0.6, lead: 1.6 };
+/** What is added for words that make one of doctrine's terms, and for words that stand together as they were asked. */
+const BONUS = { term: 0.4, near: 0.2 };
+/** What a light word counts for in a passage's score, and in how much of the question it covers. */
+const LIGHT = { score: 0.6, cover: 0.4 };
 const LEADING_WORDS = 12;
 const NEAR = 3;
 
@@ -29,16 +24,16 @@ export interface Scores {
 type Found = (readonly number[])[];
 
 function weightAt(offset: number): number {
-  if (offset < UPPER_HEADINGS) return TUNING.own;
-  if (offset < TEXT) return TUNING.upper;
-  return offset < TEXT + LEADING_WORDS ? TUNING.lead : 1;
+  if (offset < UPPER_HEADINGS) return PLACE.own;
+  if (offset < TEXT) return PLACE.upper;
+  return offset < TEXT + LEADING_WORDS ? PLACE.lead : 1;
 }
 
 /** BM25 over ideas in place of words, with credit for terms and for words that stand together as they were asked. */
 export function scoreItems(indexes: readonly TextIndex[], { ideas, terms }: Reading): Scores {
   const lengths = indexes.flatMap((index) => index.lengths);
   const total = lengths.length;
-  const usual = Math.max(TUNING.shortest, lengths.reduce((sum, length) => sum + length, 0) / total);
+  const usual = Math.max(BM25.shortest, lengths.reduce((sum, length) => sum + length, 0) / total);
   const score = new Float32Array(total);
   const cover = new Float32Array(total);
   const rarity = (items: number) => Math.log(1 + (total - items + 0.5) / (items + 0.5));
@@ -56,8 +51,8 @@ export function scoreItems(indexes: readonly TextIndex[], { ideas, terms }: Read
   }
 
   function saturated(item: number, uses: number): number {
-    const length = Math.max(TUNING.shortest, lengths[item] ?? 0) / usual;
-    return (uses * (TUNING.k + 1)) / (uses + TUNING.k * (1 - TUNING.b + TUNING.b * length));
+    const length = Math.max(BM25.shortest, lengths[item] ?? 0) / usual;
+    return (uses * (BM25.k + 1)) / (uses + BM25.k * (1 - BM25.b + BM25.b * length));
   }
 
   function weigh(idea: Idea) {
@@ -73,15 +68,16 @@ export function scoreItems(indexes: readonly TextIndex[], { ideas, terms }: Read
       .map(({ trust, found }) => ({ trust, uses: tally(found) }));
     // An everyday word is rare in doctrine without being telling: it is worth about what it stands for.
     const worth = rarity(uses.size + Math.max(0, ...loose.map((wording) => wording.uses.size)) / 3);
+    const light = idea[0]?.stems.every(isLight) ? LIGHT : { score: 1, cover: 1 };
     const best = new Map<number, [score: number, cover: number]>();
     for (const wording of [{ trust: idea[0]?.trust ?? 1, uses }, ...loose]) {
-      const weight = wording.trust * Math.min(worth, rarity(wording.uses.size));
+      const weight = light.score * wording.trust * Math.min(worth, rarity(wording.uses.size));
       for (const [item, count] of wording.uses) {
         const value = weight * saturated(item, count);
-        if (value > (best.get(item)?.[0] ?? 0)) best.set(item, [value, wording.trust * worth]);
+        if (value > (best.get(item)?.[0] ?? 0)) best.set(item, [value, light.cover * wording.trust * worth]);
       }
     }
-    return { worth, best, found: wordings[0]?.found ?? [] };
+    return { worth: light.cover * worth, best, found: wordings[0]?.found ?? [] };
   }
 
   const add = (to: Float32Array, item: number, value: number) => {
@@ -97,9 +93,9 @@ export function scoreItems(indexes: readonly TextIndex[], { ideas, terms }: Read
     const next = weighed[at + 1];
     if (!next) continue;
     const together = tally(found.map((places, index) => followedBy(places, next.found[index] ?? [], -1, NEAR)));
-    const weight = TUNING.near * Math.min(rarity(together.size), worth + next.worth);
+    const weight = BONUS.near * Math.min(rarity(together.size), worth + next.worth);
     for (const [item, uses] of together) add(score, item, weight * saturated(item, uses));
   }
-  for (const { best } of terms.map(weigh)) for (const [item, [value]] of best) add(score, item, TUNING.term * value);
+  for (const { best } of terms.map(weigh)) for (const [item, [value]] of best) add(score, item, BONUS.term * value);
   return { score, cover };
 }

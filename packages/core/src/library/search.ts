@@ -1,7 +1,7 @@
 import { runAtOnce } from '../steps';
 import type { Passage } from './passage';
 import { type Reading, readQuestion, type Wordings, wordingsOf } from './question';
-import { scoreItems, TUNING } from './scoring';
+import { type Scores, scoreItems } from './scoring';
 import { buildIndex, type Searchable, type TextIndex } from './text-index';
 
 export interface Answer {
@@ -22,6 +22,17 @@ export interface SearchOptions {
 
 /** Results this far below the best are noise. */
 const WEAKEST = 0.3;
+/** Nothing fits unless one of the best three covers this much of the question. */
+const FIT = 0.45;
+/** The share that a paragraph gets of its neighbour's score. */
+const CONTEXT = 0.25;
+/** Stands in for the neighbour of a summary or a glossary entry, which has none. */
+const USUAL_NEIGHBOUR = 0.6;
+/** The power of its cover by which a score is multiplied, so that all of a question beats much of one word. */
+const COMPLETENESS = 0.25;
+/** A glossary entry is so short that it would otherwise beat the paragraph that explains it. */
+const ENTRY = 0.7;
+const LENT = { alone: 0.9, both: 0.4 };
 const PUBLICATION = /\b[a-z]{2,4} ?\d+-\d+(?:\.\d+)?/gi;
 const PARAGRAPH = /^\W*(?:para(?:graph)?\W*)?(\w{1,2}-\d+)\W*$/i;
 
@@ -85,20 +96,10 @@ export class LibrarySearch {
     if (lookedUp.length > 0) return { passages: distinct(lookedUp, limit), readAs: [], sought: new Set() };
 
     const reading = readQuestion(rest, this.indexes, this.wordings, typing);
-    const { score, cover } = scoreItems(this.indexes, reading);
-    // The primer says in plain words what doctrine says in its own, so a match there speaks for the paragraph too.
-    for (const [entry, pieces] of this.cited) {
-      for (const piece of pieces) {
-        const [own = 0, lent = 0] = [score[piece], score[entry]];
-        score[piece] = Math.max(own, lent * 0.9) + TUNING.bridge * Math.min(own, lent) * 0.5;
-        cover[piece] = Math.max(cover[piece] ?? 0, cover[entry] ?? 0);
-      }
-    }
-    for (const [at, passage] of this.passages.entries()) {
-      if (score[at]) score[at] *= wanted(passage) ? (isEntry(passage) ? TUNING.entry : 1) : 0;
-    }
+    const { score, cover } = this.withPrimer(this.inContext(scoreItems(this.indexes, reading)));
+    for (const [at, passage] of this.passages.entries()) if (score[at] && !wanted(passage)) score[at] = 0;
     const ranked = ranking(score, WEAKEST);
-    const fits = ranked.slice(0, 3).some((item) => (cover[item] ?? 0) >= TUNING.fit);
+    const fits = ranked.slice(0, 3).some((item) => (cover[item] ?? 0) >= FIT);
     return {
       passages: fits
         ? distinct(
@@ -109,6 +110,31 @@ export class LibrarySearch {
       readAs: reading.readAs,
       sought: new Set(reading.ideas.flat().flatMap((wording) => wording.stems)),
     };
+  }
+
+  /** A paragraph seldom repeats what its neighbours have said, so it gains from the better of them in its section. */
+  private inContext({ score: own, cover }: Scores): Scores {
+    const score = own.map((value, at) => {
+      const passage = this.passages[at];
+      if (!value || !passage) return 0;
+      const beside = (other: number) => (this.passages[other]?.heading === passage.heading ? (own[other] ?? 0) : 0);
+      const alone = passage.summary || isEntry(passage);
+      const context = alone ? USUAL_NEIGHBOUR * value : Math.max(beside(at - 1), beside(at + 1));
+      return (value + CONTEXT * context) * (cover[at] ?? 0) ** COMPLETENESS * (isEntry(passage) ? ENTRY : 1);
+    });
+    return { score, cover };
+  }
+
+  /** The primer says in plain words what doctrine says in its own, so a match there speaks for the paragraph too. */
+  private withPrimer({ score, cover }: Scores): Scores {
+    for (const [entry, pieces] of this.cited) {
+      for (const piece of pieces) {
+        const [own = 0, lent = 0] = [score[piece], score[entry]];
+        score[piece] = Math.max(own, LENT.alone * lent) + LENT.both * Math.min(own, lent);
+        cover[piece] = Math.max(cover[piece] ?? 0, cover[entry] ?? 0);
+      }
+    }
+    return { score, cover };
   }
 }
 

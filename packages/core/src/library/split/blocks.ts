@@ -63,7 +63,7 @@ export function* readBlocks(lines: readonly Line[], lexicon: Lexicon, designated
     const titlesChapter: boolean = afterHeading && CHAPTER.test(lines[at - 1]?.text ?? '') && line.text.length < 80;
     const level: number | undefined = number
       ? undefined
-      : (headingLevel(line, starts.has(at + 1), marked) ?? (titlesChapter ? 1 : undefined));
+      : (headingLevel(line, lines[at - 1], starts.has(at + 1), marked) ?? (titlesChapter ? 1 : undefined));
     if (number) {
       para = number;
       paragraphsLeft -= 1;
