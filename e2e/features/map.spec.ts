@@ -1,4 +1,4 @@
-import { copyFile, mkdir } from 'node:fs/promises';
+import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from '../support/app';
 import { goTo, mapOf, shareOfColour, startDrawing, tapMap } from '../support/map';
 import { createAccount, LEAD, leadAndMember, signIn } from '../support/team';
@@ -6,6 +6,7 @@ import { createAccount, LEAD, leadAndMember, signIn } from '../support/team';
 const BANNER = 'Map tiles unavailable offline – showing cached area';
 const BAGHDAD = '38S MB 44054 86254';
 const PACK = 'apps/mobile/src/features/map/assets/island.pmtiles';
+const FIRST_PIECE = 256 * 1024;
 const [WATER, HIGHWAY, RED, CONTACT] = [
   [185, 213, 227],
   [245, 217, 143],
@@ -175,4 +176,51 @@ test('a teammate’s point appears on an open map', async ({ newDevice, server }
   await lead.find('switch', 'Share with team').click();
   await lead.tap('Save');
   await expectDrawn(member, RED);
+});
+
+test('a download that the link cut off is resumed after a restart, and goes on behind other screens', async ({
+  newDevice,
+  server,
+}) => {
+  await mkdir(`${server.data}/maps`, { recursive: true });
+  await writeFile(`${server.data}/maps/Delta.pmtiles`, Buffer.concat([await readFile(PACK), Buffer.alloc(1e6)]));
+  await createAccount(server, LEAD);
+  const app = await signIn(await newDevice(), server, LEAD);
+  const startOf = (route) => Number(route.request().headers().range.match(/\d+/)[0]);
+  let link = (route) => (startOf(route) < FIRST_PIECE ? route.continue() : route.abort());
+  await app.page.context().route('**/files/maps/*', (route) => link(route));
+  await app.tap('Settings');
+  await app.row('Map packs').click();
+  await app.tap('Check the server');
+  await app.tap('Download Delta');
+  await expect(app.text(/^Stopped at 2\d% of 1\.0 MB/)).toBeVisible();
+  await app.expectAccessible();
+
+  await app.reload();
+  const held = new Promise((resolve) => {
+    link = (route) => (startOf(route) === FIRST_PIECE ? resolve(route) : route.continue());
+  });
+  await app.tap('Resume Delta');
+  const rest = await held;
+  await app.tap('Back');
+  await rest.continue();
+  await expect(app.text('Delta is ready to use offline')).toBeVisible();
+  await app.tab('Map');
+  await expectDrawn(app, WATER);
+});
+
+test('with location refused, a position is typed or picked on the map', async ({ newDevice, server }) => {
+  // An empty list denies every permission.
+  const app = await newDevice({ permissions: [] });
+  await app.onboard(server.url);
+  await app.tab('Contacts');
+  await app.tap('New contact');
+  await app.tap('Location, languages and notes');
+  await expect(app.button('Pick on map')).toBeVisible();
+  await expect(app.button('Use my position')).toBeHidden();
+  await app.tap('Pick on map');
+  await goTo(app, BAGHDAD);
+  await expect(app.button('My position')).toBeHidden();
+  await app.tap('Use this position');
+  await expect(app.field('Position')).toHaveValue(BAGHDAD);
 });

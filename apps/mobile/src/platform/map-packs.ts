@@ -1,8 +1,10 @@
 import type { KeptFile, TileSource } from '@ca/core/map/tile-source';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const folder = () => new Directory(Paths.document, 'map-packs');
-const PARTIAL = 'partial';
+const shelf = () => new Directory(folder(), 'kept');
+const copies = () => new Directory(folder(), 'copies');
+const contentsOf = (directory: Directory) => (directory.exists ? directory.list() : []);
 
 /** Each pack has a folder of its own, named for when it came, so that a replacement has a new address. */
 function keptIn(home: Directory): KeptFile[] {
@@ -17,7 +19,8 @@ export function rangesOf(file: File) {
     size: file.size,
     uri: file.uri,
     async read(start: number, end: number) {
-      const handle = file.open();
+      // Bundled packs lie in the app's read-only folder.
+      const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = start;
         return handle.readBytes(end - start);
@@ -29,28 +32,27 @@ export function rangesOf(file: File) {
 }
 
 export const tileSource: TileSource = {
-  async list() {
-    const homes = folder().exists ? folder().list() : [];
-    return homes.flatMap((home) => (home instanceof Directory && home.name !== PARTIAL ? keptIn(home) : []));
-  },
-  async add(name, pieces) {
-    const home = new Directory(folder(), PARTIAL);
-    if (home.exists) home.delete();
-    home.create({ intermediates: true });
+  list: async () => contentsOf(shelf()).flatMap((home) => (home instanceof Directory ? keptIn(home) : [])),
+  copies: async () => new Map(contentsOf(copies()).map(({ name, size }) => [name, size ?? 0])),
+  async append(copy, piece, offset) {
+    const file = new File(copies(), copy);
+    if (!file.exists) file.create({ intermediates: true });
+    const handle = file.open();
     try {
-      const file = new File(home, name);
-      file.create();
-      const handle = file.open();
-      try {
-        for await (const piece of pieces) handle.writeBytes(piece);
-      } finally {
-        handle.close();
-      }
-      home.rename(String(Date.now()));
-    } catch (error) {
-      home.delete();
-      throw error;
+      handle.offset = offset;
+      handle.writeBytes(piece);
+    } finally {
+      handle.close();
     }
+  },
+  async finish(copy, name) {
+    const home = new Directory(shelf(), String(Date.now()));
+    home.create({ intermediates: true });
+    await new File(copies(), copy).move(new File(home, name));
+  },
+  async discard(copy) {
+    const file = new File(copies(), copy);
+    if (file.exists) file.delete();
   },
 };
 

@@ -3,11 +3,19 @@ import type { Bytes } from '@ca/core/vault/ports';
 import { deleteDB, type IDBPDatabase, openDB } from 'idb';
 
 const DATABASE = 'map-packs';
-type Schema = { packs: { key: string; value: { id: string; name: string; blob: Blob } } };
+type Schema = {
+  packs: { key: string; value: { id: string; name: string; blob: Blob } };
+  pieces: { key: [copy: string, offset: number]; value: { copy: string; offset: number; blob: Blob } };
+};
+
+const piecesOf = (copy: string) => IDBKeyRange.bound([copy, 0], [copy, Infinity]);
 
 async function withDatabase<Result>(use: (database: IDBPDatabase<Schema>) => Promise<Result>): Promise<Result> {
   const database = await openDB<Schema>(DATABASE, 1, {
-    upgrade: (created) => void created.createObjectStore('packs', { keyPath: 'id' }),
+    upgrade(created) {
+      created.createObjectStore('packs', { keyPath: 'id' });
+      created.createObjectStore('pieces', { keyPath: ['copy', 'offset'] });
+    },
   });
   return use(database).finally(() => database.close());
 }
@@ -28,11 +36,21 @@ export const tileSource: TileSource = {
       remove: () => withDatabase((database) => database.delete('packs', id)),
     }));
   },
-  async add(name, pieces) {
-    const blobs: Blob[] = [];
-    for await (const piece of pieces) blobs.push(new Blob([piece as Bytes]));
-    await withDatabase((database) => database.put('packs', { id: crypto.randomUUID(), name, blob: new Blob(blobs) }));
+  async copies() {
+    // They come in order, so each copy's last piece is the one that stays.
+    const pieces = await withDatabase((database) => database.getAll('pieces'));
+    return new Map(pieces.map(({ copy, offset, blob }) => [copy, offset + blob.size]));
   },
+  async append(copy, piece, offset) {
+    await withDatabase((database) => database.put('pieces', { copy, offset, blob: new Blob([piece as Bytes]) }));
+  },
+  finish: (copy, name) =>
+    withDatabase(async (database) => {
+      const pieces = await database.getAll('pieces', piecesOf(copy));
+      await database.put('packs', { id: crypto.randomUUID(), name, blob: new Blob(pieces.map(({ blob }) => blob)) });
+      await database.delete('pieces', piecesOf(copy));
+    }),
+  discard: (copy) => withDatabase((database) => database.delete('pieces', piecesOf(copy))),
 };
 
 export const eraseMapPacks = (): Promise<void> => deleteDB(DATABASE);

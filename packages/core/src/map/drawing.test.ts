@@ -6,6 +6,7 @@ import { loadSample } from '../sample/load';
 import { conditionOf } from '../sites/reading';
 import { gridFor } from './grid';
 import { pinColourOf } from './legend';
+import { ownPlaceSearch } from './own-places';
 import { PinIndex } from './pins';
 import { describeShape, extentOf, shapesAt } from './shapes';
 import { cameraFor, project, unproject } from './viewport';
@@ -66,6 +67,34 @@ test('a cluster zooms in, and pins on one spot are listed', async () => {
   const { camera } = index.hit(view([44, 33], 5), [44, 33]);
   expect(index.hit({ ...camera, ...SIZE }, [44, 33]).records).toHaveLength(2);
   expect(index.recordsIn(view([44, 33], 5))).toHaveLength(3);
+});
+
+test('pins follow an edit and a move, whether or not the clusters are made again', async () => {
+  const { store } = await newDevice();
+  const id = await store.transact((tx) => tx.create('contact', { name: 'Amal', position: [44, 33] }));
+  let index = new PinIndex(store, store.list('contact'));
+  async function pinsAfter(changes) {
+    await store.transact((tx) => tx.update('contact', id, changes));
+    index = new PinIndex(store, store.list('contact'), index);
+    const { features } = index.pinsFor(view([44, 33], 5));
+    return features.map(({ properties, geometry }) => [properties.label, ...geometry.coordinates.map(Math.round)]);
+  }
+  expect(await pinsAfter({ name: 'Basil' })).toEqual([['Basil', 44, 33]]);
+  expect(await pinsAfter({ position: [45, 33] })).toEqual([['Basil', 45, 33]]);
+  expect(await pinsAfter({ position: null })).toEqual([]);
+});
+
+test('the user’s own places are found by name, each once', async () => {
+  const { store } = await newDevice();
+  await store.transact((tx) => {
+    tx.create('overlay', { shape: 'point', coords: [[44, 33]], label: 'Écluse Nord' });
+    tx.create('contact', { name: 'Amal', place: 'Ecluse nord', position: [44, 33] });
+    tx.create('contact', { name: 'Basil', place: 'North market', position: [45, 33] });
+    tx.create('contact', { name: 'Dana', place: 'North gate' });
+  });
+  const found = (typed) => ownPlaceSearch(store)(typed, 5).map(({ title, detail }) => `${title}: ${detail}`);
+  expect(found('nor')).toEqual(['Écluse Nord: Overlay', 'North market: Contact · Basil']);
+  expect([found('nord ecl').length, found('ord'), found(' ')]).toEqual([1, [], []]);
 });
 
 test('sites have one colour for each condition', async () => {

@@ -1,12 +1,10 @@
-import { Compression, type Header, PMTiles, TileType, tileIdToZxy } from 'pmtiles';
+import { gunzipSync } from 'fflate';
+import { Compression, type Header, PMTiles, SharedPromiseCache, type Source, TileType, tileIdToZxy } from 'pmtiles';
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import type { Bounds } from '../geo/measure';
-import { fileName } from '../text';
-import type { PackDetails, PackFile, TileSource } from './tile-source';
+import type { PackDetails, PackFile } from './tile-source';
 
-export const PACK_LIMIT = 8e9;
-const PIECE = 4 * 2 ** 20;
 /** No honest directory, metadata block or tile comes near this. */
 const LARGEST_READ = 32 * 2 ** 20;
 const RASTERS = [TileType.Png, TileType.Jpeg, TileType.Webp];
@@ -18,14 +16,22 @@ const metadata = v.object({
 
 const damaged = (cause?: unknown) => new UserError('This map pack is damaged. Copy or download it again.', { cause });
 
+/** The library's own inflates without limit. This writes no more than the size that the gzip trailer declares. */
+async function inflate(buffer: ArrayBuffer, compression: Compression): Promise<ArrayBuffer> {
+  if (compression === Compression.None || compression === Compression.Unknown) return buffer;
+  if (new DataView(buffer).getUint32(buffer.byteLength - 4, true) > LARGEST_READ) throw damaged();
+  return gunzipSync(new Uint8Array(buffer)).slice().buffer;
+}
+
 export function openArchive(file: PackFile): PMTiles {
-  return new PMTiles({
+  const source: Source = {
     getKey: () => file.name,
     async getBytes(offset, length) {
       if (length > LARGEST_READ) throw damaged();
       return { data: new Uint8Array(await file.read(offset, Math.min(offset + length, file.size))).buffer };
     },
-  });
+  };
+  return new PMTiles(source, new SharedPromiseCache(undefined, undefined, inflate), inflate);
 }
 
 async function checkSignature(file: PackFile): Promise<void> {
@@ -35,6 +41,9 @@ async function checkSignature(file: PackFile): Promise<void> {
   if (start.startsWith('SQLite format 3')) {
     const target = plainName.endsWith('.pmtiles') ? '-converted.pmtiles' : '.pmtiles';
     throw new UserError(`This is an MBTiles file. Convert it on a computer with: ${convert}${target}`);
+  }
+  if (start.startsWith('PK') || start.startsWith('\x1f\x8b')) {
+    throw new UserError('This file is zipped. Unzip it, then import the .pmtiles file inside.');
   }
   if (!start.startsWith('PM')) throw new UserError('This is not a PMTiles map pack.');
   if (!start.startsWith('PMTiles\x03')) throw new UserError('Only version 3 of PMTiles can be read.');
@@ -98,33 +107,4 @@ export async function inspectPack(file: PackFile): Promise<PackDetails> {
   return readDetails(file).catch((error) => {
     throw error instanceof UserError ? error : damaged(error);
   });
-}
-
-export interface Transfer {
-  signal?: AbortSignal;
-  onProgress?(fraction: number): void;
-}
-
-/** Checks a pack, then copies it a piece at a time. It replaces one of the same name only once it is whole. */
-export async function installPack(source: TileSource, file: PackFile, { signal, onProgress }: Transfer = {}) {
-  if (file.size > PACK_LIMIT) throw new UserError('A map pack can be at most 8 GB. Cut out a smaller area.');
-  const details = await inspectPack(file);
-  async function* pieces() {
-    for (let start = 0; start < file.size; start += PIECE) {
-      if (signal?.aborted) throw new UserError('Cancelled. Nothing was changed.');
-      const end = Math.min(start + PIECE, file.size);
-      const piece = await file.read(start, end);
-      if (piece.length !== end - start) throw new UserError('The file changed while it was being copied. Try again.');
-      yield piece;
-      onProgress?.(end / file.size);
-    }
-  }
-  const name = fileName(file.name.replace(/\.pmtiles$/i, ''), 'pmtiles');
-  const replaced = (await source.list()).filter((kept) => kept.name === name);
-  await source.add(name, pieces()).catch((cause) => {
-    if (cause instanceof UserError) throw cause;
-    throw new UserError('Could not keep the pack: this device’s storage is full or failing.', { cause });
-  });
-  for (const old of replaced) await old.remove();
-  return details;
 }

@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import type { FeatureCollection } from 'geojson';
 import Supercluster, { type ClusterProperties } from 'supercluster';
 import { positionOf, type Stored, titleOf } from '../records/catalog';
@@ -13,29 +14,43 @@ const REACH = 24;
 /** A tap opens records, or moves in on a cluster that can still come apart. */
 export type PinHit = { records: Stored[] } | { camera: Camera };
 
+type Pin = { place: number };
+
+function clustered(positions: Position[]) {
+  return new Supercluster<Pin>({ radius: 44, maxZoom: MAX_ZOOM }).load(
+    positions.map((coordinates, place) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates },
+      properties: { place },
+    })),
+  );
+}
+
 /** The records that have a position, clustered for every zoom. Build it again when they change. */
 export class PinIndex {
-  private readonly clusters = new Supercluster<{ record: Stored }>({ radius: 44, maxZoom: MAX_ZOOM });
+  private readonly records: Stored[];
+  private readonly positions: Position[];
+  private readonly clusters: Supercluster<Pin>;
 
+  /** Clustering is nearly all of the cost, and most changes move no pin, so `earlier` lends its clusters if it can. */
   constructor(
     private readonly store: Store,
     records: readonly Stored[],
+    earlier?: PinIndex,
   ) {
-    this.clusters.load(
-      records.flatMap((record) => {
-        const coordinates = positionOf(record);
-        return coordinates ? { type: 'Feature', geometry: { type: 'Point', coordinates }, properties: { record } } : [];
-      }),
-    );
+    this.records = records.filter((record) => positionOf(record));
+    this.positions = this.records.map((record) => positionOf(record) as Position);
+    this.clusters =
+      earlier && deepEqual(earlier.positions, this.positions) ? earlier.clusters : clustered(this.positions);
   }
 
   /** All the work of one pan. It reaches past the edges, so that pins slide in instead of appearing. */
   pinsFor(viewport: Viewport): FeatureCollection {
     const pins = this.within(viewport, 0.25).map(({ position, properties }) => {
-      if (!('record' in properties)) {
+      if (!('place' in properties)) {
         return point(position, { count: properties.point_count, mark: String(properties.point_count_abbreviated) });
       }
-      const { record } = properties;
+      const record = this.recordOf(properties);
       return point(position, {
         colour: pinColourOf(this.store, record),
         mark: pinLetterOf(record.kind),
@@ -56,21 +71,27 @@ export class PinIndex {
       .sort((a, b) => a.away - b.away);
     if (!nearest) return undefined;
     const { properties, position } = nearest;
-    if ('record' in properties) return { records: [properties.record] };
+    if ('place' in properties) return { records: [this.recordOf(properties)] };
     const zoom = this.clusters.getClusterExpansionZoom(properties.cluster_id);
     if (zoom < MAX_ZOOM) return { camera: { centre: position, zoom: zoom + 0.5 } };
-    return { records: this.clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.record) };
+    return {
+      records: this.clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => this.recordOf(leaf.properties)),
+    };
   }
 
   recordsIn(viewport: Viewport): Stored[] {
     const unclustered = this.clusters.getClusters(visibleBounds(viewport), MAX_ZOOM + 1);
-    return unclustered.flatMap(({ properties }) => ('record' in properties ? (properties.record as Stored) : []));
+    return unclustered.map(({ properties }) => this.recordOf(properties as Pin));
+  }
+
+  private recordOf({ place }: Pin) {
+    return this.records[place] as Stored;
   }
 
   private within(viewport: Viewport, margin: number) {
     return this.clusters.getClusters(visibleBounds(viewport, margin), Math.floor(viewport.zoom)).map((pin) => ({
       position: pin.geometry.coordinates as Position,
-      properties: pin.properties as { record: Stored } | ClusterProperties,
+      properties: pin.properties as Pin | ClusterProperties,
     }));
   }
 }

@@ -16,11 +16,14 @@ export interface KeptFile extends RenderedFile {
   remove(): Promise<void>;
 }
 
-/** Where this device keeps map packs. */
+/** Where this device keeps map packs. One arrives in pieces, as a copy, and is listed only once that is finished. */
 export interface TileSource {
   list(): Promise<KeptFile[]>;
-  /** Keeps all of the file or, if `pieces` throws, none of it. */
-  add(name: string, pieces: AsyncIterable<Uint8Array>): Promise<void>;
+  /** How many bytes each unfinished copy has. */
+  copies(): Promise<Map<string, number>>;
+  append(copy: string, piece: Uint8Array, offset: number): Promise<void>;
+  finish(copy: string, name: string): Promise<void>;
+  discard(copy: string): Promise<void>;
 }
 
 export const PACK_FORMATS = { protomaps: 'Protomaps vector', openmaptiles: 'OpenMapTiles vector', raster: 'Raster' };

@@ -13,11 +13,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/go';
 import { useStore } from '../../state/store';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Rows } from '../../ui/Card';
+import { type Glyph, Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/Layout';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 import { space } from '../../ui/theme';
 import { Floating } from './Floating';
 import { MapCanvas } from './lazy';
@@ -57,9 +60,9 @@ export function MapPane() {
   const tools = (
     <Inline style={styles.tools}>
       <Floating row>
-        <IconButton label="Import" icon={FileUp} onPress={() => go.to('importFile', {})} />
-        <IconButton label="Export" icon={FileDown} onPress={() => go.to('exportLayers')} />
-        <IconButton label="Map packs" icon={MapIcon} onPress={() => go.to('mapPacks')} />
+        <Tool label="Import" icon={FileUp} onPress={() => go.to('importFile', {})} />
+        <Tool label="Export" icon={FileDown} onPress={() => go.to('exportLayers')} />
+        <Tool label="Packs" name="Map packs" icon={MapIcon} onPress={() => go.to('mapPacks')} />
       </Floating>
       <Button kind="primary" icon={Plus} label="Draw" onPress={() => setChoosing(true)} />
     </Inline>
@@ -71,6 +74,7 @@ export function MapPane() {
         view={wanted}
         paused={!shown}
         tools={tools}
+        onAddPack={() => go.to('mapPacks')}
         onOpen={open}
         onLongPress={addPoint}
         onSettle={({ centre, zoom }, chosen) => {
@@ -101,6 +105,19 @@ export function MapPane() {
   );
 }
 
+/** These three icons look too alike to go without their words. */
+function Tool({ label, name = label, icon, onPress }: { label: string; name?: string; icon: Glyph; onPress(): void }) {
+  return (
+    <Touchable aria-label={name} onPress={() => onPress()} style={styles.tool}>
+      <Icon glyph={icon} />
+      <Text variant="caption" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  tool: { minWidth: 56, minHeight: 50, alignItems: 'center', justifyContent: 'center' },
   tools: { padding: space.m, justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

@@ -79,7 +79,7 @@ function AreaSwitch({ overlay }: { overlay: Overlay }) {
     return (
       <Banner
         text="To make this the area of operations, set up the mission first."
-        action={{ label: 'Plan', onPress: () => go.pane('tasks') }}
+        action={{ label: 'Set up', name: 'Set up the mission', onPress: () => go.to('editMission') }}
       />
     );
   }

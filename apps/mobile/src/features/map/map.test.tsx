@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import '../../platform/runtime';
-import { installPack } from '@ca/core/map/packs';
+import { importPack } from '@ca/core/map/install';
 import { PALETTES } from '@ca/core/map/palette';
 import { recordLayers } from '@ca/core/map/record-layers';
 import * as MapLibre from '@maplibre/maplibre-react-native';
@@ -8,24 +8,22 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { MapView } from '../../platform/MapView';
 import { eraseMapPacks, tileSource } from '../../platform/map-packs';
 
-test('a phone keeps a pack whole or not at all, reads it in ranges, and erases it on a wipe', async () => {
+test('a phone keeps a pack once it is whole, reads it in ranges, and erases it on a wipe', async () => {
   const bytes = new Uint8Array(readFileSync(`${__dirname}/assets/island.pmtiles`));
-  await installPack(tileSource, {
+  await importPack(tileSource, {
     name: 'Delta.pmtiles',
     size: bytes.length,
     read: async (start, end) => bytes.slice(start, end),
   });
-  async function* cutOff() {
-    yield bytes;
-    throw new Error('The link dropped');
-  }
-  await expect(tileSource.add('Other.pmtiles', cutOff())).rejects.toThrow('The link dropped');
+  await tileSource.append('1_2_Île (2).pmtiles', bytes.slice(0, 100), 0);
+  await tileSource.append('1_2_Île (2).pmtiles', bytes.slice(100, 300), 100);
+  expect([...(await tileSource.copies())]).toEqual([['1_2_Île (2).pmtiles', 300]]);
 
   const kept = await tileSource.list();
   expect(kept).toMatchObject([{ name: 'Delta.pmtiles', size: bytes.length }]);
   expect([...(await kept[0].read(200, 210))]).toEqual([...bytes.slice(200, 210)]);
   await eraseMapPacks();
-  expect(await tileSource.list()).toEqual([]);
+  expect([...(await tileSource.list()), ...(await tileSource.copies())]).toEqual([]);
 });
 
 test('the native map gets the shared layers in order, and reports presses and its camera', () => {

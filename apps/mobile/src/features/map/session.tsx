@@ -8,7 +8,8 @@ import {
 import type { Camera, View } from '@ca/core/map/viewport';
 import type { Position } from '@ca/core/records/fields';
 import { createContext, type PropsWithChildren, useContext, useMemo, useState } from 'react';
-import { useCommit } from '../../state/action';
+import { useAction, useCommit } from '../../state/action';
+import { useLongWork } from '../../state/long-work';
 import { useRow } from '../../state/store';
 
 /** What the map's screens hand to each other. Positions stay out of screen parameters, which reach the history. */
@@ -34,7 +35,22 @@ export function MapProvider({ children }: PropsWithChildren) {
     () => ({ recent, wanted, show, packsRevision, packsChanged: () => setPacksRevision((revision) => revision + 1) }),
     [recent, wanted, packsRevision],
   );
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return (
+    <SessionContext value={session}>
+      <PackTransfer>{children}</PackTransfer>
+    </SessionContext>
+  );
+}
+
+type Transfer = ReturnType<typeof useAction> & ReturnType<typeof useLongWork>;
+
+const TransferContext = createContext<Transfer | null>(null);
+
+export const usePackTransfer = () => useContext(TransferContext) as Transfer;
+
+/** A pack can take an hour on a slow link, so its transfer outlives the screen that began it. */
+function PackTransfer({ children }: PropsWithChildren) {
+  return <TransferContext value={{ ...useAction(), ...useLongWork() }}>{children}</TransferContext>;
 }
 
 export function useMapSettings() {

@@ -1,4 +1,5 @@
 import type { Coverage } from '@ca/core/map/coverage';
+import type { Pack } from '@ca/core/map/tile-source';
 import { MAX_ZOOM, type View as MapTarget, STREET_ZOOM, type Viewport } from '@ca/core/map/viewport';
 import type { Position } from '@ca/core/records/fields';
 import Layers from 'lucide-react-native/icons/layers';
@@ -23,14 +24,16 @@ import { LayersSheet } from './LayersSheet';
 interface Props extends PropsWithChildren {
   viewport: Viewport;
   coverage: Coverage;
+  packs: readonly Pack[];
   look(at: MapTarget): void;
   onMark(position: Position): void;
   onShowAll(): void;
   onList?(): void;
+  onAddPack?(): void;
 }
 
 /** Everything that lies on the map. The children go along its bottom edge. */
-export function Controls({ viewport, coverage, look, onMark, onShowAll, onList, children }: Props) {
+export function Controls({ viewport, coverage, packs, look, onMark, onShowAll, onList, onAddPack, children }: Props) {
   const [sheet, setSheet] = useState<'goTo' | 'layers'>();
   const gps = useFix();
   const online = useOnline();
@@ -56,9 +59,13 @@ export function Controls({ viewport, coverage, look, onMark, onShowAll, onList, 
             <IconButton label="Layers" icon={Layers} onPress={() => setSheet('layers')} />
             {onList && <IconButton label="List what is in view" icon={ListIcon} onPress={onList} />}
           </Floating>
-          <Stack gap="s" style={styles.notices}>
+          <Stack gap="s" style={[styles.notices, onAddPack && styles.through]}>
             {(coverage.blank || (coverage.outside && !online)) && (
-              <Banner tone="warning" text="Map tiles unavailable offline – showing cached area" />
+              <Banner
+                tone="warning"
+                text="Map tiles unavailable offline – showing cached area"
+                action={onAddPack && { label: 'Add', name: 'Add a map pack', onPress: onAddPack }}
+              />
             )}
             <Banner
               tone={gps.error ? 'danger' : 'info'}
@@ -80,7 +87,7 @@ export function Controls({ viewport, coverage, look, onMark, onShowAll, onList, 
         </Floating>
       </Inline>
       {children}
-      {sheet === 'goTo' && <GoToSheet onGo={goTo} onClose={close} />}
+      {sheet === 'goTo' && <GoToSheet packs={packs} onGo={goTo} onClose={close} />}
       {sheet === 'layers' && (
         <LayersSheet
           onClose={close}

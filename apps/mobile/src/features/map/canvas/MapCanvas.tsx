@@ -43,6 +43,8 @@ export interface MapCanvasProps {
   onPress?(position: Position): void;
   onOpen?(records: Stored[]): void;
   onLongPress?(position: Position): void;
+  /** Offered where there is no map. */
+  onAddPack?(): void;
   /** `chosen` is false while the map has only followed the records. */
   onSettle?(viewport: Viewport, chosen: boolean): void;
   /** Buttons above the read-out. */
@@ -154,6 +156,8 @@ function Loaded({ base, size, view, paused = false, sketch, highlight, ...props 
       <Controls
         viewport={viewport}
         coverage={coverage}
+        packs={base.packs}
+        onAddPack={props.onAddPack}
         look={look}
         onMark={setMark}
         onShowAll={() => look(content.extent() ?? home ?? WHOLE_WORLD)}

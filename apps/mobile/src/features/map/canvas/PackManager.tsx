@@ -1,158 +1,130 @@
 import type { ServerFile } from '@ca/core/accounts/schemas';
 import { listServerFiles } from '@ca/core/accounts/server-files';
-import { distance, formatDistance } from '@ca/core/geo/measure';
-import { installPack } from '@ca/core/map/packs';
-import { serverPack } from '@ca/core/map/server-packs';
-import { PACK_FORMATS, type PackDetails, type PackFile } from '@ca/core/map/tile-source';
-import { joinPresent } from '@ca/core/text';
-import Download from 'lucide-react-native/icons/download';
+import { UserError } from '@ca/core/errors';
+import { copyOf, downloadPack, importPack, keptName, packTitle, type Unfinished } from '@ca/core/map/install';
+import { formatSize } from '@ca/core/sizes';
+import type { Watch } from '@ca/core/steps';
+import Check from 'lucide-react-native/icons/check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Globe from 'lucide-react-native/icons/globe';
-import MapIcon from 'lucide-react-native/icons/map';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useGo } from '../../../navigation/go';
 import { Screen } from '../../../navigation/Screen';
 import { pickFiles } from '../../../platform/files';
 import { tileSource } from '../../../platform/map-packs';
-import { useAction } from '../../../state/action';
-import { useLongWork } from '../../../state/long-work';
-import { Button, IconButton } from '../../../ui/Button';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
 import { Rows, Section } from '../../../ui/Card';
-import { ProgressBar } from '../../../ui/Progress';
 import { usePrompts } from '../../../ui/Prompts';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { useConnection, useSession } from '../../account';
-import { useNearestPlace } from '../places';
-import { useMapSession } from '../session';
-import { type Kept, useKeptPacks } from './packs';
-
-const titleOf = (name: string) => name.replace(/\.pmtiles$/i, '');
-const sizeOf = (bytes: number) =>
-  bytes < 1e9 ? `${Math.max(0.1, bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
+import { WorkFooter } from '../../../ui/WorkFooter';
+import { useConnection } from '../../account';
+import { DownloadRow, ServerShelf } from '../../shelves';
+import { useMapSession, usePackTransfer } from '../session';
+import { PackRow, UnfinishedRow } from './PackRows';
+import { type Kept, useKeptPacks, useUnfinishedPacks } from './packs';
 
 export function PackManager() {
+  const go = useGo();
   const { packsChanged } = useMapSession();
   const { ask, toast } = usePrompts();
   const kept = useKeptPacks();
+  const unfinished = useUnfinishedPacks();
   const connection = useConnection();
-  const signedIn = Boolean(useSession()?.tokens);
-  const { run, busy, error } = useAction();
-  const [offered, setOffered] = useState<ServerFile[]>();
-  const { progress, watch, cancel } = useLongWork();
+  const transfer = usePackTransfer();
+  const { run, busy } = transfer;
+  const shown = useRef(false);
+  useEffect(() => {
+    shown.current = true;
+    return () => {
+      shown.current = false;
+    };
+  }, []);
 
-  const install = (open: (signal: AbortSignal) => PackFile) =>
-    watch(async (watched) => {
-      const file = open(watched.signal);
-      await installPack(tileSource, file, watched);
-      toast({ text: `${titleOf(file.name)} is ready to use offline` });
-    }).finally(packsChanged);
+  async function install(name: string, work: (watch: Watch) => Promise<void>) {
+    try {
+      await transfer.watch(async (watch) => {
+        await work(watch);
+        toast({ text: `${packTitle(name)} is ready to use offline` });
+      });
+    } catch (failure) {
+      // Someone who has left this screen would otherwise go offline believing that they have the pack.
+      const action = { label: 'Map packs', onPress: () => go.to('mapPacks') };
+      if (!shown.current) toast({ text: `${packTitle(name)} stopped before its end`, failed: true, action });
+      throw failure;
+    } finally {
+      packsChanged();
+    }
+  }
 
-  async function importPack() {
+  async function pickPack() {
     const [file] = await pickFiles();
-    if (file) await run(() => install(() => file)).finally(file.release);
+    if (file) await run(() => install(file.name, (watch) => importPack(tileSource, file, watch))).finally(file.release);
+  }
+
+  const download = (file: ServerFile) =>
+    install(file.name, (watch) => downloadPack(tileSource, connection, file, watch));
+
+  async function resume({ copy }: Unfinished) {
+    const file = (await listServerFiles(connection, 'maps')).find((offered) => copyOf(offered) === copy);
+    if (!file) throw new UserError('The server does not have that version of the pack. Discard it and start again.');
+    await download(file);
   }
 
   async function remove({ file }: Kept) {
-    const text = 'Pins and overlays stay. To have this map again, import or download it.';
-    if (
-      !(await ask({
-        title: `Remove ${titleOf(file.name)}?`,
-        text,
-        answers: { remove: 'Remove pack' },
-        destructive: true,
-      }))
-    )
-      return;
-    await run(() => file.remove().finally(packsChanged));
+    const question = {
+      title: `Remove ${packTitle(file.name)}?`,
+      text: 'Pins and overlays stay. To have this map again, import or download it.',
+      answers: { remove: 'Remove pack' },
+      destructive: true,
+    };
+    if (await ask(question)) await run(() => file.remove().finally(packsChanged));
   }
 
-  const footer =
-    progress === undefined ? (
-      <Button kind="primary" icon={FileUp} label="Import a map pack" disabled={busy} onPress={importPack} />
-    ) : (
-      <>
-        <ProgressBar label="Copying the map pack" fraction={progress} />
-        <Button label="Cancel" onPress={cancel} />
-      </>
+  function offer(file: ServerFile) {
+    const title = packTitle(file.name);
+    const held = kept.value?.some((pack) => pack.file.name === keptName(file.name) && pack.file.size === file.size);
+    if (!held)
+      return <DownloadRow file={file} title={title} disabled={busy} onPress={() => run(() => download(file))} />;
+    return (
+      <Row
+        title={title}
+        detail={formatSize(file.size)}
+        trailing={<Badge tone="accent" icon={Check} label="Downloaded" />}
+      />
     );
+  }
 
+  const footer = (
+    <WorkFooter label="Copying the map pack" work={transfer}>
+      <Button kind="primary" icon={FileUp} label="Import a map pack" disabled={busy} onPress={pickPack} />
+    </WorkFooter>
+  );
   return (
-    <Screen title="Map packs" footer={footer} error={error ?? kept.error}>
+    <Screen title="Map packs" footer={footer} error={transfer.error ?? kept.error}>
       <Text ink="muted">
-        A pack is a PMTiles file that holds the streets or imagery of one area. Add yours before you lose the network.
+        {transfer.progress === undefined
+          ? 'A pack is a PMTiles file that holds the streets or imagery of one area. Add yours before you lose the network.'
+          : `${Math.floor(100 * transfer.progress)}% of the pack is here. It keeps coming while you use the rest of the app.`}
       </Text>
       <Section title="On this device">
         <Rows>
           {kept.value?.map((pack) => (
             <PackRow key={pack.file.uri} pack={pack} onRemove={() => remove(pack)} />
           ))}
+          {(busy ? [] : unfinished).map((part) => (
+            <UnfinishedRow
+              key={part.copy}
+              part={part}
+              onResume={() => run(() => resume(part))}
+              onDiscard={() => run(() => tileSource.discard(part.copy).finally(packsChanged))}
+            />
+          ))}
           <Row icon={Globe} title="World" detail="Built in: coasts, countries and towns" />
         </Rows>
       </Section>
-      <Section title="On your server">
-        <Rows>
-          {offered?.map((file) => (
-            <Row
-              key={file.name}
-              title={titleOf(file.name)}
-              detail={sizeOf(file.size)}
-              control={
-                <IconButton
-                  label={`Download ${titleOf(file.name)}`}
-                  icon={Download}
-                  disabled={busy}
-                  onPress={() => run(() => install((signal) => serverPack(connection, file, signal)))}
-                />
-              }
-            />
-          ))}
-        </Rows>
-        {offered?.length === 0 && (
-          <Text ink="muted">None yet. The server’s operator puts them in its maps folder.</Text>
-        )}
-        {signedIn ? (
-          <Button
-            label="Check the server"
-            disabled={busy}
-            onPress={() => run(async () => setOffered(await listServerFiles(connection, 'maps')))}
-          />
-        ) : (
-          <Text ink="muted">Sign in to download the packs that your server offers.</Text>
-        )}
-      </Section>
+      <ServerShelf shelf="maps" row={offer} />
     </Screen>
-  );
-}
-
-function useCoverage(details?: PackDetails) {
-  const [west, south, east, north] = details?.bounds ?? [0, 0, 0, 0];
-  const [lon, lat] = [(west + east) / 2, (south + north) / 2];
-  const nearest = useNearestPlace(details && [lon, lat]);
-  const across = `${formatDistance(2 * distance([west, lat], [lon, lat]))} by ${formatDistance(distance([lon, south], [lon, north]))}`;
-  return (
-    details &&
-    `${joinPresent([across, nearest])}\n${PACK_FORMATS[details.format]}, zoom ${details.minZoom} to ${details.maxZoom}`
-  );
-}
-
-function PackRow({ pack: { file, details, problem }, onRemove }: { pack: Kept; onRemove(): void }) {
-  const go = useGo();
-  const { show } = useMapSession();
-  const showOnMap = ({ bounds }: PackDetails) => {
-    show([...bounds]);
-    go.pane('map');
-  };
-  return (
-    <Row
-      unclipped
-      icon={MapIcon}
-      title={titleOf(file.name)}
-      aside={sizeOf(file.size)}
-      detail={useCoverage(details) ?? problem}
-      onPress={details && (() => showOnMap(details))}
-      control={<IconButton label={`Remove ${titleOf(file.name)}`} icon={Trash2} onPress={onRemove} />}
-    />
   );
 }

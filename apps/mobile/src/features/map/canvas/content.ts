@@ -5,7 +5,7 @@ import { extentOf, shapeFeatures } from '@ca/core/map/shapes';
 import { currentMission } from '@ca/core/mission/picture';
 import type { Stored } from '@ca/core/records/catalog';
 import type { Store } from '@ca/core/store/store';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useQuery } from '../../../state/store';
 import { useMapSettings } from '../session';
 
@@ -14,6 +14,7 @@ const READS = [...PIN_READS, 'mission' as const];
 /** The records of the layers that are on. While `paused` there are none, so saves elsewhere cost nothing. */
 export function useMapContent(paused: boolean, exceptId?: string) {
   const hidden = useMapSettings().hiddenKinds.join();
+  const lastShown = useRef<PinIndex>(undefined);
   const compute = useCallback(
     (store: Store) => {
       const kinds = paused ? [] : MAPPED_KINDS.filter((kind) => !hidden.split(',').includes(kind));
@@ -21,9 +22,11 @@ export function useMapContent(paused: boolean, exceptId?: string) {
       const overlays = records.filter((record) => record.kind === 'overlay');
       const area = overlays.filter(({ id }) => id === currentMission(store)?.areaId);
       const own = records.filter(({ sample }) => !sample);
+      const index = new PinIndex(store, records, lastShown.current);
+      if (!paused) lastShown.current = index;
       return {
         overlays,
-        index: new PinIndex(store, records),
+        index,
         shapes: collection(overlays.flatMap((overlay) => shapeFeatures(overlay, overlay.colour, overlay.label))),
         extent: () => extentOf(records),
         home: extentOf(area) ?? extentOf(own) ?? extentOf(records),

@@ -1,3 +1,4 @@
+import { unfinishedPacks } from '@ca/core/map/install';
 import { inspectPack } from '@ca/core/map/packs';
 import type { KeptFile, Pack, PackDetails, RenderedFile } from '@ca/core/map/tile-source';
 import { useEffect, useMemo, useState } from 'react';
@@ -38,6 +39,10 @@ const inspected = (file: KeptFile): Promise<Kept> =>
 const loadKept = async () => Promise.all((await tileSource.list()).map(inspected));
 
 export const useKeptPacks = () => useLoaded(loadKept, useMapSession().packsRevision);
+
+const loadUnfinished = () => unfinishedPacks(tileSource);
+
+export const useUnfinishedPacks = () => useLoaded(loadUnfinished, useMapSession().packsRevision).value ?? [];
 
 async function loadBundled(): Promise<{ world: RenderedFile; island: Pack; glyphs: string }> {
   const [world, island, glyphs] = await Promise.all([
