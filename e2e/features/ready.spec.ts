@@ -14,6 +14,14 @@ test('a planned workout is logged in one tap and becomes a best', async ({ app }
   await app.tap('Log the plan for 2 Jan 2099');
   await app.tap('Personal bests');
   await expect(app.row('Heaviest')).toContainText('225 lb × 5');
+
+  await app.tap('Back');
+  await app.tap('New workout');
+  await app.tap('Squat, as last time');
+  await expect(app.field('Load')).toHaveValue('225');
+  await app.tap('Add exercise');
+  await app.tap('Save');
+  await expect(app.text('Not saved. Exercise 2: Name the exercise')).toBeVisible();
 });
 
 test('a test saved with no table is scored when one is imported, and prints as a score sheet', async ({ app }) => {
@@ -64,4 +72,44 @@ test('a pasted deck is studied and quizzed, and a validation is logged', async (
   await app.tap('Save');
   await expect(app.row('JMPI')).toContainText('Expired');
   await app.expectAccessible();
+});
+
+test('an AFT names the event that it cannot read, and charts one event over two tests', async ({ app }) => {
+  await app.tab('Ready', 'ACFT');
+  await app.tap('New test');
+  await app.choose('AFT');
+  await app.choose('Male');
+  await app.fill({ Date: '2026-06-12', Age: '20', 'Deadlift (lb)': '150', 'Two-mile run minutes': '61' });
+  await app.tap('Save');
+  await expect(app.text('Not saved. Check the result under Two-mile run.')).toBeVisible();
+  await expect(app.text('Use a time from 0:01 to 60:00')).toBeVisible();
+  await app.fill({ 'Two-mile run minutes': '16' });
+  await app.save();
+
+  await app.tap('New test');
+  await app.fill({ Date: '2026-12-12', Age: '20', 'Deadlift (lb)': '340' });
+  await app.save();
+  await app.tap('Trend: Total');
+  await app.tap('Deadlift');
+  await expect(app.find('img', 'Deadlift trend chart, 2 points: 60 on 12 Jun 2026, 100 on 12 Dec 2026')).toBeVisible();
+});
+
+test('a quiz goes on after a lock, with the answer that was already given', async ({ app }) => {
+  await app.tab('Ready', 'Airborne');
+  await app.row('Civil Affairs terms').click();
+  await app.tap('Quiz');
+  const answers = app.find('group', 'Answers');
+  await answers.getByRole('button').first().click();
+  await app.tap('Next');
+  await expect(app.find('heading', 'Question 2 of 10')).toBeVisible();
+  await answers.getByRole('button').first().click();
+  await expect(app.button('Next')).toBeEnabled();
+  const shown = await answers.textContent();
+
+  await app.reload();
+  await expect(app.find('heading', 'Question 2 of 10')).toBeVisible();
+  await expect(answers).toHaveText(shown);
+  await app.expectAccessible();
+  await app.tap('Start a new quiz');
+  await expect(app.find('heading', 'Question 1 of 10')).toBeVisible();
 });

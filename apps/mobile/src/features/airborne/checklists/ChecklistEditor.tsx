@@ -3,15 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useGo } from '../../../navigation/go';
+import { Screen } from '../../../navigation/Screen';
 import { useAction } from '../../../state/action';
 import { linesOf } from '../../../state/lines';
 import { pickAndRead } from '../../../state/picked-file';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
+import { Stack } from '../../../ui/Layout';
+import { List } from '../../../ui/List';
 import { usePrompts } from '../../../ui/Prompts';
 import { TextField } from '../../../ui/TextField';
-import { Editor, useRecordEditor } from '../../records';
-import { SourceFields, useChecklist } from '../material';
+import { DraftBanner, useRecordEditor } from '../../records';
+import { SourceFields, SourceNote, useChecklist } from '../material';
 import { type EditItems, ItemFields } from './ItemFields';
 
 const blankItem = () => ({ text: '', critical: false });
@@ -68,8 +71,10 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
     latest.current.set('items', items);
   }, []);
 
-  return (
-    <Editor editor={editor}>
+  const faulty = lines.find((line) => line.field('text').error);
+  const header = (
+    <Stack gap="l">
+      <DraftBanner form={editor} />
       <TextField label="Title" {...field('title')} />
       <SourceFields source={field('source')} date={field('sourceDate')} />
       <Button
@@ -79,10 +84,25 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
         onPress={() => importing.run(importItems)}
       />
       <Banner tone="danger" text={importing.error} />
-      {lines.map(({ item, number, field: of }) => (
-        <ItemFields key={number} number={number} {...item} error={of('text').error} edit={edit} />
-      ))}
-      <Button icon={Plus} label="Add item" onPress={() => add(blankItem())} />
-    </Editor>
+    </Stack>
+  );
+  return (
+    <Screen
+      fill
+      title={editor.title}
+      error={faulty ? `Not saved. Item ${faulty.number}: ${faulty.field('text').error}` : editor.error}
+      footer={<Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />}
+    >
+      <List
+        items={lines}
+        keyOf={({ number }) => String(number)}
+        header={header}
+        render={({ item, number, field: of }) => (
+          <ItemFields number={number} {...item} error={of('text').error} edit={edit} />
+        )}
+        empty={<SourceNote text="No items yet. Add one, or import some." />}
+        footer={<Button icon={Plus} label="Add item" onPress={() => add(blankItem())} />}
+      />
+    </Screen>
   );
 }

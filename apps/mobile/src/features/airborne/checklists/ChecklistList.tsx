@@ -33,6 +33,7 @@ function ChecklistRow({ list }: { list: Checklist }) {
   const go = useGo();
   return (
     <Row
+      unclipped
       icon={ListChecks}
       title={list.title}
       detail={list.caveat ?? count(list.items.length, 'item')}

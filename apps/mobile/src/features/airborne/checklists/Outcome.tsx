@@ -9,6 +9,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useGo } from '../../../navigation/go';
 import { Badge } from '../../../ui/Badge';
 import { Card, Rows, Section } from '../../../ui/Card';
+import { Stack } from '../../../ui/Layout';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { RecordRow } from '../../records';
@@ -23,6 +24,13 @@ function timeOf({ seconds, limitSeconds, ...run }: Run): string {
   const over =
     limitSeconds !== null && seconds > limitSeconds && `${formatSeconds(seconds - limitSeconds)} over the limit`;
   return joinPresent([`${count(jumpersIn(run), 'jumper')} in ${formatSeconds(seconds)}`, over], ', ');
+}
+
+function failuresOf(failed: Step[]): string {
+  const critical = failed.filter((step) => step.critical).length;
+  const minor = failed.length - critical;
+  const kinds = [critical > 0 && count(critical, 'critical item'), minor > 0 && count(minor, 'minor item')];
+  return `${joinPresent(kinds, ' and ') || 'No item'} failed`;
 }
 
 export function RunRow({ run }: { run: Run }) {
@@ -46,7 +54,6 @@ export function Outcome({ run }: { run: Run }) {
   const go = useGo();
   const list = useChecklist(run.checklistId);
   const failed = run.steps.filter((step) => !step.pass);
-  const critical = failed.filter((step) => step.critical).length;
   const passed = run.outcome === 'pass';
   const steps = (title: string, chosen: Step[]) =>
     chosen.length > 0 && (
@@ -70,12 +77,10 @@ export function Outcome({ run }: { run: Run }) {
         <Text role="heading" aria-level={2} variant="title" ink={passed ? 'accent' : 'danger'}>
           Outcome: {OUTCOMES[passed ? 'pass' : 'fail']}
         </Text>
-        <Text>
-          {failed.length === 0
-            ? 'No item failed'
-            : `${count(failed.length, 'item')} failed, ${critical || 'none'} of them critical`}
-          . {timeOf(run)}.
-        </Text>
+        <Stack gap="none">
+          <Text>{failuresOf(failed)}</Text>
+          <Text>{timeOf(run)}</Text>
+        </Stack>
         <SourceNote text={`Practice on ${formatDateTime(run.startedAt)}. ${STUDY_AID}`} />
       </Card>
       {steps('Failed', failed)}

@@ -51,7 +51,9 @@ export function CardEditor({ deckId, cardId }: { deckId: string; cardId?: string
       actions={card && <IconButton label="Delete card" icon={Trash2} onPress={() => remove(card.id)} />}
       footer={
         <Inline>
-          {!cardId && <Button grow label="Save and add another" onPress={() => saveThen(startAnother)} />}
+          {!cardId && (
+            <Button grow label="Add another" name="Save and add another" onPress={() => saveThen(startAnother)} />
+          )}
           <Button grow kind="primary" label="Save" busy={form.busy} onPress={() => saveThen(go.back)} />
         </Inline>
       }

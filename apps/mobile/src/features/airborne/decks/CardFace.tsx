@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function CardFace({ deck, card, revealed, tall }: Props) {
+  const long = card.a.length > 80;
   return (
     <Card>
       <Stack aria-live="polite" style={[styles.face, tall && styles.tall]}>
@@ -23,7 +24,7 @@ export function CardFace({ deck, card, revealed, tall }: Props) {
           {card.q}
         </Text>
         {revealed && (
-          <Text variant={card.a.length > 80 ? 'body' : 'heading'} ink="accent" centred selectable>
+          <Text variant={long ? 'body' : 'heading'} ink={long ? 'text' : 'accent'} centred={!long} selectable>
             {card.a}
           </Text>
         )}

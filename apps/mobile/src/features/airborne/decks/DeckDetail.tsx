@@ -16,7 +16,7 @@ import { Row } from '../../../ui/Row';
 import { Stats } from '../../../ui/Stats';
 import { SearchField } from '../../../ui/TextField';
 import { Detail, LinkedSection } from '../../records';
-import { isBuiltIn, SourceNote, useDeck } from '../material';
+import { isBuiltIn, SourceNote, useDeck, useOpenQuiz } from '../material';
 import { useStanding } from './DeckList';
 import { ImportCards } from './ImportCards';
 
@@ -26,13 +26,18 @@ export function DeckDetail({ id }: { id: string }) {
   const go = useGo();
   const store = useStore();
   const deck = useDeck(id);
+  const openQuiz = useOpenQuiz(deck);
   const { run, error } = useAction();
-  const footer = deck && deck.cards.length > 0 && (
-    <Inline>
-      <Button grow label="Quiz" onPress={() => go.to('quiz', { id })} />
-      <Button grow kind="primary" label="Study" onPress={() => go.to('flashcards', { id })} />
-    </Inline>
-  );
+  const addCard = { icon: Plus, label: 'Add a card', onPress: () => go.to('editCard', { deckId: id }) };
+  const footer =
+    deck?.cards.length === 0 ? (
+      <Button kind="primary" {...addCard} />
+    ) : (
+      <Inline>
+        <Button grow label={openQuiz ? 'Resume quiz' : 'Quiz'} onPress={() => go.to('quiz', { id })} />
+        <Button grow kind="primary" label="Study" onPress={() => go.to('flashcards', { id })} />
+      </Inline>
+    );
   if (deck && isBuiltIn(deck)) {
     const copy = async () => go.replace('deck', { id: await store.transact((tx) => copyDeck(tx, deck)) });
     return (
@@ -50,7 +55,7 @@ export function DeckDetail({ id }: { id: string }) {
           <Overview deck={own} />
           {mayEdit && (
             <Inline wrap>
-              <Button icon={Plus} label="Add a card" onPress={() => go.to('editCard', { deckId: id })} />
+              {own.cards.length > 0 && <Button {...addCard} />}
               <ImportCards deckId={id} />
             </Inline>
           )}
@@ -66,14 +71,16 @@ function Overview({ deck }: { deck: Deck }) {
   const { due, unseen, missed } = useStanding(deck);
   return (
     <>
-      <Stats
-        figures={[
-          [deck.cards.length, 'cards'],
-          [due.length, 'due'],
-          [unseen.length, 'new'],
-          [missed.length, 'missed'],
-        ]}
-      />
+      {deck.cards.length > 0 && (
+        <Stats
+          figures={[
+            [deck.cards.length, 'cards'],
+            [due.length, 'due'],
+            [unseen.length, 'new'],
+            [missed.length, 'missed'],
+          ]}
+        />
+      )}
       <Banner text={sourceLine(deck)} />
       {missed.length > 0 && (
         <Button label="Review missed cards" onPress={() => go.to('flashcards', { id: deck.id, only: 'missed' })} />

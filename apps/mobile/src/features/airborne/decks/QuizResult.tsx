@@ -40,10 +40,8 @@ export function QuizResult({ id }: { id: string }) {
             <Section title="Missed">
               {[...missed.entries()].map(([place, { q, a, source }]) => (
                 <Card key={place}>
-                  <Text>{q}</Text>
-                  <Text variant="strong" ink="accent">
-                    {a}
-                  </Text>
+                  <Text variant="strong">{q}</Text>
+                  <Text>{a}</Text>
                   <SourceNote text={source} />
                 </Card>
               ))}

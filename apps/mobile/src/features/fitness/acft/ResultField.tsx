@@ -20,8 +20,8 @@ interface Props {
 function limitsOf(event: EventName, { minimum, maximum }: EventScore): string {
   if (isAlternate(event)) return minimum === null ? '' : `Go in ${formatRaw(event, minimum)} or less`;
   return joinPresent([
-    minimum !== null && `Min ${formatRaw(event, minimum)}`,
-    maximum !== null && `Max ${formatRaw(event, maximum)}`,
+    minimum !== null && `Pass at ${formatRaw(event, minimum)}`,
+    maximum !== null && `max at ${formatRaw(event, maximum)}`,
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { formatDate } from '@ca/core/dates';
-import { EVENTS, type EventName, eventsOf, formatRaw, highestTotal, isAlternate } from '@ca/core/fitness/events';
+import { EVENTS, type EventName, eventsOf, formatRaw, highestTotal, isAlternate, TESTS } from '@ca/core/fitness/events';
 import { changeSinceLast } from '@ca/core/fitness/history';
 import {
   COMBAT_TOTAL,
@@ -46,7 +46,12 @@ export function Headline({ test }: { test: Test }) {
         <ResultBadge score={test.score} />
       </Inline>
       <Text variant="small" ink="muted">
-        {joinPresent([formatDate(test.date), change, isCombat(test) && `combat standard, ${COMBAT_TOTAL} to pass`])}
+        {joinPresent([
+          TESTS[test.test],
+          formatDate(test.date),
+          change,
+          isCombat(test) && `combat standard, ${COMBAT_TOTAL} to pass`,
+        ])}
       </Text>
     </Stack>
   );

@@ -80,6 +80,9 @@ export function TestEditor({ id }: { id?: string }) {
     set(name, choice);
   }
 
+  const faulty = editor.hasError('raw') && events.find(problemOf);
+  const error = faulty ? `Not saved. Check the result under ${EVENTS[faulty].label}.` : editor.error;
+
   const footer = (
     <Inline gap="m">
       <Inline grow wrap role="status" aria-label="Total">
@@ -93,7 +96,7 @@ export function TestEditor({ id }: { id?: string }) {
   );
 
   return (
-    <Screen title={`${editor.record ? 'Edit' : 'New'} ${TESTS[test]}`} error={editor.error} footer={footer}>
+    <Screen title={`${editor.record ? 'Edit' : 'New'} ${TESTS[test]}`} error={error} footer={footer}>
       <DraftBanner form={editor} />
       <NoTableBanner test={test} />
       <Inline top wrap gap="l">

@@ -1,19 +1,17 @@
 import { plainDate } from '@ca/core/dates';
-import { type Exercise, LOAD_UNITS } from '@ca/core/fitness/workout';
+import type { Exercise } from '@ca/core/fitness/workout';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 import { useGo } from '../../../navigation/go';
 import { linesOf } from '../../../state/lines';
 import { useStore } from '../../../state/store';
-import { Button, IconButton } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
+import { Button } from '../../../ui/Button';
 import { ChoiceField } from '../../../ui/ChoiceField';
 import { DateField } from '../../../ui/DateField';
-import { DurationField } from '../../../ui/DurationField';
 import { Inline, Stack } from '../../../ui/Layout';
-import { NumberField } from '../../../ui/NumberField';
 import { TextField } from '../../../ui/TextField';
 import { Editor, useRecordEditor } from '../../records';
+import { ExerciseFields } from './ExerciseFields';
 
 const blankExercise = (unit: Exercise['unit'] = 'lb') => ({
   name: '',
@@ -48,50 +46,42 @@ export function WorkoutEditor({ id, repeatId }: { id?: string; repeatId?: string
     if (date && date > today) set('planned', true);
   }
 
+  const faulty = lines.find(({ number }) => editor.errorAt(`exercises.${number - 1}`));
+  const error = faulty && `Not saved. Exercise ${faulty.number}: ${editor.errorAt(`exercises.${faulty.number - 1}`)}`;
+
   return (
-    <Editor editor={editor}>
-      <TextField label="Title" placeholder="Optional, such as Strength A" {...field('title')} />
-      <DateField label="Date" {...field('date')} onChange={changeDate} />
-      <ChoiceField
-        label="Status"
-        options={{ logged: 'Logged', planned: 'Planned' }}
-        value={values.planned ? 'planned' : 'logged'}
-        onChange={(status) => set('planned', status === 'planned')}
-      />
-      {lines.map((line) => (
-        <Stack key={line.number} role="group" aria-label={`Details of exercise ${line.number}`}>
-          <Card>
-            <TextField
-              label={`Exercise ${line.number}`}
-              trailing={
-                lines.length > 1 && (
-                  <IconButton label={`Remove exercise ${line.number}`} icon={X} onPress={line.remove} />
-                )
-              }
-              {...line.field('name')}
-            />
-            <Inline top>
-              <Stack grow>
-                <NumberField label="Sets" {...line.field('sets')} />
-              </Stack>
-              <Stack grow>
-                <NumberField label="Reps" {...line.field('reps')} />
-              </Stack>
-            </Inline>
-            <Inline top>
-              <Stack grow>
-                <NumberField label="Load" decimal {...line.field('load')} />
-              </Stack>
-              <Stack grow>
-                <ChoiceField label="Unit" options={LOAD_UNITS} {...line.field('unit')} />
-              </Stack>
-            </Inline>
-            <DurationField label="Time" {...line.field('seconds')} />
-          </Card>
+    <Editor editor={{ ...editor, error: error ?? editor.error }}>
+      <Inline top wrap gap="m">
+        <Stack style={styles.date}>
+          <DateField label="Date" {...field('date')} onChange={changeDate} />
         </Stack>
+        <ChoiceField
+          label="Status"
+          options={{ logged: 'Logged', planned: 'Planned' }}
+          value={values.planned ? 'planned' : 'logged'}
+          onChange={(status) => set('planned', status === 'planned')}
+        />
+      </Inline>
+      {lines.map(({ number, item, field: of, remove }) => (
+        <ExerciseFields
+          key={number}
+          number={number}
+          exercise={item as Exercise}
+          errorOf={(name) => of(name).error}
+          onChange={(changed) =>
+            set(
+              'exercises',
+              values.exercises.map((each, at) => (at === number - 1 ? changed : each)),
+            )
+          }
+          onRemove={lines.length > 1 ? remove : undefined}
+        />
       ))}
       <Button icon={Plus} label="Add exercise" onPress={() => add(blankExercise(lines.at(-1)?.item.unit))} />
+      <TextField label="Title" placeholder="Optional, such as Strength A" {...field('title')} />
       <TextField label="Notes" lines={2} {...field('notes')} />
     </Editor>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 160 } });

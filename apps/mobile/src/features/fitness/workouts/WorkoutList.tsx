@@ -1,6 +1,7 @@
 import { formatDate, plainDate } from '@ca/core/dates';
 import { logPlanned, plannedThenLogged } from '@ca/core/fitness/training';
-import type { Stored } from '@ca/core/records/catalog';
+import { describeExercise } from '@ca/core/fitness/workout';
+import { type Stored, summaryOf } from '@ca/core/records/catalog';
 import type { Store } from '@ca/core/store/store';
 import Check from 'lucide-react-native/icons/check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -17,6 +18,10 @@ import { usePrompts } from '../../../ui/Prompts';
 import { RecordRow } from '../../records';
 
 const ordered = (store: Store) => plannedThenLogged(store.list('workout'));
+
+/** Without a title the row is headed by the exercises' names, so they are not given twice. */
+const detailOf = (workout: Stored<'workout'>) =>
+  workout.title ? summaryOf(workout) : workout.exercises.map(describeExercise).join('; ');
 
 export function useLogPlanned() {
   const commit = useCommit();
@@ -47,12 +52,12 @@ export function WorkoutList() {
       headingOf={({ planned }) => (planned ? 'Planned' : 'Logged')}
       render={(workout) => {
         const day = workout.date === today ? 'Today' : formatDate(workout.date);
-        if (!workout.planned) return <RecordRow record={workout} icon={undefined} aside={day} />;
+        const row = { record: workout, icon: undefined, detail: detailOf(workout) };
+        if (!workout.planned) return <RecordRow {...row} aside={day} />;
         const missed = workout.date < today;
         return (
           <RecordRow
-            record={workout}
-            icon={undefined}
+            {...row}
             footer={<Badge tone={missed ? 'warning' : 'info'} label={missed ? `Was due ${day}` : day} />}
             control={
               <Button
