@@ -71,3 +71,33 @@ test('a wrong clock is named, and a rejected edit is undone with its text kept',
   await deputy.tap('Back');
   await expect(deputy.row('Teacher')).toContainText('Amina Yusuf');
 });
+
+test('one field of an overwritten version is restored, and the other person’s change stands', async ({
+  newDevice,
+  server,
+}) => {
+  const { lead, member } = await leadAndMember(newDevice, server);
+  for (const app of [lead, member]) await app.tab('Contacts');
+  await member.tap('New contact');
+  await member.fill({ Name: 'Amina Yusuf' });
+  await member.find('switch', 'Share with team').click();
+  await member.save();
+  await expect(lead.row('Amina Yusuf')).toBeVisible();
+
+  await member.goOffline();
+  for (const [app, values] of [
+    [member, { Role: 'Teacher' }],
+    [lead, { Organisation: 'Delta School' }],
+  ]) {
+    await app.row('Amina Yusuf').click();
+    await app.tap('Edit');
+    await app.fill(values);
+    await app.save();
+    await app.tap('Back');
+  }
+  await member.goOnline();
+  await member.tap('View conflicts');
+  await member.row('Overwritten').click();
+  await member.tap('Restore only Role');
+  await expect(lead.row('Amina Yusuf')).toContainText('Teacher, Delta School');
+});

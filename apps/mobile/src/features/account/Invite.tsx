@@ -1,14 +1,16 @@
-import { addressWithCode } from '@ca/core/accounts/address';
+import { addressWithCode, isLoopback } from '@ca/core/accounts/address';
 import { formatCode } from '@ca/core/accounts/schemas';
 import { formatDateTime } from '@ca/core/dates';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Server from 'lucide-react-native/icons/server';
 import { useAction } from '../../state/action';
 import { useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
 import { Inline, Stack } from '../../ui/Layout';
 import { usePrompts } from '../../ui/Prompts';
 import { Text } from '../../ui/Text';
@@ -40,6 +42,11 @@ export function Invite({ server, code, expiresAt }: { server: string; code: stri
           </Stack>
         ) : (
           <Text ink="muted">The last code has expired. Make a new one to invite someone.</Text>
+        )}
+        {isLoopback(new URL(server).hostname) ? (
+          <Banner text="Teammates cannot reach this address from their own devices. To serve your network, start the server with --lan." />
+        ) : (
+          <Fact icon={Server} text={server} />
         )}
         <Banner tone="danger" text={error} />
         <Inline wrap>

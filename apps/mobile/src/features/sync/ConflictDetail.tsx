@@ -82,7 +82,22 @@ function Comparison({ conflict }: { conflict: Listed }) {
     if (await ask({ ...question, answers: { erase: 'Erase it' }, destructive: true }))
       await settle(dismissConflict, 'Dismissed');
   }
-  const main = mayRestore(store, conflict)
+  const restorable = mayRestore(store, conflict);
+  // Two people often changed different fields, and restoring the whole version would undo the other's change.
+  const restoreField = (field: string, kept: unknown) =>
+    restorable &&
+    conflict.part === 'main' &&
+    fields.length > 1 &&
+    field !== 'deleted' &&
+    kept !== undefined && (
+      <Button
+        kind="quiet"
+        label="Restore only this"
+        name={`Restore only ${fieldLabel(field)}`}
+        onPress={() => commit((tx) => tx.update(conflict.kind, conflict.id, { [field]: kept }))}
+      />
+    );
+  const main = restorable
     ? { label: 'Restore', onPress: () => settle(restoreConflict, 'Restored') }
     : recordWith(store, conflict) && {
         label: 'Keep a private copy',
@@ -109,7 +124,7 @@ function Comparison({ conflict }: { conflict: Listed }) {
       )}
       {fields.length === 0 && <Text ink="muted">The record now says the same as this version.</Text>}
       {fields.map(({ field, kept, current: now }) => (
-        <Section key={field} title={fieldLabel(field)}>
+        <Section key={field} title={fieldLabel(field)} action={restoreField(field, kept)}>
           <Card>
             <Side label={REASONS[conflict.reason].label} field={field} value={kept} version={conflict.version} />
             {current && <Side label="Current" field={field} value={now} version={current} />}

@@ -10,13 +10,14 @@ import { RecordRow } from '../records';
 import { useNameOf } from './state';
 
 const toReview = (store: Store) => store.list('engagement').filter((engagement) => needsReview(store, engagement));
+export const useToReview = () => useQuery(['engagement'], toReview);
 
 export function Reviews() {
   const nameOf = useNameOf();
   return (
     <Screen fill title="Engagements to review">
       <List
-        items={useQuery(['engagement'], toReview)}
+        items={useToReview()}
         render={(engagement) => (
           <RecordRow
             record={engagement}

@@ -86,7 +86,6 @@ export function SyncScreen() {
           onChange={(on) => commit((tx) => tx.put(syncSettingsTable, PAUSED_KEY, !on))}
         />
       </Card>
-      <SyncLinks />
       <Queue title="Waiting to be sent" records={pending} />
       <Queue title="Unconfirmed" records={unconfirmed}>
         <Text variant="small" ink="muted">
@@ -94,6 +93,7 @@ export function SyncScreen() {
         </Text>
         {!team?.pullFirst && <Button label="Discard unconfirmed versions" onPress={discard} />}
       </Queue>
+      <SyncLinks />
       {team && session && <Button kind="quiet" label="Download everything again" onPress={download} />}
       {team && !session && <Button kind="danger" label="Remove the team’s records" onPress={forget} />}
     </Screen>

@@ -7,8 +7,16 @@ import { useGo } from '../../navigation/go';
 import { useSelect } from '../../state/store';
 import { Rows, Section } from '../../ui/Card';
 import { Row } from '../../ui/Row';
+import { useToReview } from './Reviews';
 import { useSyncStatus } from './SyncProvider';
 import { describeStatus, useConflicts, useTeamState } from './state';
+
+function ReviewsRow() {
+  const go = useGo();
+  const { length } = useToReview();
+  const detail = length > 0 ? `${length.toLocaleString('en-US')} waiting` : 'None';
+  return <Row icon={ClipboardCheck} title="Engagements to review" detail={detail} onPress={() => go.to('reviews')} />;
+}
 
 /** What the Sync screen and Settings both lead to. */
 export function SyncLinks({ children }: React.PropsWithChildren) {
@@ -26,7 +34,7 @@ export function SyncLinks({ children }: React.PropsWithChildren) {
         onPress={() => go.to('conflicts')}
       />
       {team && <Row icon={Users} title="Share several records" onPress={() => go.to('shareRecords')} />}
-      {team && lead && <Row icon={ClipboardCheck} title="Engagements to review" onPress={() => go.to('reviews')} />}
+      {team && lead && <ReviewsRow />}
     </Rows>
   );
 }

@@ -1,7 +1,22 @@
 import { formatDate, formatDateTime } from '@ca/core/dates';
+import { ANNEX_FORMATS, DOCUMENT_STATUSES, SIGNERS } from '@ca/core/documents/records';
+import { formatMgrs } from '@ca/core/geo/mgrs';
+import { OVERLAY_COLOURS } from '@ca/core/map/legend';
 import { isKind, KINDS, titleOf, typeOf } from '@ca/core/records/catalog';
+import { RATINGS } from '@ca/core/records/contact';
+import { ENGAGEMENT_STATUSES, ENGAGEMENT_TYPES } from '@ca/core/records/engagement';
+import { type Position, position } from '@ca/core/records/fields';
+import { ACCURACY, ASCOPE, PMESII, RELIABILITY } from '@ca/core/records/finding';
+import { ORGANISATION_KINDS } from '@ca/core/records/organisation';
+import { SHAPES } from '@ca/core/records/overlay';
+import { PROMISE_STATUSES, SIDES } from '@ca/core/records/promise';
+import { TASK_LEVELS, TASK_STATUSES } from '@ca/core/records/task';
+import { CONDITIONS } from '@ca/core/sites/records';
+import { SITE_TYPES } from '@ca/core/sites/templates';
 import type { Store } from '@ca/core/store/store';
 import { type Listed, recordWith } from '@ca/core/sync/conflicts';
+import { count, joinPresent } from '@ca/core/text';
+import * as v from 'valibot';
 
 export const REASONS = {
   lost: { label: 'Overwritten', text: 'Two edits were made without seeing each other, and the later one stands.' },
@@ -18,6 +33,12 @@ export function conflictTitle(store: Store, conflict: Listed): string {
 }
 
 const LABELS: Record<string, string> = {
+  asOf: 'As of',
+  coords: 'Points',
+  dueOn: 'Due',
+  level: 'Priority',
+  rating: 'Relationship',
+  side: 'Who delivers',
   deleted: 'In the trash',
   pmesii: 'PMESII-PT',
   ascope: 'ASCOPE',
@@ -25,10 +46,40 @@ const LABELS: Record<string, string> = {
   startAt: 'Date and time',
 };
 
-/** `dueOn` reads "Due on", and `contactIds` "Contacts". */
+/** `otherNames` reads "Other names", and `contactIds` "Contacts". */
 export function fieldLabel(field: string): string {
   const words = field.replace(/Id(s?)$/, '$1').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
   return LABELS[field] ?? words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** The words for stored choices. Kinds that share a field's name share no key with another meaning. */
+const CHOICES: Record<string, Record<string, string>> = {
+  accuracy: ACCURACY,
+  ascope: ASCOPE,
+  colour: OVERLAY_COLOURS,
+  condition: CONDITIONS,
+  format: ANNEX_FORMATS,
+  level: TASK_LEVELS,
+  organisationKind: ORGANISATION_KINDS,
+  pmesii: PMESII,
+  rating: Object.fromEntries(RATINGS.map((word, place) => [place + 1, `${place + 1} ${word}`])),
+  reliability: RELIABILITY,
+  shape: SHAPES,
+  side: SIDES,
+  signer: SIGNERS,
+  status: { ...DOCUMENT_STATUSES, ...ENGAGEMENT_STATUSES, ...PROMISE_STATUSES, ...TASK_STATUSES },
+  template: SITE_TYPES,
+  type: { ...ENGAGEMENT_TYPES, ...SITE_TYPES },
+};
+
+const LISTED_POINTS = 12;
+
+function describePoints(points: Position[]): string {
+  const more = points.length - LISTED_POINTS;
+  return joinPresent(
+    [...points.slice(0, LISTED_POINTS).map(formatMgrs), more > 0 && `and ${count(more, 'more point')}`],
+    '\n',
+  );
 }
 
 const PEOPLE = ['ownerId', 'assigneeId', 'reviewerId'];
@@ -43,6 +94,8 @@ export function describeValue(store: Store, nameOf: (userId: string) => string, 
   const describe = (inner: string, each: unknown) => describeValue(store, nameOf, inner, each);
   if (value === null || value === undefined || value === '') return '';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (field === 'position' && v.is(position, value)) return formatMgrs(value);
+  if (['coords', 'holes'].includes(field) && v.is(v.array(position), value)) return describePoints(value);
   if (Array.isArray(value)) return value.map((each) => describe(field, each)).join(', ');
   if (typeof value === 'object') {
     const { kind, id } = value as Record<string, unknown>;
@@ -51,6 +104,8 @@ export function describeValue(store: Store, nameOf: (userId: string) => string, 
     return lines.flatMap(([label, text]) => (text ? `${label}: ${text}` : [])).join('\n');
   }
   const text = String(value);
+  const words = Object.hasOwn(CHOICES, field) ? CHOICES[field] : undefined;
+  if (words && Object.hasOwn(words, text)) return words[text] as string;
   if (PEOPLE.includes(field)) return nameOf(text);
   if (/Ids?$/.test(field)) return titleById(store, text);
   if (!/^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/.test(text) || !new Date(text).toJSON()?.startsWith(text.slice(0, 10)))

@@ -4,8 +4,8 @@ import { conflictsOf } from '@ca/core/sync/conflicts';
 import { outboxOf } from '@ca/core/sync/outbox';
 import type { Idle, SyncStatus } from '@ca/core/sync/service';
 import { conflictTable, outboxTable, TEAM_KEY, teamTable } from '@ca/core/sync/tables';
+import { useTeammateName } from '../../state/names';
 import { useQuery, useRow, useStore } from '../../state/store';
-import { useMembers } from '../../state/team';
 
 export const useTeamState = () => useRow(teamTable, TEAM_KEY);
 export const useOutbox = () => useQuery([outboxTable, teamTable, identityTable], outboxOf);
@@ -13,9 +13,8 @@ export const useConflicts = () => useQuery([conflictTable], conflictsOf);
 
 export function useNameOf() {
   const { userId } = useStore().identity;
-  const members = useMembers();
-  return (id: string) =>
-    id === userId ? 'you' : (members.find((each) => each.userId === id)?.name ?? 'a former teammate');
+  const nameOf = useTeammateName();
+  return (id: string) => (id === userId ? 'you' : nameOf(id));
 }
 
 const IDLE: Record<Idle, string> = {

@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { describeValue, fieldLabel } from './describe';
+
+const store = { find: () => undefined };
+
+test.each([
+  ['position', [44.3661, 33.3152], /^Position: 38S MB \d{5} \d{5}$/],
+  ['coords', Array(14).fill([44, 33]), /^Points: (38S M[AB] \d{5} \d{5}\n){12}and 2 more points$/],
+  ['level', 'med', /^Priority: Medium$/],
+  ['status', 'todo', /^Status: To do$/],
+  ['rating', 4, /^Relationship: 4 Cooperative$/],
+  ['notes', 'todo', /^Notes: todo$/],
+  ['status', 'constructor', /^Status: constructor$/],
+  ['dueOn', '2027-01-06', /^Due: 6 Jan 2027$/],
+  ['contactIds', ['gone'], /^Contacts: Not on this device$/],
+])('a conflict shows %s in the user’s words', (field, value, words) => {
+  expect(`${fieldLabel(field)}: ${describeValue(store, String, field, value)}`).toMatch(words);
+});
