@@ -14,7 +14,7 @@ async function indexed() {
       notes: 'Warm welcome.\nThe generator serves 1200 people',
     });
   });
-  const index = new RecordIndex(store, ['contact', 'engagement']);
+  const index = new RecordIndex(store, ['contact', 'engagement', 'task']);
   const find = (query) => {
     index.work(1000);
     return index.search(query).map(titleOf);
@@ -53,4 +53,18 @@ test('it follows edits, the trash and restores', async () => {
 test('a result shows the line that matched', async () => {
   const { store } = await indexed();
   expect(matchingLine(store.list('engagement')[0], 'gener')).toBe('The generator serves 1200 people');
+});
+
+test('a name outranks a title, a whole word its start, and either a typo; only the best hundred come back', async () => {
+  const { store, find } = await indexed();
+  await store.transact((tx) => {
+    tx.create('task', { title: 'Ask about the wells', rank: 'a0' });
+    tx.create('task', { title: 'Paint the wall', rank: 'a1' });
+    tx.create('task', { title: 'Test the well', rank: 'a2' });
+    tx.create('contact', { name: 'Omar Well' });
+    for (let n = 0; n < 150; n++) tx.create('task', { title: 'Visit', description: 'Near the well', rank: 'a3' });
+  });
+  const found = find('well');
+  expect(found.slice(0, 5)).toEqual(['Omar Well', 'Test the well', 'Ask about the wells', 'Paint the wall', 'Visit']);
+  expect(found).toHaveLength(100);
 });

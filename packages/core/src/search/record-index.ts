@@ -1,27 +1,36 @@
-import MiniSearch from 'minisearch';
 import { type Kind, type Stored, titleOf, typeOf } from '../records/catalog';
+import type { Ref } from '../records/fields';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
+import { keyOf } from '../sync/parts';
 import { words } from '../text';
+import { WordIndex } from './word-index';
 
 const RESULTS = 100;
 const QUERY_WORDS = 12;
+const CONTACT_WEIGHT = 2;
 
 /** Arabic joins "the" to its noun, so such a word is indexed both ways. */
-const withoutArticle = (word: string) => (word.length > 4 && word.startsWith('ال') ? [word, word.slice(2)] : word);
-
-function fieldsOf(record: Stored) {
-  const names = record.kind === 'contact' ? record.otherNames : [];
-  return {
-    id: `${record.kind}/${record.id}`,
-    title: [titleOf(record), ...names].join('\n'),
-    text: typeOf(record.kind).text(record).join('\n'),
-  };
+function indexedWords(lines: readonly string[]): string[] {
+  const found = words(lines.join('\n'));
+  for (const word of found) if (word.length > 4 && word.startsWith('ال')) found.push(word.slice(2));
+  return found;
 }
+
+interface Hit {
+  record: Stored;
+  score: number;
+}
+
+const outranks = (a: Hit, b: Hit) =>
+  a.score === b.score ? a.record.updatedAt > b.record.updatedAt : a.score > b.score;
 
 /** A search over every record, by prefix and across accents and typos. It lives in memory only, and follows the store. */
 export class RecordIndex {
-  private readonly index = new MiniSearch({ fields: ['title', 'text'], tokenize: words, processTerm: withoutArticle });
+  private readonly index = new WordIndex();
+  /** Each record as it was indexed, by its number there. A changed record is indexed again under a new number. */
+  private readonly records: (Stored | undefined)[] = [];
+  private readonly numbers = new Map<string, number>();
   /** Ids not yet indexed, or changed since. */
   private readonly waiting: Map<Kind, Set<string>>;
 
@@ -32,8 +41,12 @@ export class RecordIndex {
   ) {
     this.waiting = new Map(kinds.map((kind) => [kind, new Set(store.rows(entryTable(kind)).keys())]));
     store.subscribe((changes) => {
-      for (const [kind, ids] of this.waiting)
-        for (const id of changes.get(entryTable(kind).name)?.keys() ?? []) ids.add(id);
+      for (const [kind, ids] of this.waiting) {
+        for (const id of changes.get(entryTable(kind).name)?.keys() ?? []) {
+          this.forget({ kind, id });
+          ids.add(id);
+        }
+      }
     });
   }
 
@@ -44,38 +57,49 @@ export class RecordIndex {
       for (const id of ids) {
         if (this.store.clock.monotonic() > until) return this.progress();
         ids.delete(id);
-        if (this.index.has(`${kind}/${id}`)) this.index.discard(`${kind}/${id}`);
         const record = this.store.get(kind, id);
-        if (record && !record.deleted) this.index.add(fieldsOf(record));
+        if (record && !record.deleted) this.add(record);
       }
     }
     return 1;
   }
 
-  /** The best matches that hold every word. */
+  /** The best matches that hold every word, the latest first among equals. */
   search(query: string): Stored[] {
-    const wanted = words(query).slice(0, QUERY_WORDS).join(' ');
-    const hits = this.index.search(wanted, {
-      combineWith: 'AND',
-      processTerm: (word) => word,
-      prefix: true,
-      // A figure with one digit wrong is another figure.
-      fuzzy: (word) => (word.length < 4 || /\d/.test(word) ? false : word.length < 7 ? 1 : 2),
-      // One or two letters begin a word in nearly every text.
-      fields: wanted.length < 3 ? ['title'] : ['title', 'text'],
-      boost: { title: 3 },
-      boostDocument: (key: string) => (key.startsWith('contact/') ? 2 : 1),
-    });
-    return hits.slice(0, RESULTS).flatMap((hit) => {
-      const [kind = '', id = ''] = String(hit.id).split('/');
-      const record = this.store.find({ kind, id });
-      return record && !record.deleted ? [record] : [];
-    });
+    const wanted = words(query).slice(0, QUERY_WORDS);
+    if (wanted.length === 0) return [];
+    // One or two letters begin a word in nearly every text.
+    const scores = this.index.score(wanted, wanted.join(' ').length < 3);
+    const best: Hit[] = [];
+    // Newest numbers first, since they tend to win ties, which leaves few to insert.
+    for (let number = scores.length - 1; number >= 0; number--) {
+      const record = scores[number] && this.records[number];
+      if (!record) continue;
+      const hit = { record, score: (scores[number] as number) * (record.kind === 'contact' ? CONTACT_WEIGHT : 1) };
+      let place = best.length;
+      while (place > 0 && outranks(hit, best[place - 1] as Hit)) place--;
+      if (place === RESULTS) continue;
+      best.splice(place, 0, hit);
+      best.length = Math.min(best.length, RESULTS);
+    }
+    return best.map(({ record }) => record);
+  }
+
+  private add(record: Stored): void {
+    const title = [titleOf(record), ...(record.kind === 'contact' ? record.otherNames : [])];
+    const number = this.index.add(indexedWords(title), indexedWords(typeOf(record.kind).text(record)));
+    this.records[number] = record;
+    this.numbers.set(keyOf(record), number);
+  }
+
+  private forget(record: Ref): void {
+    const number = this.numbers.get(keyOf(record));
+    if (number !== undefined) this.records[number] = undefined;
   }
 
   private progress(): number {
     const left = [...this.waiting.values()].reduce((sum, ids) => sum + ids.size, 0);
-    return this.index.documentCount / (this.index.documentCount + left);
+    return this.records.length / (this.records.length + left);
   }
 }
 

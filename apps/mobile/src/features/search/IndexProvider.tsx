@@ -41,7 +41,7 @@ export function IndexProvider({ children }: PropsWithChildren) {
     let stop: (() => void) | undefined;
     const timer = setTimeout(() => {
       stop = keepIndexing(store, getIndex(), 8, 16);
-    }, 5 * SECOND);
+    }, 3 * SECOND);
     return () => {
       clearTimeout(timer);
       stop?.();
