@@ -1,7 +1,7 @@
 import type { Ref } from '@ca/core/records/fields';
 import { CommonActions, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { createContext, useContext, useMemo } from 'react';
-import type { PaneName, ScreenName, Screens } from './feature';
+import type { PaneName, ScreenName, Screens, TabName } from './feature';
 import { HOME, tabOf } from './panes';
 
 /** True inside the tabs, where opening a screen replaces whatever was open beside them. */
@@ -21,8 +21,11 @@ export function useGo() {
   const container = useContext(NavigationContainerRefContext);
   const inTabs = useContext(InTabsContext);
   return useMemo(() => {
+    function closeScreens() {
+      if ((container?.getRootState()?.index ?? 0) > 0) container?.dispatch(StackActions.popToTop());
+    }
     function open(name: string, params?: object) {
-      if (inTabs && (container?.getRootState()?.index ?? 0) > 0) container?.dispatch(StackActions.popToTop());
+      if (inTabs) closeScreens();
       container?.dispatch(StackActions.push(name, params));
     }
     return {
@@ -31,6 +34,11 @@ export function useGo() {
       replace: (...[name, params]: Target) => container?.dispatch(StackActions.replace(name, params)),
       record: ({ kind, id }: Ref) => open(kind, { id }),
       back: () => container?.dispatch(StackActions.pop()),
+      /** Closes every screen and shows a tab, on the segment that it was left on. */
+      tab(tab: TabName) {
+        closeScreens();
+        container?.dispatch(CommonActions.navigate(tab, undefined, { merge: true }));
+      },
       /** Closes every screen and shows a tab's segment. `params` reach the pane through `useRoute`. */
       pane(pane: PaneName, params?: object) {
         const tab = { screen: tabOf(pane), params: { ...params, pane } };

@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StackActions } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useContext } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { TopScreenContext } from '../navigation/go';
+import type { TabName } from '../navigation/feature';
+import { useGo } from '../navigation/go';
 import { TABS } from '../navigation/panes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,17 +18,9 @@ export const RAIL_WIDTH = 92;
 
 const ICONS = { Engage: Handshake, Plan: ClipboardList, Map: MapIcon, Ready: Activity, Assistant: MessageSquareText };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, insets }: BottomTabBarProps) {
   const styles = useStyles(sheets);
   const wide = useWide();
-  const top = useContext(TopScreenContext);
-
-  function show(tab: string) {
-    if (top) navigation.dispatch(StackActions.popToTop());
-    // Merged, so that a tab comes back on the segment that it was left on.
-    navigation.navigate(tab, undefined, { merge: true });
-  }
-
   return (
     <View
       role="tablist"
@@ -37,29 +29,33 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         wide ? [styles.rail, { paddingTop: insets.top + space.m }] : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >
-      {TABS.map((tab) => {
-        const selected = state.routes[state.index]?.name === tab;
-        const ink = selected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => show(tab)}
-            style={[styles.tab, !wide && styles.share]}
-          >
-            <View style={[styles.pill, selected && styles.selected]}>
-              <Icon glyph={ICONS[tab]} ink={ink} size={22} />
-            </View>
-            <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {tab}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton key={tab} tab={tab} selected={state.routes[state.index]?.name === tab} wide={wide} />
+      ))}
     </View>
   );
 }
+
+const TabButton = memo(function TabButton({ tab, selected, wide }: { tab: TabName; selected: boolean; wide: boolean }) {
+  const styles = useStyles(sheets);
+  const go = useGo();
+  const ink = selected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => go.tab(tab)}
+      style={[styles.tab, !wide && styles.share]}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon glyph={ICONS[tab]} ink={ink} size={22} />
+      </View>
+      <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {tab}
+      </Text>
+    </Touchable>
+  );
+});
 
 const sheets = themedStyles((theme) => ({
   bar: { flexDirection: 'row', backgroundColor: theme.surface, borderTopWidth: 1, borderColor: theme.line },

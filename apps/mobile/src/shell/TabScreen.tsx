@@ -1,15 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ParamListBase, useNavigationState } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { Activity, memo, Suspense, useCallback, useContext, useMemo, useState } from 'react';
+import { memo, Suspense, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MissionCard } from '../features/mission';
 import type { PaneName, TabName } from '../navigation/feature';
 import { useSlot } from '../navigation/features';
 import { TopScreenContext, useGo } from '../navigation/go';
-import { PANES } from '../navigation/panes';
+import { PANES, TABS } from '../navigation/panes';
 import { Hideable } from '../platform/Hideable';
+import { Sleeper } from '../state/Sleeper';
 import { IconButton } from '../ui/Button';
 import { Inline, Stack } from '../ui/Layout';
 import { column } from '../ui/List';
@@ -24,52 +25,63 @@ import { useSettled } from './settled';
 /** A tab's header and segments, above whichever pane is chosen. */
 export function TabScreen({ route, navigation }: BottomTabScreenProps<ParamListBase>) {
   const tab = route.name as TabName;
-  const names = Object.keys(PANES[tab]) as PaneName[];
+  const names = panesOf(tab);
   const asked = (route.params as { pane?: string } | undefined)?.pane;
   const pane = names.find((name) => name === asked) ?? (names[0] as PaneName);
   const top = useContext(TopScreenContext);
-  const displaced = useWide() && top !== undefined && screens[top]?.fullWidth;
+  const wide = useWide();
+  const displaced = wide && top !== undefined && Boolean(screens[top]?.fullWidth);
+  const covered = displaced || (!wide && top !== undefined);
   const current = useNavigationState((state) => state.routes[state.index]?.key === route.key);
   const choose = useCallback((next: PaneName) => navigation.setParams({ pane: next }), [navigation]);
+  const content = useMemo(
+    () => (
+      <SafeAreaView edges={EDGES} style={styles.fill}>
+        <Head tab={tab} pane={pane} onChoose={choose} />
+        <View style={styles.fill}>
+          {panesOf(tab).map((name) => (
+            <Pane key={name} name={name} chosen={name === pane} wanted={current && name === pane} />
+          ))}
+        </View>
+      </SafeAreaView>
+    ),
+    [tab, pane, choose, current],
+  );
 
   return (
-    <Hideable hidden={!current || Boolean(displaced)} style={styles.fill}>
-      <SafeAreaView edges={EDGES} style={styles.fill}>
-        <Activity mode={current ? 'visible' : 'hidden'}>
-          <Head tab={tab} pane={pane} onChoose={choose} />
-        </Activity>
-        {names.map((name) => (
-          <Pane key={name} name={name} shown={current && name === pane} />
-        ))}
-      </SafeAreaView>
+    <Hideable hidden={!current || displaced} style={styles.fill}>
+      {/* A tab that is out of sight need not redraw when a screen opens or closes. */}
+      <TopScreenContext value={current ? top : undefined}>
+        <Sleeper asleep={!current || covered}>{content}</Sleeper>
+      </TopScreenContext>
     </Hideable>
   );
 }
 
 const EDGES = ['top', 'left', 'right'] as const;
+const panesOf = (tab: TabName) => Object.keys(PANES[tab]) as PaneName[];
+const DRAWING_ORDER = TABS.flatMap(panesOf);
 
-/**
- * React draws a hidden pane while it has nothing else to do, and does not update it on a save, so both changing tab
- * and saving stay quick. The map is the exception: it loads only when asked for, and hiding it would restart it.
- */
-const Pane = memo(function Pane({ name, shown }: { name: PaneName; shown: boolean }) {
+/** Hidden panes are drawn ahead, one by one, so that changing tab only uncovers one. The map loads when asked for. */
+const Pane = memo(function Pane({ name, chosen, wanted }: { name: PaneName; chosen: boolean; wanted: boolean }) {
   const Content = useSlot('panes').find(([, panes]) => name in panes)?.[1][name];
-  const settled = useSettled();
+  const ahead = useSettled(DRAWING_ORDER.indexOf(name)) && name !== 'map';
   const [visited, setVisited] = useState(false);
-  if (shown && !visited) setVisited(true);
+  if (wanted && !visited) setVisited(true);
   const content = useMemo(
     () => (
-      <View style={styles.fill}>
-        <Boundary>
-          <Suspense fallback={<Spinner />}>{Content && <Content />}</Suspense>
-        </Boundary>
-      </View>
+      <Boundary>
+        <Suspense fallback={<Spinner />}>{Content && <Content />}</Suspense>
+      </Boundary>
     ),
     [Content],
   );
-  if (name === 'map') return visited ? content : null;
-  if (!visited && !settled) return null;
-  return <Activity mode={shown ? 'visible' : 'hidden'}>{content}</Activity>;
+  if (!visited && !ahead) return null;
+  return (
+    <Hideable hidden={!chosen} style={styles.fill}>
+      <Sleeper asleep={!chosen}>{content}</Sleeper>
+    </Hideable>
+  );
 });
 
 const Head = memo(function Head({
@@ -92,7 +104,7 @@ const Head = memo(function Head({
   );
 });
 
-function Header({ tab }: { tab: TabName }) {
+const Header = memo(function Header({ tab }: { tab: TabName }) {
   const go = useGo();
   return (
     <Inline gap="none" style={styles.header}>
@@ -105,11 +117,11 @@ function Header({ tab }: { tab: TabName }) {
       <IconButton label="Settings" icon={Settings} onPress={() => go.to('settings')} />
     </Inline>
   );
-}
+});
 
-function Notices() {
+const Notices = memo(function Notices() {
   return useSlot('Notice').map(([name, Notice]) => <Notice key={name} />);
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -10,10 +10,20 @@ export const StoreContext = createContext<Store | null>(null);
 
 export const useStore = () => useContext(StoreContext) as Store;
 
+export type Subscribe = (listener: () => void) => () => void;
+
+/** Lets a part of the screen hold back the store's news from its children. */
+export const SubscribeContext = createContext<Subscribe | null>(null);
+
+export function useSubscribe(): Subscribe {
+  const store = useStore();
+  return useContext(SubscribeContext) ?? store.subscribe;
+}
+
 /** `select` must return the same value until something changes, as the store's own readers do. */
 export function useSelect<Value>(select: (store: Store) => Value): Value {
   const store = useStore();
-  return useSyncExternalStore(store.subscribe, () => select(store));
+  return useSyncExternalStore(useSubscribe(), () => select(store));
 }
 
 export function useRecord<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {

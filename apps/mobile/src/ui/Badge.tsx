@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
 import { type Glyph, Icon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
-import { space, type Tone, toneColours, useTheme } from './theme';
+import { space, type Tone, themedStyles, toneColours, useStyles } from './theme';
 
 interface Props {
   label: string;
@@ -13,17 +13,22 @@ interface Props {
 }
 
 /** A status in a word, so that colour is never the only sign. */
-export function Badge({ label, tone = 'neutral', icon, plain }: Props) {
-  const { tint } = toneColours(useTheme(), tone);
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, plain }: Props) {
+  const tinted = useStyles(sheets)[tone];
   const ink = tone === 'neutral' ? 'muted' : tone;
   return (
-    <Inline gap="xs" style={!plain && [styles.badge, { backgroundColor: tint }]}>
+    <Inline gap="xs" style={!plain && tinted}>
       {icon && <Icon glyph={icon} ink={ink} size={14} />}
       <Text variant="caption" ink={ink}>
         {label}
       </Text>
     </Inline>
   );
-}
+});
 
-const styles = StyleSheet.create({ badge: { paddingHorizontal: space.s, paddingVertical: 3, borderRadius: 6 } });
+const TONES: Tone[] = ['neutral', 'accent', 'warning', 'danger', 'info'];
+const SHAPE = { paddingHorizontal: space.s, paddingVertical: 3, borderRadius: 6 };
+
+const sheets = themedStyles((theme) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { ...SHAPE, backgroundColor: toneColours(theme, tone).tint }])),
+);

@@ -129,10 +129,14 @@ const sheets = themedStyles((theme) => ({
     borderColor: theme.line,
     borderWidth: 1,
     borderBottomWidth: 0,
-    overflow: 'hidden',
   },
-  first: { borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.l, borderBottomRightRadius: radius.l },
+  first: { overflow: 'hidden', borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l },
+  last: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.l,
+    borderBottomRightRadius: radius.l,
+  },
   actionLane: { ...column, position: 'absolute', bottom: 0, alignItems: 'flex-end', pointerEvents: 'box-none' },
   action: { margin: space.l, borderRadius: 14, boxShadow: '0 4px 12px #00000033' },
 }));

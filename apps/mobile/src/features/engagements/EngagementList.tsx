@@ -5,7 +5,7 @@ import { refsTo } from '@ca/core/records/fields';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useList, useRecord, useStore } from '../../state/store';
 import { Avatar } from '../../ui/Avatar';
@@ -28,11 +28,7 @@ export function EngagementList() {
     <List
       items={shown}
       action={add}
-      header={
-        all.length > 0 ? (
-          <Filters filter={filter} onChange={(change) => setFilter({ ...filter, ...change })} />
-        ) : undefined
-      }
+      header={all.length > 0 ? <Filters filter={filter} setFilter={setFilter} /> : undefined}
       headingOf={(engagement) => placeInTime(engagement, now).period}
       render={rowOf}
       empty={
@@ -77,7 +73,13 @@ function EngagementRow({ engagement }: { engagement: Stored<'engagement'> }) {
   );
 }
 
-function Filters({ filter, onChange }: { filter: EngagementFilter; onChange(change: EngagementFilter): void }) {
+interface FiltersProps {
+  filter: EngagementFilter;
+  setFilter(filter: EngagementFilter): void;
+}
+
+const Filters = memo(function Filters({ filter, setFilter }: FiltersProps) {
+  const onChange = (change: EngagementFilter) => setFilter({ ...filter, ...change });
   const [picking, setPicking] = useState(false);
   return (
     <Chips>
@@ -96,7 +98,7 @@ function Filters({ filter, onChange }: { filter: EngagementFilter; onChange(chan
       {picking && <ContactPicker onPick={({ id }) => onChange({ contactId: id })} onClose={() => setPicking(false)} />}
     </Chips>
   );
-}
+});
 
 function ContactPicker(props: { onPick(contact: Stored): void; onClose(): void }) {
   return <RecordPicker title="Contact" records={useList('contact')} {...props} />;
