@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, LAPTOP, test } from '../support/app';
-import { addContact, openSetting, receiveFile, sealFile, typePassphrase } from '../support/backup';
+import { addContact, openSetting, receiveFile, saveBackup, sealFile, typePassphrase } from '../support/backup';
 import { shownPhoto, taggedPhoto } from '../support/photo';
 import { LEAD, leadAndMember, MEMBER, signIn } from '../support/team';
 
@@ -19,7 +19,7 @@ test('lost phone: a backup brings records and photos to a new laptop', async ({ 
   await app.tap('Back');
 
   await openSetting(app, 'No backup yet · 4 records with no other copy');
-  const path = await sealFile(app, 'Save backup');
+  const path = await saveBackup(app);
   await expect(app.row('Last backup')).not.toContainText('no other copy');
   const bytes = readFileSync(path);
   expect(bytes.includes('Tomas') || bytes.includes('JFIF')).toBe(false);
@@ -34,6 +34,7 @@ test('lost phone: a backup brings records and photos to a new laptop', async ({ 
   await expect(laptop.text('No engagements yet')).toBeVisible();
   await laptop.expectAccessible();
   await typePassphrase(laptop);
+  await expect(laptop.text('4 records · 1 photo')).toBeVisible();
   await laptop.tap('Restore');
   await expect(laptop.text('4 records restored')).toBeVisible();
   await laptop.tap('Done');

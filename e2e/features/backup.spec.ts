@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, PIN, test } from '../support/app';
-import { addContact, openSetting, sealFile } from '../support/backup';
+import { addContact, openSetting, saveBackup, sealFile } from '../support/backup';
 
 test('the open export needs the PIN', async ({ app }) => {
   await addContact(app, 'Amina Yusuf');
@@ -14,7 +14,9 @@ test('the open export needs the PIN', async ({ app }) => {
   for (const name of ['records.json', 'contact.csv']) expect(strFromU8(files[name])).toContain('Amina Yusuf');
 });
 
-test('work with no other copy brings a reminder after three days, and a backup ends it', async ({ app }) => {
+test('work with no other copy brings a reminder after three days, and only a backup that was kept ends it', async ({
+  app,
+}) => {
   await addContact(app, 'Amina Yusuf');
   await app.page.clock.install({ time: Date.now() + 4 * 86_400_000 });
   await app.reload();
@@ -22,5 +24,12 @@ test('work with no other copy brings a reminder after three days, and a backup e
   await app.expectAccessible();
   await app.tap('Back up');
   await sealFile(app, 'Save backup');
+  await app.expectAccessible();
+  await app.tap('No, try again');
+  await app.tap('Back');
+  await expect(app.text('1 record exists only on this device')).toBeVisible();
+  await app.tap('Back up');
+  await saveBackup(app);
+  await expect(app.find('tab', 'Contacts')).toBeVisible();
   await expect(app.text('only on this device')).toBeHidden();
 });

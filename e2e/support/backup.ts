@@ -11,6 +11,13 @@ export async function sealFile(app, action) {
   return path;
 }
 
+/** From the open backup screen. */
+export async function saveBackup(app) {
+  const path = await sealFile(app, 'Save backup');
+  await app.tap('Yes, it is saved');
+  return path;
+}
+
 export async function typePassphrase(app, Passphrase = PASSPHRASE) {
   await app.fill({ Passphrase });
   await app.tap('Open');

@@ -1,6 +1,6 @@
 import type { Preferences } from '@ca/core/vault/ports';
 import type { InitialState } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LockScreen, Onboarding, StartupProblem, Unreadable } from '../features/lock';
 import { type Device, DeviceContext } from '../state/device';
@@ -25,6 +25,11 @@ export function LockGate({ preferences, themeChoice, chooseTheme }: Props) {
     () => actions && { ...actions, themeChoice, chooseTheme },
     [actions, themeChoice, chooseTheme],
   );
+
+  // A wiped device must not reopen where its last user was.
+  useEffect(() => {
+    if (session.phase === 'empty') lastPlace.current = undefined;
+  }, [session.phase]);
 
   if (session.phase === 'waiting') {
     return (

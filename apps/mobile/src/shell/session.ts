@@ -25,8 +25,11 @@ export type Session =
   | { phase: 'open'; vault: Vault; store: Store; start?: Start };
 
 async function eraseFiles() {
-  eraseClearCopies();
-  await eraseMapPacks();
+  try {
+    eraseClearCopies();
+  } finally {
+    await eraseMapPacks();
+  }
 }
 
 async function launch(preferences: Preferences, onWaiting: () => void): Promise<Session> {
@@ -53,12 +56,14 @@ export function useSession(preferences: Preferences) {
     return {
       vault,
       async open(storage: SealedStorage, start?: Start) {
-        setSession({
-          phase: 'open',
-          vault,
-          start,
-          store: await Store.open({ storage, clock: systemClock, newId: uuid }),
-        });
+        try {
+          const opened = await Store.open({ storage, clock: systemClock, newId: uuid });
+          setSession({ phase: 'open', vault, start, store: opened });
+        } catch (error) {
+          // The PIN is set by now, so onboarding cannot be tried again but unlocking can.
+          setSession({ phase: 'ready', vault });
+          throw error;
+        }
       },
       async lock() {
         if (!store) return;

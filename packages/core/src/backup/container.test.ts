@@ -98,6 +98,11 @@ describe('limits', () => {
     await expect(filesOf(bytes)).rejects.toThrow('more than 64 MB');
   });
 
+  test('a small file of countless values is refused before they are built', async () => {
+    const bytes = await write([{ bytes: utf8(`[${'{},'.repeat(LIMITS.values / 2)}{}]`), compress: true }]);
+    await expect(opened(bytes)).rejects.toThrow('values');
+  });
+
   test('deep nesting is refused, but brackets in text are only text', async () => {
     await expect(opened(await write([{ bytes: utf8('['.repeat(1e6)) }]))).rejects.toThrow('nested');
     const body = `\\"${'['.repeat(500)}`;

@@ -27,6 +27,7 @@ export interface Source {
 export interface Item {
   bytes: Bytes;
   compress?: boolean;
+  onProgress?(fraction: number): void;
 }
 
 export class WrongPassphrase extends UserError {
@@ -59,8 +60,9 @@ export async function* writeContainer(
   yield concatBytes(header, await checksum(header));
 
   let [index, size] = [0, AT.chunks + END.length];
-  for await (const { bytes, compress } of items) {
+  for await (const { bytes, compress, onProgress } of items) {
     for (let start = 0, more = true; more; start += CHUNK_BYTES) {
+      onProgress?.(start / bytes.length);
       more = start + CHUNK_BYTES < bytes.length;
       const flags = (more ? MORE : 0) | (compress ? DEFLATED : 0);
       const clear = bytes.subarray(start, start + CHUNK_BYTES);

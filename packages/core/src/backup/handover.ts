@@ -1,18 +1,20 @@
 import * as v from 'valibot';
 import { isKind, typeOf } from '../records/catalog';
 import type { Ref } from '../records/fields';
+import type { Steps, Watch } from '../steps';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
-import { Transaction } from '../store/transaction';
+import type { Transaction } from '../store/transaction';
 import { admit } from '../sync/admit';
-import { type ImportSummary, readChanges } from '../sync/carry';
+import { emptySummary, type ImportSummary, readChanges } from '../sync/carry';
 import { pack, packed } from '../sync/columns';
 import { mergeInto, type Placed, versionsIn } from '../sync/parts';
+import type { Change } from '../sync/protocol';
 import { saveEntry } from '../sync/replica';
 import { covered, winner } from '../sync/version';
 import { damaged } from './container';
 import { gather } from './gather';
-import type { OnProgress, Parcel } from './parcel';
+import type { Parcel } from './parcel';
 import { receive } from './receive';
 
 /** A lead's review and the team's tombstones are the team's own business. */
@@ -35,12 +37,17 @@ export function gatherHandover(store: Store, records: readonly Ref[], photos = t
   return gather(store, 'handover', pack(changes), photos);
 }
 
-/** Records arrive private and owned by the importer, with their ids. What the importer's team shares is left alone. */
-function mergeHandover(tx: Transaction, body: unknown): ImportSummary {
+export function handoverChanges(body: unknown): Change[] {
   const parsed = v.safeParse(packed, body, { abortEarly: true });
   if (!parsed.success) throw damaged();
-  const summary: ImportSummary = { added: [], updated: [], removed: [], unconfirmed: [], refused: [], unchanged: 0 };
-  for (const { kind, id, versions } of readChanges(parsed.output)) {
+  return readChanges(parsed.output);
+}
+
+/** Records arrive private and owned by the importer, with their ids. What the importer's team shares is left alone. */
+export function* mergeHandover(tx: Transaction, changes: readonly Change[]): Steps<ImportSummary> {
+  const summary = emptySummary();
+  for (const [at, { kind, id, versions }] of changes.entries()) {
+    yield at / changes.length;
     const record = { kind, id };
     const entry = tx.read(entryTable(kind), id) ?? { parts: {} };
     const closed = entry.shared || entry.sample || entry.purged || entry.tombstone;
@@ -58,8 +65,5 @@ function mergeHandover(tx: Transaction, body: unknown): ImportSummary {
   return summary;
 }
 
-/** The merge itself, in a transaction that is never committed. */
-export const previewHandover = (store: Store, parcel: Parcel) => mergeHandover(new Transaction(store), parcel.body);
-
-export const importHandover = (store: Store, parcel: Parcel, onProgress?: OnProgress) =>
-  receive(store, parcel, (tx) => mergeHandover(tx, parcel.body), onProgress);
+export const importHandover = (store: Store, parcel: Parcel, watch?: Watch) =>
+  receive(store, parcel, (tx) => mergeHandover(tx, handoverChanges(parcel.body)), watch);

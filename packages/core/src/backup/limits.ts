@@ -7,7 +7,8 @@ export const LIMITS = {
   /** One photo or attachment. */
   itemBytes: 64 * MEGABYTE,
   items: 100_000,
-  nesting: 100,
+  /** In that JSON. Each costs far more memory than its few characters. */
+  values: 12_000_000,
   /** A file states its own PBKDF2 rounds, and must not be able to hang the app with them. */
   rounds: 5_000_000,
 };

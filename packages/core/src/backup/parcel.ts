@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 import * as v from 'valibot';
 import { UserError } from '../errors';
+import { checkJson } from '../interchange/json';
 import { megabytes } from '../interchange/limits';
+import type { Watch } from '../steps';
 import type { Store } from '../store/store';
 import { fileName } from '../text';
 import type { Bytes } from '../vault/ports';
@@ -17,6 +19,8 @@ const contents = v.object({
   madeAt: v.pipe(v.number(), v.minValue(0), v.maxValue(8e15)),
   /** As the file says. Nothing proves it. */
   madeBy: v.optional(v.pipe(v.string(), v.maxLength(1000))),
+  /** How many a backup holds, so that the user can tell one from another before restoring. */
+  records: v.optional(v.number()),
   /** Ids of the photos and attachments that follow, in order. */
   files: v.pipe(v.array(v.pipe(v.string(), v.maxLength(200))), v.maxLength(LIMITS.items)),
   /** Checked by whatever merges this purpose. */
@@ -31,13 +35,13 @@ export interface Parcel extends Contents {
   readFiles(): AsyncGenerator<[id: string, bytes: Bytes]>;
 }
 
-export type OnProgress = (fraction: number) => void;
-
-export interface WriteOptions {
+export interface WriteOptions extends Pick<Watch, 'onProgress'> {
   passphrase: string;
-  onProgress?: OnProgress;
   rounds?: number;
 }
+
+/** For a progress bar: the records take about as long as a hundred photos. */
+export const shareOfRecords = (files: number) => 100 / (100 + files);
 
 /** Those of `ids` that appear as a string anywhere in `value`. Drafts and conflicts name files as records do. */
 export function namedIn(value: unknown, ids: Iterable<string>): string[] {
@@ -54,15 +58,18 @@ export function namedIn(value: unknown, ids: Iterable<string>): string[] {
 /** The file's name says nothing about its owner or team, since names are not encrypted. */
 export function parcelFile(store: Store, of: Contents, { passphrase, onProgress, rounds }: WriteOptions) {
   async function* items(): AsyncGenerator<Item> {
-    const bytes = utf8(JSON.stringify(of));
+    const text = JSON.stringify(of);
+    const bytes = utf8(text);
     // A file that could not be opened again must not be handed out as a backup.
+    checkJson(text, LIMITS.values);
     if (bytes.length > LIMITS.contentsBytes || of.files.length > LIMITS.items) {
       const most = `${megabytes(LIMITS.contentsBytes)} of records and ${LIMITS.items.toLocaleString('en-US')} photos`;
       throw new UserError(`One file holds at most ${most}.`);
     }
-    yield { bytes, compress: true };
+    const share = shareOfRecords(of.files.length);
+    yield { bytes, compress: true, onProgress: (fraction) => onProgress?.(fraction * share) };
     for (const [done, id] of of.files.entries()) {
-      onProgress?.((done + 1) / (of.files.length + 1));
+      onProgress?.(share + (done / of.files.length) * (1 - share));
       // One unreadable photo must not stop a backup. Its place stays empty.
       yield { bytes: (await store.readFile(id).catch(() => undefined)) ?? new Uint8Array() };
     }
@@ -72,26 +79,12 @@ export function parcelFile(store: Store, of: Contents, { passphrase, onProgress,
   return { name, mime: 'application/octet-stream', content: writeContainer(items(), passphrase, rounds) };
 }
 
-const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = utf8('"\\[]{}');
-
-/** Counted on the bytes, since deep JSON parses and then overflows the stack of whatever walks it. */
-function checkNesting(json: Bytes): void {
-  for (let at = 0, depth = 0, quoted = false; at < json.length; at++) {
-    const byte = json[at];
-    if (byte === QUOTE) quoted = !quoted;
-    else if (quoted) at += byte === BACKSLASH ? 1 : 0;
-    else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
-    else if ((byte === OPEN_LIST || byte === OPEN_OBJECT) && ++depth > LIMITS.nesting) {
-      throw new UserError(`This file is nested more than ${LIMITS.nesting} deep, the limit.`);
-    }
-  }
-}
-
 function parseContents(json: Bytes | null | undefined): Contents {
   if (!json) throw damaged();
-  checkNesting(json);
+  const text = fromUtf8(json);
+  checkJson(text, LIMITS.values);
   try {
-    return v.parse(contents, JSON.parse(fromUtf8(json)), { abortEarly: true });
+    return v.parse(contents, JSON.parse(text), { abortEarly: true });
   } catch (cause) {
     throw damaged(cause);
   }

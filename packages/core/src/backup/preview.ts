@@ -1,12 +1,14 @@
 import { isKind, type Stored, titleOf } from '../records/catalog';
 import type { Ref } from '../records/fields';
+import { runInSlices, type Watch } from '../steps';
 import { assemble } from '../store/entry';
 import type { Store } from '../store/store';
-import { type ImportSummary, readChanges, type TeamHeads } from '../sync/carry';
+import { Transaction } from '../store/transaction';
+import { type ImportSummary, planImport, teamChanges } from '../sync/carry';
 import { keyOf, mergeInto } from '../sync/parts';
-import { previewHandover } from './handover';
+import { handoverChanges, mergeHandover } from './handover';
 import type { Parcel } from './parcel';
-import { previewTeamFile } from './team-file';
+import { rosterOf } from './team-file';
 
 export interface ImportPreview extends ImportSummary {
   /** As the file has it, or as this device does where the file removes it. */
@@ -14,11 +16,13 @@ export interface ImportPreview extends ImportSummary {
 }
 
 /** What importing a team or handover file would change. It writes nothing. */
-export function previewParcel(store: Store, parcel: Parcel): ImportPreview {
+export async function previewParcel(store: Store, parcel: Parcel, watch?: Watch): Promise<ImportPreview> {
   const team = parcel.purpose === 'team';
-  // Either of these refuses a body of the wrong shape.
-  const summary = (team ? previewTeamFile : previewHandover)(store, parcel);
-  const changes = readChanges(team ? (parcel.body as TeamHeads).records : (parcel.body as TeamHeads['records']));
+  const changes = team ? teamChanges(store, parcel.body) : handoverChanges(parcel.body);
+  const neverCommitted = new Transaction(store);
+  const summary = team
+    ? (await runInSlices(planImport(neverCommitted, changes, rosterOf(store)), watch)).summary
+    : await runInSlices(mergeHandover(neverCommitted, changes), watch);
   const refused = new Set(summary.refused.map(keyOf));
   const offered = new Map(changes.map((change) => [keyOf(change), change.versions]));
   function titleFor({ kind, id }: Ref) {

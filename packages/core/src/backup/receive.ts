@@ -1,9 +1,10 @@
+import { runAtOnce, type Steps, stretch, type Watch } from '../steps';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
-import { Transaction } from '../store/transaction';
+import type { Transaction } from '../store/transaction';
 import { allRecords } from '../sync/membership';
 import type { Bytes } from '../vault/ports';
-import { namedIn, type OnProgress, type Parcel } from './parcel';
+import { namedIn, type Parcel, shareOfRecords } from './parcel';
 
 const BATCH_BYTES = 8 * 1024 * 1024;
 
@@ -13,43 +14,42 @@ export interface Received<Result> {
   unreadable: number;
 }
 
-/** The parcel's files that this device would lack after the merge. A purged record's photo is not among them. */
-async function filesWanted(store: Store, parcel: Parcel, merge: (tx: Transaction) => unknown): Promise<string[]> {
+/** A copy that is damaged here is as good as none. */
+async function absentAmong(store: Store, ids: readonly string[]): Promise<Set<string>> {
   const held = new Set(await store.fileIds());
-  const absent: string[] = [];
-  for (const id of parcel.files) {
-    // A copy that is damaged here is as good as none.
-    if (!held.has(id) || !(await store.readFile(id).catch(() => undefined))) absent.push(id);
-  }
-  if (absent.length === 0) return [];
-  const rehearsal = new Transaction(store);
-  merge(rehearsal);
-  const staged = [...rehearsal.rowChanges.values()].map((rows) => [...rows.values()]);
-  const records = allRecords(store).map(({ kind, id }) => rehearsal.read(entryTable(kind), id));
-  return namedIn([staged, records], absent);
+  const absent = new Set<string>();
+  for (const id of ids) if (!held.has(id) || !(await store.readFile(id).catch(() => undefined))) absent.add(id);
+  return absent;
 }
 
-async function copyFiles(store: Store, parcel: Parcel, ids: string[], written: string[], onProgress?: OnProgress) {
-  const left = new Set(ids);
-  let batch: [id: string, bytes: Bytes][] = [];
+/** Those of `ids` that something names once `tx` commits. A purged record's photo is not among them. */
+function neededAmong(tx: Transaction, ids: readonly string[]): Set<string> {
+  if (ids.length === 0) return new Set();
+  const staged = [...tx.rowChanges.values()].map((rows) => [...rows.values()]);
+  const records = allRecords(tx.store).map(({ kind, id }) => tx.read(entryTable(kind), id));
+  return new Set(namedIn([staged, records], ids));
+}
+
+/** Yields each id once its file is on disk. */
+async function* copyFiles(store: Store, parcel: Parcel, ids: ReadonlySet<string>): AsyncGenerator<string> {
+  if (ids.size === 0) return;
+  const batch = new Map<string, Bytes>();
   let size = 0;
-  async function flush() {
+  async function* flush() {
     await store.transact((tx) => {
       for (const [id, bytes] of batch) tx.putFile(id, bytes);
     });
-    written.push(...batch.map(([id]) => id));
-    [batch, size] = [[], 0];
+    yield* batch.keys();
+    batch.clear();
+    size = 0;
   }
-  if (left.size === 0) return;
   for await (const [id, bytes] of parcel.readFiles()) {
-    if (!left.delete(id)) continue;
-    batch.push([id, bytes]);
+    if (!ids.has(id)) continue;
+    batch.set(id, bytes);
     size += bytes.length;
-    if (size >= BATCH_BYTES) await flush();
-    onProgress?.((ids.length - left.size) / (ids.length + 1));
-    if (left.size === 0) break;
+    if (size >= BATCH_BYTES) yield* flush();
   }
-  await flush();
+  yield* flush();
 }
 
 /**
@@ -59,26 +59,34 @@ async function copyFiles(store: Store, parcel: Parcel, ids: string[], written: s
 export async function receive<Result>(
   store: Store,
   parcel: Parcel,
-  merge: (tx: Transaction) => Result,
-  onProgress?: OnProgress,
+  merge: (tx: Transaction) => Steps<Result>,
+  watch: Watch = {},
 ): Promise<Received<Result>> {
-  const wanted = await filesWanted(store, parcel, merge);
-  const before = new Set(await store.fileIds());
-  const written: string[] = [];
-  let result: Result;
-  try {
-    await copyFiles(store, parcel, wanted, written, onProgress);
-    result = await store.transact(merge);
-  } catch (failure) {
-    // If this fails too, the sweep of unnamed photos takes them later.
-    await store.transact((tx) => written.map((id) => tx.removeFile(id))).catch(() => {});
-    throw failure;
+  const absent = await absentAmong(store, parcel.files);
+  const ofPhotos = 1 - shareOfRecords(absent.size);
+  const written = new Set<string>();
+  function* mergeAndTidy(tx: Transaction) {
+    const result = yield* stretch(merge(tx), ofPhotos, 1);
+    const needed = neededAmong(tx, parcel.files);
+    for (const id of written) if (!needed.has(id)) tx.removeFile(id);
+    return { result, needed: [...needed] };
   }
+  async function bringIn() {
+    for await (const id of copyFiles(store, parcel, absent)) {
+      written.add(id);
+      watch.onProgress?.((written.size / absent.size) * ofPhotos);
+    }
+    return store.transact((tx) => runAtOnce(mergeAndTidy(tx)));
+  }
+  const { result, needed } = await bringIn().catch(async (failure) => {
+    // If this fails too, the sweep of unnamed photos takes them later.
+    await store.transact((tx) => [...written].map((id) => tx.removeFile(id))).catch(() => {});
+    throw failure;
+  });
+
   // That sweep may have just taken what an interrupted attempt left, which this one counted on.
   const held = new Set(await store.fileIds());
-  if (parcel.files.some((id) => before.has(id) && !held.has(id))) {
-    await copyFiles(store, parcel, await filesWanted(store, parcel, () => {}), []);
-  }
-  onProgress?.(1);
-  return { result, unreadable: wanted.length - written.length };
+  const swept = new Set(needed.filter((id) => !absent.has(id) && !held.has(id)));
+  for await (const id of copyFiles(store, parcel, swept)) swept.delete(id);
+  return { result, unreadable: swept.size + needed.filter((id) => absent.has(id) && !written.has(id)).length };
 }

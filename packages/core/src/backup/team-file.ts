@@ -1,8 +1,9 @@
 import { sessionOf } from '../accounts/session';
+import type { Watch } from '../steps';
 import type { Store } from '../store/store';
-import { exportHeads, importHeads, previewImport, type Roster } from '../sync/carry';
+import { exportHeads, mergeShared, type Roster, teamChanges } from '../sync/carry';
 import { gather } from './gather';
-import type { OnProgress, Parcel } from './parcel';
+import type { Parcel } from './parcel';
 import { receive } from './receive';
 import { sharedSince } from './since';
 
@@ -12,7 +13,5 @@ export const rosterOf = (store: Store): Roster => sessionOf(store)?.team?.member
 export const gatherTeamFile = (store: Store, { since, photos }: { since?: number; photos?: boolean } = {}) =>
   gather(store, 'team', exportHeads(store, sharedSince(store, since)), photos);
 
-export const previewTeamFile = (store: Store, parcel: Parcel) => previewImport(store, parcel.body, rosterOf(store));
-
-export const importTeamFile = (store: Store, parcel: Parcel, onProgress?: OnProgress) =>
-  receive(store, parcel, (tx) => importHeads(tx, parcel.body, rosterOf(store)), onProgress);
+export const importTeamFile = (store: Store, parcel: Parcel, watch?: Watch) =>
+  receive(store, parcel, (tx) => mergeShared(tx, teamChanges(store, parcel.body), rosterOf(store)), watch);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import type { Ref } from '../records/fields';
+import { runAtOnce, type Steps, stretch } from '../steps';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -17,7 +18,7 @@ import { teamIn, teamOf } from './tables';
 const name = v.pipe(v.string(), v.check(isName));
 
 /** Every record but the sample's, as plain JSON. The caller adds files and other tables, and seals it. */
-export const backupHeads = v.object({
+const backupHeads = v.object({
   userId: name,
   team: v.nullable(v.object({ id: name, role: v.picklist(['member', 'lead']) })),
   private: packed,
@@ -67,16 +68,21 @@ function mergePrivate(tx: Transaction, record: Ref, { presence, ...copy }: Parts
  * Merges a backup with what is here: the later version of each record stands, and concurrent ones go under Conflicts.
  * A device with no team takes on the backup's. From another team, only the user's own records come, as private ones.
  */
-export function mergeBackup(
+export function* restoreHeads(
   tx: Transaction,
   file: unknown,
   roster: Roster = [],
-): { restored: number; skipped: number } {
-  const parsed = v.safeParse(backupHeads, file);
+): Steps<{ restored: number; skipped: number }> {
+  const parsed = v.safeParse(backupHeads, file, { abortEarly: true });
   if (!parsed.success) throw new UserError(DAMAGED);
   const { userId, team, purged } = parsed.output;
+  yield 0;
   const [own, shared] = [readChanges(parsed.output.private), readChanges(parsed.output.shared)];
-  if (![...own, ...shared].every(({ versions }) => versions.every(wellFormed))) throw new UserError(DAMAGED);
+  for (const { versions } of [...own, ...shared]) {
+    yield 0;
+    if (!versions.every(wellFormed)) throw new UserError(DAMAGED);
+  }
+  const ofShared = shared.length / (own.length + shared.length || 1);
   if (team && !teamOf(tx)) follow(tx, { userId, team });
   const sameTeam = team !== null && teamOf(tx)?.teamId === team.id;
 
@@ -87,11 +93,15 @@ export function mergeBackup(
   };
   if (sameTeam) {
     const known = roster.length > 0 ? roster : [{ userId, role: team.role }];
-    const { added, updated, refused } = mergeShared(tx, shared, known);
+    const { added, updated, refused } = yield* stretch(mergeShared(tx, shared, known), 0, ofShared);
     [restored, skipped] = [added.length + updated.length, refused.length];
   }
-  for (const change of own) restorePrivate(change);
+  for (const [at, change] of own.entries()) {
+    yield ofShared + (at / own.length) * (1 - ofShared);
+    restorePrivate(change);
+  }
   for (const change of shared) {
+    yield 1;
     const parts = mergeInto({}, change.versions);
     if (!parts.main) continue;
     const mine = accessOf(parts)?.ownerId === userId;
@@ -101,3 +111,5 @@ export function mergeBackup(
   for (const record of purged) if (!tx.read(entryTable(record.kind), record.id)?.shared) tx.purgePrivate(record);
   return { restored, skipped };
 }
+
+export const mergeBackup = (tx: Transaction, file: unknown) => runAtOnce(restoreHeads(tx, file));

@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { UserError } from '../errors';
 import type { Ref } from '../records/fields';
 import type { Role } from '../records/permissions';
+import { runAtOnce, type Steps, stretch } from '../steps';
 import { entryTable, teamParts } from '../store/entry';
 import type { Store } from '../store/store';
-import type { Transaction } from '../store/transaction';
+import { Transaction } from '../store/transaction';
 import { admit, isName, type Offered, permittedAmong } from './admit';
 import { pack, packed, unpack } from './columns';
 import { allRecords } from './membership';
-import { keyOf, type Parts, removalOf, versionsIn } from './parts';
+import { keyOf, removalOf, versionsIn } from './parts';
 import type { Change } from './protocol';
 import { queueUploads, reconcile } from './replica';
 import { outboxTable, TEAM_KEY, teamIn, teamOf, teamTable } from './tables';
@@ -66,13 +67,26 @@ export interface ImportSummary {
   unchanged: number;
 }
 
-function plan(store: Store, changes: readonly Change[], roster: Roster, held: (record: Ref) => Parts) {
+export const emptySummary = (): ImportSummary => ({
+  added: [],
+  updated: [],
+  removed: [],
+  unconfirmed: [],
+  refused: [],
+  unchanged: 0,
+});
+
+const heldIn = (tx: Transaction, { kind, id }: Ref) => teamParts(tx.read(entryTable(kind), id));
+
+/** Decides what to take of each record, and changes nothing. */
+export function* planImport(tx: Transaction, changes: readonly Change[], roster: Roster) {
   const roleOf = (author: string) => roster.find(({ userId }) => userId === author)?.role ?? 'member';
-  const summary: ImportSummary = { added: [], updated: [], removed: [], unconfirmed: [], refused: [], unchanged: 0 };
+  const summary = emptySummary();
   const merges: [Ref, Offered[]][] = [];
-  for (const { kind, id, versions } of changes) {
+  for (const [at, { kind, id, versions }] of changes.entries()) {
+    yield at / changes.length;
     const record = { kind, id };
-    const before = held(record);
+    const before = heldIn(tx, record);
     const unknown = versions.filter(({ part, version }) => !covered(before[part], version));
     const admitted = admit(record, before, unknown, { roleOf });
     if (admitted.length < unknown.length && !removalOf(before)) summary.refused.push(record);
@@ -81,13 +95,13 @@ function plan(store: Store, changes: readonly Change[], roster: Roster, held: (r
     merges.push([record, admitted]);
     const removes = admitted.some(({ part, version }) => part === 'presence' && version.body.state !== 'shared');
     summary[removes ? 'removed' : before.main ? 'updated' : 'added'].push(record);
-    const carried = permittedAmong(before, admitted, { carrier: store.identity });
+    const carried = permittedAmong(before, admitted, { carrier: tx.store.identity });
     if (carried.length < admitted.length) summary.unconfirmed.push(record);
   }
   return { summary, merges };
 }
 
-function changesFor(store: Store, file: unknown): Change[] {
+export function teamChanges(store: Store, file: unknown): Change[] {
   const parsed = v.safeParse(teamHeads, file);
   if (!parsed.success) throw new UserError(DAMAGED);
   const team = teamIn(store);
@@ -96,22 +110,20 @@ function changesFor(store: Store, file: unknown): Change[] {
   return readChanges(parsed.output.records);
 }
 
-export function previewImport(store: Store, file: unknown, roster: Roster): ImportSummary {
-  const held = ({ kind, id }: Ref) => teamParts(store.rows(entryTable(kind)).get(id));
-  return plan(store, changesFor(store, file), roster, held).summary;
-}
+export const previewImport = (store: Store, file: unknown, roster: Roster) =>
+  runAtOnce(planImport(new Transaction(store), teamChanges(store, file), roster)).summary;
 
-/** Merges a team file. What this user may write becomes pending, so a lead carries everyone's work to the server. */
 export const importHeads = (tx: Transaction, file: unknown, roster: Roster) =>
-  mergeShared(tx, changesFor(tx.store, file), roster);
+  runAtOnce(mergeShared(tx, teamChanges(tx.store, file), roster));
 
-export function mergeShared(tx: Transaction, changes: readonly Change[], roster: Roster): ImportSummary {
-  const held = ({ kind, id }: Ref) => teamParts(tx.read(entryTable(kind), id));
-  const { summary, merges } = plan(tx.store, changes, roster, held);
-  for (const [record, added] of merges) {
-    const before = held(record);
+/** What this user may write becomes pending, so a lead carries everyone's work to the server. */
+export function* mergeShared(tx: Transaction, changes: readonly Change[], roster: Roster): Steps<ImportSummary> {
+  const { summary, merges } = yield* stretch(planImport(tx, changes, roster), 0, 0.5);
+  for (const [at, [record, added]] of merges.entries()) {
+    yield 0.5 + at / merges.length / 2;
+    const before = heldIn(tx, record);
     reconcile(tx, record, { added, settled: added.flatMap(({ version, settled }) => (settled ? idOf(version) : [])) });
-    queueUploads(tx, record, held(record), before);
+    queueUploads(tx, record, heldIn(tx, record), before);
   }
   const team = teamOf(tx);
   if (team && merges.length > 0) tx.put(teamTable, TEAM_KEY, { ...team, pullFirst: true });

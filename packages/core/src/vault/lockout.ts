@@ -41,14 +41,14 @@ export class Lockout {
     return this.failures >= TRIES_PER_LOCKOUT;
   }
 
-  /** Called before the PIN is checked, so that killing the app mid-check gains no try. */
+  /** Called before the PIN is checked, so that killing the app mid-check gains no try. Throws if it cannot be stored. */
   countAttempt(): void {
-    this.failures += 1;
-    if (this.failures % TRIES_PER_LOCKOUT === 0) {
-      const earlierLockouts = this.failures / TRIES_PER_LOCKOUT - 1;
-      this.endsAt = this.clock.monotonic() + Math.min(HOUR, FIRST_LOCKOUT * 2 ** earlierLockouts);
-    }
-    this.save();
+    const failures = this.failures + 1;
+    const lockouts = failures / TRIES_PER_LOCKOUT;
+    const remaining = Number.isInteger(lockouts) ? Math.min(HOUR, FIRST_LOCKOUT * 2 ** (lockouts - 1)) : 0;
+    this.store(failures, remaining);
+    this.failures = failures;
+    this.endsAt = this.clock.monotonic() + remaining;
   }
 
   reset(): void {
@@ -59,6 +59,14 @@ export class Lockout {
 
   /** Call while counting down, so that time already served survives a restart. */
   save(): void {
-    this.preferences.set(PREFERENCE, JSON.stringify({ failures: this.failures, remaining: this.remaining }));
+    try {
+      this.store(this.failures, this.remaining);
+    } catch {
+      // What stays stored is only stricter, which is no reason to turn the right PIN away.
+    }
+  }
+
+  private store(failures: number, remaining: number): void {
+    this.preferences.set(PREFERENCE, JSON.stringify({ failures, remaining }));
   }
 }

@@ -31,9 +31,9 @@ export async function seal(key: CryptoKey, label: string, clear: Bytes): Promise
 
 /** Null when the key or label is wrong or the bytes were changed; GCM cannot tell these apart. */
 export async function unseal(key: CryptoKey, label: string, sealed: Bytes): Promise<Bytes | null> {
-  const algorithm = { name: 'AES-GCM', iv: sealed.slice(0, NONCE_BYTES), additionalData: utf8(label) };
+  const algorithm = { name: 'AES-GCM', iv: sealed.subarray(0, NONCE_BYTES), additionalData: utf8(label) };
   try {
-    return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, sealed.slice(NONCE_BYTES)));
+    return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, sealed.subarray(NONCE_BYTES)));
   } catch {
     return null;
   }

@@ -160,7 +160,7 @@ test('a wipe destroys the key first, and finishes at the next launch if interrup
     ...device,
     storage: { ...device.storage, clear: () => Promise.reject(new Error('killed')) },
   });
-  await expect(killed.wipe()).rejects.toThrow('killed');
+  await expect(killed.wipe()).rejects.toThrow('Reopen the app to finish');
   expect(device.keystore.secrets.size).toBe(0);
   expect((await restart(device)).state).toBe('empty');
   expect([device.storage.data.size, device.preferences.size]).toEqual([0, 0]);

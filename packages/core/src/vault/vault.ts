@@ -27,6 +27,14 @@ export interface VaultPorts {
 /** In the last three, data is present and cannot be opened, so nothing may be written. */
 export type VaultState = 'empty' | 'ready' | 'key-missing' | 'newer' | 'damaged';
 
+async function writing(what: string, write: () => unknown): Promise<void> {
+  try {
+    await write();
+  } catch (cause) {
+    throw new UserError(`Could not ${what}: this device’s storage is full or failing. Nothing was changed.`, { cause });
+  }
+}
+
 /** Guards the data key. No PIN hash exists: a PIN is right when it unwraps the key. */
 export class Vault {
   readonly lockout: Lockout;
@@ -67,8 +75,9 @@ export class Vault {
       ? await stretch(v.parse(passphraseRule, passphrase), passphraseSalt, rounds)
       : undefined;
     // An iOS keychain outlives the app, so a reinstall may find the old secrets.
-    await keystore.clear();
-    await keystore.writeDeviceSecret(randomBytes(KEY_BYTES));
+    await writing('save the key', () =>
+      keystore.clear().then(() => keystore.writeDeviceSecret(randomBytes(KEY_BYTES))),
+    );
     const dataKey = randomBytes(KEY_BYTES);
     const wrapped = await this.wrap(dataKey, pin, rounds);
     await this.saveHeader({ format: STORE_FORMAT, rounds, passphraseSalt, biometricKey: null, ...wrapped });
@@ -106,7 +115,7 @@ export class Vault {
   async enableBiometric(pin: string): Promise<void> {
     const dataKey = await this.unwrap({ pin });
     const key = randomBytes(KEY_BYTES);
-    await this.ports.keystore.writeBiometricKey(key);
+    await writing('turn this on', () => this.ports.keystore.writeBiometricKey(key));
     await this.saveHeader({
       ...this.existingHeader(),
       biometricKey: await seal(await importKey(key), HEADER, dataKey),
@@ -114,11 +123,12 @@ export class Vault {
   }
 
   async disableBiometric(): Promise<void> {
-    await this.ports.keystore.writeBiometricKey(null);
     await this.saveHeader({ ...this.existingHeader(), biometricKey: null });
+    // The key now opens nothing, so it does no harm if it stays.
+    await this.ports.keystore.writeBiometricKey(null).catch(() => {});
   }
 
-  /** The keys go first, so whatever an interruption leaves is already unreadable. */
+  /** The keys go first, so whatever an interruption leaves is already unreadable. No failure spares the rest. */
   async wipe(): Promise<void> {
     const { storage, keystore, preferences, eraseFiles } = this.ports;
     try {
@@ -126,13 +136,21 @@ export class Vault {
     } catch {
       // A full disk must not stop a wipe; if it is interrupted too, the next launch finds the key missing.
     }
-    await keystore.clear();
     this.header = undefined;
     this.stretchedPassphrase = undefined;
-    await storage.clear();
-    await eraseFiles();
-    this.lockout.reset();
-    preferences.clear();
+    const failures: unknown[] = [];
+    for (const erase of [() => keystore.clear(), () => storage.clear(), eraseFiles]) {
+      await erase().catch((failure) => failures.push(failure));
+    }
+    try {
+      if (failures.length > 0) throw failures[0];
+      this.lockout.reset();
+      preferences.clear();
+    } catch (cause) {
+      throw new UserError('Part of this device’s storage could not be erased. Reopen the app to finish the wipe.', {
+        cause,
+      });
+    }
   }
 
   private async wrap(dataKey: Bytes, pin: string, rounds: number) {
@@ -144,7 +162,7 @@ export class Vault {
   private async unwrap({ pin, passphrase = '' }: Credentials): Promise<Bytes> {
     const { pinSalt, passphraseSalt, rounds, wrappedKey } = this.existingHeader();
     this.refuseWhileLockedOut();
-    this.lockout.countAttempt();
+    await writing('check the PIN', () => this.lockout.countAttempt());
     const wrong = this.needsPassphrase ? 'Wrong PIN or passphrase' : 'Wrong PIN';
     const [stretchedPin, stretchedPassphrase] = await Promise.all([
       stretch(pin, pinSalt, rounds),
@@ -177,11 +195,7 @@ export class Vault {
   }
 
   private async saveHeader(header: Header): Promise<void> {
-    await this.ports.storage.write(new Map([[HEADER, writeHeader(header)]])).catch((cause) => {
-      throw new UserError('Could not save the key: this device’s storage is full or failing. Nothing was changed.', {
-        cause,
-      });
-    });
+    await writing('save the key', () => this.ports.storage.write(new Map([[HEADER, writeHeader(header)]])));
     this.header = header;
   }
 

@@ -1,19 +1,17 @@
 import { noteBackup } from '@ca/core/backup/status';
-import { useCommit } from '../../state/action';
 import { useStore } from '../../state/store';
 import { Text } from '../../ui/Text';
 import { SealScreen } from './SealScreen';
 
 export function MakeBackup() {
   const store = useStore();
-  const commit = useCommit();
   return (
     <SealScreen
       title="Back up"
       action="Save backup"
       advice="Nobody can open the backup without it, or reset it."
       gather={({ gatherBackup }) => gatherBackup(store)}
-      onSaved={({ madeAt }) => commit((tx) => noteBackup(tx, madeAt))}
+      onKept={(madeAt) => store.transact((tx) => noteBackup(tx, madeAt))}
     >
       <Text>One encrypted file with your records, photos, drafts and study progress. Keep it off this device.</Text>
       <Text variant="small" ink="muted">

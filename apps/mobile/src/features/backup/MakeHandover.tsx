@@ -39,7 +39,7 @@ export function MakeHandover() {
   return (
     <SealScreen
       title="Handover file"
-      action={`Save ${count(chosen.length, 'record')}`}
+      action={chosen.length > 0 ? `Save ${count(chosen.length, 'record')}` : 'Choose records to save'}
       advice="Tell it to the receiver apart from the file."
       disabled={chosen.length === 0}
       gather={({ gatherHandover }) => gatherHandover(store, chosen, photos)}

@@ -50,7 +50,7 @@ function OpenFile({ title, text }: { title: string; text: string }) {
   async function open(source: PickedFile) {
     const { openParcel, previewParcel } = await loadParcels();
     const parcel = await openParcel(source, passphrase);
-    setOpened({ parcel, summary: parcel.purpose === 'backup' ? undefined : previewParcel(store, parcel) });
+    setOpened({ parcel, summary: parcel.purpose === 'backup' ? undefined : await previewParcel(store, parcel) });
   }
 
   async function merge(parcel: Parcel) {
@@ -58,13 +58,13 @@ function OpenFile({ title, text }: { title: string; text: string }) {
     const lost = (files: number) => files > 0 && `${count(files, 'photo is', 'photos are')} damaged in this file.`;
     setProgress(0);
     if (parcel.purpose === 'backup') {
-      const { result, unreadable } = await restoreBackup(store, parcel, setProgress);
+      const { result, unreadable } = await restoreBackup(store, parcel, { onProgress: setProgress });
       const skipped = `Left out: ${count(result.skipped, 'shared record')} of another team, or not readable.`;
       const warning = joinPresent([result.skipped > 0 && skipped, lost(unreadable)], ' ');
       return setOutcome({ done: `${count(result.restored, 'record')} restored.`, warning });
     }
     const importFile = parcel.purpose === 'team' ? importTeamFile : importHandover;
-    const { result, unreadable } = await importFile(store, parcel, setProgress);
+    const { result, unreadable } = await importFile(store, parcel, { onProgress: setProgress });
     const changed = result.added.length + result.updated.length + result.removed.length;
     setOutcome({ done: `${count(changed, 'record')} imported.`, warning: lost(unreadable) || '' });
   }

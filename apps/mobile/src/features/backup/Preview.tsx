@@ -14,7 +14,8 @@ import { iconOf } from '../records';
 const PURPOSES = {
   backup: {
     title: 'Backup',
-    effect: 'Of each record, the later version stands. Where both changed, the other is kept under Conflicts.',
+    effect:
+      'It merges with what is here. The later version of a record stands, and an edit that loses is kept under Conflicts.',
   },
   team: {
     title: 'Team file',
@@ -23,8 +24,13 @@ const PURPOSES = {
   handover: { title: 'Handover file', effect: 'These records arrive private, and you own them.' },
 };
 
-export function Origin({ parcel: { purpose, madeAt, madeBy, files } }: { parcel: Parcel }) {
-  const detail = joinPresent([formatDateTime(madeAt), madeBy, files.length > 0 && count(files.length, 'photo')]);
+export function Origin({ parcel: { purpose, madeAt, madeBy, records, files } }: { parcel: Parcel }) {
+  const detail = joinPresent([
+    formatDateTime(madeAt),
+    madeBy,
+    records !== undefined && count(records, 'record'),
+    files.length > 0 && count(files.length, 'photo'),
+  ]);
   return (
     <Rows>
       <Row unclipped icon={FileLock} title={PURPOSES[purpose].title} detail={detail} />

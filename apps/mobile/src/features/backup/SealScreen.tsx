@@ -13,6 +13,7 @@ import { ProgressBar } from '../../ui/Progress';
 import { usePrompts } from '../../ui/Prompts';
 import { PasswordField } from '../account';
 import { PinField } from '../lock';
+import { AskIfKept } from './AskIfKept';
 import { loadParcels, type Parcels } from './load';
 
 const schema = v.pipe(
@@ -37,17 +38,19 @@ interface Props extends PropsWithChildren {
   advice: string;
   disabled?: boolean;
   gather(parcels: Parcels): Promise<Contents>;
-  onSaved?(contents: Contents): Promise<unknown>;
+  /** Makes the screen ask whether the file was kept, since no system reports a cancelled share or download. */
+  onKept?(madeAt: number): Promise<unknown>;
 }
 
 /** Asks for a passphrase and the PIN, then writes an encrypted file and hands it to the system. */
-export function SealScreen({ title, action, advice, disabled, gather, onSaved, children }: Props) {
+export function SealScreen({ title, action, advice, disabled, gather, onKept, children }: Props) {
   const go = useGo();
   const store = useStore();
   const { vault } = useDevice();
   const { toast } = usePrompts();
   const form = useForm(schema, { passphrase: '', repeat: '', pin: '' });
   const [progress, setProgress] = useState(0);
+  const [made, setMade] = useState<{ name: string; madeAt: number }>();
   const submit = () =>
     form.submit(async (typed) => {
       setProgress(0);
@@ -56,10 +59,15 @@ export function SealScreen({ title, action, advice, disabled, gather, onSaved, c
       const contents = await gather(parcels);
       const file = parcels.parcelFile(store, contents, { passphrase: typed.passphrase, onProgress: setProgress });
       await saveFile(file);
-      await onSaved?.(contents);
+      if (onKept) return setMade({ name: file.name, madeAt: contents.madeAt });
       go.back();
       toast({ text: `Made ${file.name}` });
     });
+  if (made && onKept) {
+    return (
+      <AskIfKept title={title} name={made.name} onYes={() => onKept(made.madeAt)} onNo={() => setMade(undefined)} />
+    );
+  }
   return (
     <Screen
       title={title}
@@ -74,7 +82,12 @@ export function SealScreen({ title, action, advice, disabled, gather, onSaved, c
         {...form.field('passphrase')}
       />
       <PasswordField {...NO_AUTOFILL} label="Repeat passphrase" {...form.field('repeat')} />
-      <PinField label="PIN" {...form.field('pin')} onSubmitEditing={disabled ? undefined : submit} />
+      <PinField
+        label="PIN"
+        hint="The one that unlocks this app."
+        {...form.field('pin')}
+        onSubmitEditing={disabled ? undefined : submit}
+      />
       {form.busy && <ProgressBar label="Writing the file" fraction={progress} />}
     </Screen>
   );
