@@ -1,0 +1,62 @@
+import '../../platform/runtime';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { databases } from 'expo-sqlite';
+import { Linking } from 'react-native';
+import * as Keychain from 'react-native-keychain';
+import { saveFile } from '../../platform/files';
+import { tileSource } from '../../platform/map-packs';
+import * as preferences from '../../platform/preferences';
+import { App } from '../../shell/App';
+
+jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
+
+const SLOW = { timeout: 120_000 };
+const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
+const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
+
+const MARKER = new TextEncoder().encode('MARKER');
+const filesIn = (folder) => folder.list().flatMap((each) => (each instanceof Directory ? filesIn(each) : each));
+const usersFiles = () => [Paths.document, Paths.cache].flatMap(filesIn).filter(({ size }) => size === MARKER.length);
+
+test('a locked phone opens no link, and a wiped one keeps no key, row, preference, pack or shared copy', async () => {
+  const kept = new Map();
+  jest.spyOn(preferences, 'openPreferences').mockReturnValue(kept);
+  const linkListeners = new Set();
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
+  });
+  const followLink = (url) => act(async () => [...linkListeners].map((listener) => listener({ url })));
+
+  render(<App />);
+  await tap('Start without an account');
+  await type('New PIN', '4821');
+  await type('Repeat PIN', '4821');
+  await tap('Also unlock with fingerprint or face', 'switch');
+  await tap('Continue');
+  await tap('Settings');
+  await tap('Lock now');
+  for (let time = 0; time < 3; time++) await followLink('caplanner://settings/wipe');
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Locked']);
+  await tap('Use fingerprint or face');
+  await screen.findByRole('button', { name: 'Lock now' }, SLOW);
+
+  await tileSource.add('Delta.pmtiles', [MARKER]);
+  await saveFile({ name: 'Annex K.pdf', mime: 'application/pdf', content: MARKER });
+  for (const picker of ['DocumentPicker', 'ImagePicker', 'ImageManipulator']) {
+    const copy = new File(Paths.cache, picker, 'copy');
+    copy.create({ intermediates: true });
+    copy.write(MARKER);
+  }
+  const rows = () => databases.get('sealed.db').prepare('SELECT * FROM sealed').all();
+  const held = () => [Keychain.secrets.size, rows().length, kept.size, usersFiles().length];
+  expect(held()).not.toContain(0);
+
+  await followLink('caplanner://settings/wipe');
+  await type('PIN', '4821');
+  await type('Type WIPE to confirm', 'WIPE');
+  await tap('Wipe this device');
+  await screen.findByText('Start without an account', {}, SLOW);
+  expect(held()).toEqual([0, 0, 0, 0]);
+});
