@@ -61,7 +61,7 @@ async function teamAtWork() {
   return { server, lead, member, upload };
 }
 
-/** Each is `act`, after `prepare`. A case that takes several commits lists the changes at which it may stop. */
+/** Each is `act`, after `prepare`. A case that takes several commits says where between them it may stop. */
 const CASES = {
   'a push': {
     prepare: ({ member }) =>
@@ -77,13 +77,13 @@ const CASES = {
       await member.sync();
     },
     act: ({ upload }) => upload(),
-    stops: [['+filePieces']],
+    stopsAt: (whole) => whole.slice(1),
   },
   'a sign-up': {
     // An account whose sign-up seemed to fail can sign in, as after a lost reply.
     act: ({ server, lead }) => server.signUp('New', lead.session.team.invite.code),
     again: ({ server, lead }) => server.signIn('New').catch(() => server.signUp('New', lead.session.team.invite.code)),
-    stops: [['+users']],
+    stopsAt: (whole) => whole.filter((change) => change !== '+devices'),
   },
   'a sign-in': { act: ({ server }) => server.signIn('Member') },
   'a new password': {
@@ -100,7 +100,7 @@ const CASES = {
     prepare: ({ lead, member }) => member.account.leaveTeam().then(() => lead.account.reload()),
     act: ({ lead, member }) => member.account.joinTeam(lead.session.team.invite.code),
     // The count of guesses is lowered last. If that fails, joining again is harmless.
-    stops: [['+users', '-users']],
+    stopsAt: (whole) => whole,
   },
   'a new role': { act: ({ lead, member }) => lead.account.setRole(member.userId, 'lead') },
   'removing a member': { act: ({ lead, member }) => lead.account.removeMember(member.userId) },
@@ -119,7 +119,7 @@ const CASES = {
 };
 
 /** Checks that `act` changes all or nothing, fails unless it changed all, and works when tried again. */
-async function tryUnder(fault, whole, { db, act, again = act, stops = [] }) {
+async function tryUnder(fault, whole, { db, act, again = act, stopsAt = (_) => [] }) {
   const before = await rowsOf(db);
   const change = async () => changeBetween(before, await rowsOf(db));
   disk.fault = fault;
@@ -129,18 +129,20 @@ async function tryUnder(fault, whole, { db, act, again = act, stops = [] }) {
     return change();
   }
   if (failure) {
-    expect([[], ...stops]).toContainEqual(await change());
+    expect([[], stopsAt(whole)]).toContainEqual(await change());
     await again();
   }
   expect(await change()).toEqual(whole);
 }
 
-test.each(Object.entries(CASES))('%s survives a failure of each write', (_, { prepare, act, again = act, stops }) =>
+test.each(Object.entries(CASES))('%s survives a failure of each write', (_, { prepare, act, again = act, stopsAt }) =>
   atEachWrite(['fail'], async (fault, whole) => {
     const team = await teamAtWork();
     await prepare?.(team);
     const { api, close } = team.server;
-    return tryUnder(fault, whole, { db: api.db, act: () => act(team), again: () => again(team), stops }).finally(close);
+    return tryUnder(fault, whole, { db: api.db, act: () => act(team), again: () => again(team), stopsAt }).finally(
+      close,
+    );
   }),
 );
 
