@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 const MINUTE = 60_000;
 
 /** A file named `*.<suite>.test.ts` belongs to `npm run test:<suite>`. The app's `.test.tsx` files run under jest. */
-const SUITES = ['corpus', 'native', 'package', 'postgres', 'model'];
+const SUITES = ['corpus', 'native', 'package', 'postgres', 'model', 'crash'];
 
 const project = (name, include, exclude, timeout) => ({
   test: {

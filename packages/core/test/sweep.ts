@@ -1,8 +1,8 @@
 import { deepEqual } from 'fast-equals';
-import * as v from 'valibot';
 import { expect } from 'vitest';
 import { UserError } from '../src/errors';
 import { Store } from '../src/store/store';
+import { tableNamed } from '../src/store/table';
 import { fromUtf8 } from '../src/vault/sealing';
 import { Vault } from '../src/vault/vault';
 import { devicePorts, memoryKeystore, memoryStorage, PIN } from './device';
@@ -53,7 +53,7 @@ export async function launch(ports) {
 async function contentsOf(store) {
   const tables = {};
   for (const name of store.tableNames()) {
-    const rows = store.rows({ name, schema: v.unknown() });
+    const rows = store.rows(tableNamed(name));
     if (rows.size > 0) tables[name] = Object.fromEntries(rows);
   }
   const named = JSON.stringify(tables);

@@ -19,7 +19,7 @@ const session = v.object({
 /** The account as last seen. It outlives its tokens, so that the team's records stay usable until the next sign-in. */
 export type Session = v.InferOutput<typeof session>;
 
-export const sessionTable = declareTable('session', session);
+export const sessionTable = declareTable('session', session, 'device');
 export const SESSION_KEY = 'self';
 
 export const sessionOf = (store: Store): Session | undefined => store.rows(sessionTable).get(SESSION_KEY);

@@ -23,7 +23,7 @@ const draft = v.object({
 export type MessageDraft = v.InferOutput<typeof draft>;
 
 /** What waits in each composer, by thread. */
-export const messageDrafts = declareTable('messageDrafts', draft);
+export const messageDrafts = declareTable('messageDrafts', draft, 'carried');
 
 export const EMPTY_DRAFT: MessageDraft = { text: '', action: null, files: [], records: [], cells: [] };
 

@@ -13,7 +13,7 @@ import { MESSAGES_PER_THREAD, type Message, type Sent, type Target } from './rec
 export type Thread = Stored<'thread'>;
 
 /** What the user agreed to, by server. A change of model or of where it runs is asked about again. */
-export const consents = declareTable('assistantConsents', v.string());
+export const consents = declareTable('assistantConsents', v.string(), 'device');
 
 export function whereItRuns(server: string, { model, host }: Provider): string {
   const own = new URL(server).host;

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
 import { addVisit, carried, collect, opened, sealed } from '../../test/parcels';
@@ -7,6 +8,7 @@ import { localTeam, syncAll } from '../../test/team';
 import { SESSION_KEY, sessionTable } from '../accounts/session';
 import { DAY, HOUR } from '../clock';
 import { draftKey, draftTable } from '../store/drafts';
+import { declareTable } from '../store/table';
 import { progressTable } from '../study/decks';
 import { conflictsOf } from '../sync/conflicts';
 import { fromUtf8, utf8 } from '../vault/sealing';
@@ -59,6 +61,25 @@ test('tokens, publications and the sample stay behind', async () => {
   const parcel = await backupOf(store);
   expect(parcel).toMatchObject({ madeBy: 'Dana', files: [] });
   expect(JSON.stringify(parcel)).not.toContain('SECRET');
+});
+
+test('any table declared as carried travels, and a file can write no other', async () => {
+  const [old, fresh] = [await newDevice(), await newDevice()];
+  const [notes, secrets] = [
+    declareTable('notes', v.string(), 'carried'),
+    declareTable('secrets', v.string(), 'device'),
+  ];
+  await old.store.transact((tx) => [notes, secrets].map((table) => tx.put(table, 'key', table.name)));
+  const backup = await backupOf(old.store);
+  const withTable = (table, row) => ({
+    ...backup,
+    body: { ...backup.body, tables: { [table.name]: [['other', row]] } },
+  });
+  await restoreBackup(fresh.store, backup);
+  expect([notes, secrets].map((table) => fresh.store.rows(table).size)).toEqual([1, 0]);
+  await expect(restoreBackup(fresh.store, withTable(secrets, 'forged'))).rejects.toThrow('damaged');
+  await restoreBackup(fresh.store, withTable(notes, { not: 'text' }));
+  expect([fresh.store.rows(notes).size, fresh.store.damaged]).toEqual([1, 1]);
 });
 
 test('an old backup undoes no later edit and brings back nothing that was purged', async () => {

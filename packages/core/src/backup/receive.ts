@@ -1,4 +1,4 @@
-import { runAtOnce, type Steps, stretch, type Watch } from '../steps';
+import { type Steps, stretch, type Watch } from '../steps';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -76,7 +76,7 @@ export async function receive<Result>(
       written.add(id);
       watch.onProgress?.((written.size / absent.size) * ofPhotos);
     }
-    return store.transact((tx) => runAtOnce(mergeAndTidy(tx)));
+    return store.transactInSteps(mergeAndTidy, watch);
   }
   const { result, needed } = await bringIn().catch(async (failure) => {
     // If this fails too, the sweep of unnamed photos takes them later.

@@ -6,12 +6,11 @@ import type { Store } from '../store/store';
 import { declareTable } from '../store/table';
 import type { Transaction } from '../store/transaction';
 import { standingOf } from '../sync/outbox';
-import { versionsIn } from '../sync/parts';
 import { teamIn } from '../sync/tables';
 import { winner } from '../sync/version';
 
 /** Times by this device's clock. */
-export const backupTimes = declareTable('backup', v.number());
+export const backupTimes = declareTable('backup', v.number(), 'device');
 export const LAST_BACKUP = 'made';
 export const PUT_OFF = 'putOff';
 
@@ -27,15 +26,19 @@ export interface Unsaved {
 /** The records that no server holds as they are here: private ones, and shared ones not yet sent. */
 export function onlyHere(store: Store): Unsaved[] {
   const inTeam = teamIn(store) !== undefined;
-  return KINDS.flatMap((kind) =>
-    [...store.rows(entryTable(kind))].flatMap(([id, { parts, shared, sample }]) => {
+  const { clockOffset } = store.identity;
+  const found: Unsaved[] = [];
+  for (const kind of KINDS) {
+    for (const [id, { parts, shared, sample }] of store.rows(entryTable(kind))) {
       const unsent = inTeam && shared === true;
-      if (sample || !parts.main || winner(parts.main)?.body.deleted) return [];
-      if (unsent && standingOf(store, { kind, id }) !== 'pending') return [];
-      const changedAt = Math.max(...versionsIn(parts).map(({ version }) => version.at)) - store.identity.clockOffset;
-      return [{ kind, unsent, changedAt }];
-    }),
-  );
+      if (sample || !parts.main || winner(parts.main)?.body.deleted) continue;
+      if (unsent && standingOf(store, { kind, id }) !== 'pending') continue;
+      let latest = Number.NEGATIVE_INFINITY;
+      for (const heads of Object.values(parts)) for (const { at } of heads) latest = Math.max(latest, at);
+      found.push({ kind, unsent, changedAt: latest - clockOffset });
+    }
+  }
+  return found;
 }
 
 /** Those of `onlyHere` that changed after the last backup. */

@@ -18,6 +18,7 @@ export const importTable = declareTable(
     at: v.number(),
     records: v.array(v.object({ id: v.string(), fingerprint: v.string(), person: v.optional(v.boolean()) })),
   }),
+  'carried',
 );
 
 export interface NewRecord {

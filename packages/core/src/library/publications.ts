@@ -17,7 +17,7 @@ const publication = v.object({
 export type Publication = v.InferOutput<typeof publication>;
 
 /** Publications can be had again, so they are not records: they neither sync nor go into backups. */
-export const publicationTable = declareTable('publications', publication);
+export const publicationTable = declareTable('publications', publication, 'device');
 
 export const publicationFile = (id: string) => `publication-${id}`;
 

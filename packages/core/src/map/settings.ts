@@ -12,7 +12,7 @@ const settings = v.object({
 export type MapSettings = v.InferOutput<typeof settings>;
 
 /** Sealed like a record, since where the map was left says where the team works. */
-export const mapSettingsTable = declareTable('mapSettings', settings);
+export const mapSettingsTable = declareTable('mapSettings', settings, 'carried');
 export const MAP_SETTINGS_KEY = 'map';
 export const DEFAULT_MAP_SETTINGS: MapSettings = { hiddenKinds: [], grid: false, camera: null };
 

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
 import type { Store } from '../store/store';
-import { declareTable } from '../store/table';
+import { tableNamed } from '../store/table';
 import type { Bytes } from '../vault/ports';
 
 const PREFIX = 'photo-';
@@ -22,7 +21,7 @@ export async function sweepPhotos(store: Store, fileIds: readonly string[]): Pro
     if (unused.size === 0) return;
     // Drafts, conflicts and reports name photos too.
     for (const name of store.tableNames()) {
-      const stored = JSON.stringify([...store.rows(declareTable(name, v.unknown())).values()]);
+      const stored = JSON.stringify([...store.rows(tableNamed(name)).values()]);
       for (const id of unused) if (stored.includes(id)) unused.delete(id);
     }
     for (const id of unused) tx.removeFile(id);

@@ -16,7 +16,7 @@ const draft = v.object({
 
 export type Draft = v.InferOutput<typeof draft>;
 
-export const draftTable = declareTable('drafts', draft);
+export const draftTable = declareTable('drafts', draft, 'carried');
 
 /** A draft's key starts with its record, so that purging the record finds it. */
 export const draftKey = (kind: string, id = 'new', detail = '') => `${kind}/${id}/${detail}`;

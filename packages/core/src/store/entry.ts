@@ -3,7 +3,7 @@ import { isKind, type Kind, type Stored, typeOf } from '../records/catalog';
 import type { Fields, RecordType } from '../records/declare';
 import { accessOf, type Parts, parts, removalOf } from '../sync/parts';
 import { winner } from '../sync/version';
-import { declareTable } from './table';
+import type { Table } from './table';
 
 export type { Parts };
 
@@ -24,7 +24,10 @@ export type Entry = v.InferOutput<typeof entry>;
 export const ENTRY_TABLE_PREFIX = 'records/';
 
 /** Takes any name, since collections from a newer app are kept too. */
-export const entryTable = (collection: string) => declareTable(ENTRY_TABLE_PREFIX + collection, entry);
+export const entryTable = (collection: string): Table<Entry> => ({
+  name: ENTRY_TABLE_PREFIX + collection,
+  schema: entry,
+});
 
 /** The versions that this device shares with the team. A private copy is never among them. */
 export const teamParts = (of: Entry | undefined): Parts => (of?.shared ? of.parts : (of?.tombstone ?? {}));

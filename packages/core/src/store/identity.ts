@@ -16,5 +16,5 @@ const identity = v.object({
 /** Who writes this store's versions. */
 export type Identity = v.InferOutput<typeof identity>;
 
-export const identityTable = declareTable('identity', identity);
+export const identityTable = declareTable('identity', identity, 'device');
 export const IDENTITY_KEY = 'self';

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
+import type { Steps } from '../steps';
 import type { Batch, Bytes } from '../vault/ports';
 import type { SealedStorage } from '../vault/sealed-storage';
 import { fromUtf8, utf8 } from '../vault/sealing';
-import type { RowChanges, Table } from './table';
+import { ANY_ROW, isCarried, type RowChanges, type Table } from './table';
 
 const PREFIX = 'page/';
 const NEWLINE = 10;
@@ -31,8 +32,8 @@ export class Pages {
   damaged = 0;
   private readonly unparsed = new Map<string, [name: string, json: Bytes][]>();
   private readonly tables = new Map<string, OpenTable>();
-  /** The schema that each table was last checked against. A scan of every table passes a looser one. */
-  private readonly checked = new Map<string, unknown>();
+  /** The schema that each table was checked against, once a reader has brought one. */
+  private readonly checked = new Map<string, v.GenericSchema>();
   private nextPage = 0;
 
   private constructor(private readonly storage: SealedStorage) {}
@@ -60,7 +61,7 @@ export class Pages {
 
   rows<Row>({ name, schema }: Table<Row>): ReadonlyMap<string, Row> {
     const { rows } = this.table(name);
-    if (this.checked.get(name) !== schema) {
+    if (schema !== ANY_ROW && this.checked.get(name) !== schema) {
       this.checked.set(name, schema);
       for (const [key, row] of rows) {
         if (v.is(schema, row)) continue;
@@ -72,16 +73,20 @@ export class Pages {
     return rows as Map<string, Row>;
   }
 
-  /** Writes rows and files in one batch. Memory changes only after the disk has. One call at a time. */
-  async commit(changes: RowChanges, files: Batch, committed: () => void): Promise<void> {
+  /** Lays rows and files out as one batch, and returns the way to write it. One at a time, until that resolves. */
+  *prepare(changes: RowChanges, files: Batch): Steps<(committed: () => void) => Promise<void>> {
     const batch = new Map(files);
-    const applies = [...changes].map(([name, rows]) => this.stage(name, rows, batch));
-    await this.storage.write(batch);
-    for (const apply of applies) apply();
-    committed();
+    const applies: (() => void)[] = [];
+    for (const [name, rows] of changes) applies.push(yield* this.stage(name, rows, batch));
+    return async (committed) => {
+      await this.storage.write(batch);
+      // Memory changes only after the disk has.
+      for (const apply of applies) apply();
+      committed();
+    };
   }
 
-  private stage(name: string, changes: Map<string, unknown>, batch: Map<string, Bytes | null>): () => void {
+  private *stage(name: string, changes: Map<string, unknown>, batch: Map<string, Bytes | null>): Steps<() => void> {
     const table = this.table(name);
     const rewritten = new Map<Page, Map<string, unknown>>();
     let last = table.last && { ...table.last };
@@ -91,6 +96,7 @@ export class Pages {
         if (row === undefined) continue;
         const size = JSON.stringify(row).length;
         if (!last || last.size + size > PAGE_CHARACTERS) {
+          yield 1;
           last = { page: { name: PREFIX + String(this.nextPage++).padStart(8, '0'), rows: new Map() }, size: 0 };
         }
         last.size += size;
@@ -102,6 +108,7 @@ export class Pages {
       else rows.set(key, row);
     }
     for (const [page, rows] of rewritten) {
+      yield 1;
       const json = JSON.stringify([...rows]);
       batch.set(page.name, rows.size > 0 ? utf8(`${name}\n${json}`) : null);
       if (page === last?.page) last.size = json.length;
@@ -112,9 +119,12 @@ export class Pages {
         page.rows = rows;
         for (const key of rows.keys()) table.pageOf.set(key, page);
       }
+      // A restore writes these tables by name, without knowing their schemas.
+      const schema = (isCarried(name) && this.checked.get(name)) || ANY_ROW;
       for (const [key, row] of changes) {
-        if (row !== undefined) table.rows.set(key, row);
-        else for (const index of [table.rows, table.pageOf]) index.delete(key);
+        if (row === undefined) for (const index of [table.rows, table.pageOf]) index.delete(key);
+        else if (v.is(schema, row)) table.rows.set(key, row);
+        else this.damaged += 1;
       }
     };
   }

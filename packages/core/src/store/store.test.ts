@@ -58,6 +58,21 @@ test('the way back along a link follows the trash, which is emptied after 30 day
   await expect(store.transact((tx) => tx.restore('engagement', id))).rejects.toThrow('no longer exists');
 });
 
+test('a change in steps shows nothing until it ends, holds later ones back, and writes nothing if cancelled', async () => {
+  const { store } = await newDevice();
+  const names = () => store.list('contact').map(({ name }) => name);
+  const cancel = new AbortController();
+  function* add(tx, name, between) {
+    tx.create('contact', { name });
+    between();
+    yield 0.5;
+  }
+  const first = store.transactInSteps((tx) => add(tx, 'Amina', () => expect(names()).toEqual([])));
+  const second = store.transactInSteps((tx) => add(tx, 'Tomas', () => cancel.abort()), { signal: cancel.signal });
+  const [done, cancelled, later] = await Promise.allSettled([first, second, store.transact(names)]);
+  expect([done.status, cancelled.status, later.value]).toEqual(['fulfilled', 'rejected', ['Amina']]);
+});
+
 test('a damaged page is counted and left on disk, and the others still open', async () => {
   const { store, storage, reopen } = await newDevice();
   for (const name of ['Amina', 'Bilal']) await add(store, name, { notes: 'x'.repeat(40_000) });

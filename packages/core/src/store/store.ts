@@ -4,6 +4,7 @@ import { UserError } from '../errors';
 import { isKind, type Kind, type Stored } from '../records/catalog';
 import type { Ref } from '../records/fields';
 import { canWrite } from '../records/permissions';
+import { runAtOnce, runInSlices, type Steps, type Watch } from '../steps';
 import { accessOf } from '../sync/parts';
 import type { Bytes } from '../vault/ports';
 import type { SealedStorage } from '../vault/sealed-storage';
@@ -20,6 +21,10 @@ export interface StorePorts {
   /** A random UUID. */
   newId(): string;
 }
+
+type Runner = <Result>(steps: Steps<Result>) => Result | Promise<Result>;
+
+const COULD_NOT_SAVE = 'Could not save: this device’s storage is full or failing. Free some space and try again.';
 
 /** Everything the user has written, decrypted and indexed. Reads are synchronous; writes go through `transact`. */
 export class Store {
@@ -121,24 +126,12 @@ export class Store {
 
   /** Runs `change` after all earlier transactions, and resolves once it is sealed and on disk. */
   transact<Result>(change: (tx: Transaction) => Result): Promise<Result> {
-    return this.oneAtATime(async () => {
-      if (this.closed) throw new UserError('The app is locked.');
-      const tx = new Transaction(this);
-      const result = change(tx);
-      if (tx.rowChanges.size + tx.fileChanges.size === 0) return result;
-      try {
-        await this.pages.commit(tx.rowChanges, tx.fileChanges, () => this.reindex(tx.rowChanges));
-      } catch (cause) {
-        throw new UserError(
-          'Could not save: this device’s storage is full or failing. Free some space and try again.',
-          {
-            cause,
-          },
-        );
-      }
-      for (const listener of [...this.listeners]) listener(tx.rowChanges);
-      return result;
-    });
+    return this.inTurn((tx) => this.commit(tx, change(tx), runAtOnce));
+  }
+
+  /** The same for a long change, which leaves the thread to the screen between its steps. Later transactions wait. */
+  transactInSteps<Result>(change: (tx: Transaction) => Steps<Result>, watch?: Watch): Promise<Result> {
+    return this.inTurn(async (tx) => this.commit(tx, await runInSlices(change(tx), watch), runInSlices));
   }
 
   /** An arrow, so that React can hold it unbound. */
@@ -153,6 +146,25 @@ export class Store {
       this.closed = true;
       this.listeners.clear();
     });
+  }
+
+  private inTurn<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    return this.oneAtATime(async () => {
+      if (this.closed) throw new UserError('The app is locked.');
+      return work(new Transaction(this));
+    });
+  }
+
+  private async commit<Result>(tx: Transaction, result: Result, run: Runner): Promise<Result> {
+    if (tx.rowChanges.size + tx.fileChanges.size === 0) return result;
+    try {
+      const write = await run(this.pages.prepare(tx.rowChanges, tx.fileChanges));
+      await write(() => this.reindex(tx.rowChanges));
+    } catch (cause) {
+      throw new UserError(COULD_NOT_SAVE, { cause });
+    }
+    for (const listener of [...this.listeners]) listener(tx.rowChanges);
+    return result;
   }
 
   private reindex(changes: RowChanges): void {

@@ -28,6 +28,7 @@ export type Schedule = v.InferOutput<typeof schedule>;
 export const progressTable = declareTable(
   'cardProgress',
   v.object({ schedule: v.optional(schedule), missed: v.boolean() }),
+  'carried',
 );
 
 const keyOf = (deckId: string, cardId: string) => `${deckId}/${cardId}`;

@@ -16,7 +16,7 @@ const openQuiz = v.object({
 export type OpenQuiz = v.InferOutput<typeof openQuiz>;
 
 /** Each deck's unfinished quiz, so that a lock or a restart loses nothing. */
-export const openQuizTable = declareTable('openQuiz', openQuiz);
+export const openQuizTable = declareTable('openQuiz', openQuiz, 'carried');
 
 export function newQuiz({ cards }: Deck, random: () => number): OpenQuiz {
   const idOf = new Map(cards.map(({ a, id }) => [a, id]));

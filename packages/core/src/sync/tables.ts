@@ -24,7 +24,7 @@ const team = v.object({
 
 /** The team that this store's shared records and outbox belong to. It outlives a sign-in. */
 export type TeamState = v.InferOutput<typeof team>;
-export const teamTable = declareTable('sync/team', team);
+export const teamTable = declareTable('sync/team', team, 'device');
 
 export const teamIn = (store: Store) => store.rows(teamTable).get(TEAM_KEY);
 export const teamOf = (tx: Transaction) => tx.read(teamTable, TEAM_KEY);
@@ -41,10 +41,10 @@ const unsent = v.object({
 
 /** There is a row, keyed `kind/id`, for each record with a head that the server is not known to cover. */
 export type Unsent = v.InferOutput<typeof unsent>;
-export const outboxTable = declareTable('sync/outbox', unsent);
+export const outboxTable = declareTable('sync/outbox', unsent, 'device');
 
 /** By file id, the record that names a file which the server may lack. */
-export const uploadTable = declareTable('sync/uploads', v.object(record));
+export const uploadTable = declareTable('sync/uploads', v.object(record), 'device');
 
 const conflict = v.object({
   ...record,
@@ -58,7 +58,7 @@ const conflict = v.object({
 
 /** Text that is no longer in its record. Keyed `kind/id/part/version`. */
 export type Conflict = v.InferOutput<typeof conflict>;
-export const conflictTable = declareTable('sync/conflicts', conflict);
+export const conflictTable = declareTable('sync/conflicts', conflict, 'carried');
 
 export const PAUSED_KEY = 'paused';
-export const syncSettingsTable = declareTable('sync/settings', v.boolean());
+export const syncSettingsTable = declareTable('sync/settings', v.boolean(), 'device');

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { watchConnected } from '../../platform/network';
 import { useRow } from '../../state/store';
 
-export const networkTable = declareTable('network', v.boolean());
+export const networkTable = declareTable('network', v.boolean(), 'device');
 export const LOCAL_SERVER = 'localServer';
 
 export const useLocalServer = () => useRow(networkTable, LOCAL_SERVER) ?? false;

@@ -1,7 +1,8 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../../platform/keyboard';
 import { Avatar } from '../../ui/Avatar';
 import type { Glyph } from '../../ui/Icon';
 import { Stack } from '../../ui/Layout';
@@ -17,7 +18,7 @@ export function Frame({
 }: PropsWithChildren<{ icon?: Glyph; title: string; text?: string }>) {
   return (
     <SafeAreaView style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Avatar of={icon} large />
           <Stack gap="s">
@@ -28,7 +29,7 @@ export function Frame({
           </Stack>
           {children}
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

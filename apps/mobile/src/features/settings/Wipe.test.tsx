@@ -1,19 +1,17 @@
 import '../../platform/runtime';
-import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { Linking } from 'react-native';
 import * as Keychain from 'react-native-keychain';
+import { see, tap, type } from '../../../test/phone';
 import { saveFile } from '../../platform/files';
 import { tileSource } from '../../platform/map-packs';
 import * as preferences from '../../platform/preferences';
 import { App } from '../../shell/App';
 
 jest.mock('expo-sharing', () => ({ shareAsync: async () => {} }));
-
-const SLOW = { timeout: 120_000 };
-const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
-const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
 
 const MARKER = new TextEncoder().encode('MARKER');
 const filesIn = (folder) => folder.list().flatMap((each) => (each instanceof Directory ? filesIn(each) : each));
@@ -40,7 +38,7 @@ test('a locked phone opens no link, and a wiped one keeps no key, row, preferenc
   for (let time = 0; time < 3; time++) await followLink('caplanner://settings/wipe');
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Locked']);
   await tap('Use fingerprint or face');
-  await screen.findByRole('button', { name: 'Lock now' }, SLOW);
+  await see('Change PIN');
 
   await tileSource.add('Delta.pmtiles', [MARKER]);
   await saveFile({ name: 'Annex K.pdf', mime: 'application/pdf', content: MARKER });
@@ -50,13 +48,13 @@ test('a locked phone opens no link, and a wiped one keeps no key, row, preferenc
     copy.write(MARKER);
   }
   const rows = () => databases.get('sealed.db').prepare('SELECT * FROM sealed').all();
-  const held = () => [Keychain.secrets.size, rows().length, kept.size, usersFiles().length];
+  const held = () => [Keychain.secrets.size + SecureStore.secrets.size, rows().length, kept.size, usersFiles().length];
   expect(held()).not.toContain(0);
 
   await followLink('caplanner://settings/wipe');
   await type('PIN', '4821');
   await type('Type WIPE to confirm', 'WIPE');
   await tap('Wipe this device');
-  await screen.findByText('Start without an account', {}, SLOW);
+  await see('Start without an account');
   expect(held()).toEqual([0, 0, 0, 0]);
 });
