@@ -3,8 +3,12 @@ const UNDECOMPOSED_LATIN: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', 
 const VARIANTS = { ...ARABIC_VARIANTS, ...UNDECOMPOSED_LATIN };
 const ANY_VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
 
+/** Most text is, and needs none of the slow Unicode steps. */
+const ASCII = /^[ -~\n]*$/;
+
 /** Text as it is compared and sorted: without case, accents or interchangeable letter forms. */
 export function fold(text: string): string {
+  if (ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -13,6 +17,7 @@ export function fold(text: string): string {
 }
 
 export function words(text: string): string[] {
+  if (ASCII.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   return fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
@@ -24,20 +29,26 @@ export const oneLine = (text: string) =>
     .trim();
 
 /** Arabic, Persian and full-width digits and marks, as their own keyboards type them, in ASCII. */
-export const plainDigits = (text: string) =>
-  text
+export function plainDigits(text: string): string {
+  if (ASCII.test(text)) return text;
+  return text
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
     .replace(/٬/g, ' ');
+}
 
 export function firstLine(text: string): string {
   return text.trim().split('\n', 1)[0] ?? '';
 }
 
+/** A whole number as "12,500". `toLocaleString` would load the locale's data, and on Hermes builds a formatter each time. */
+export const grouped = (whole: number) =>
+  String(whole).replace(/^-?\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+
 /** "1 finding", "3 findings". */
 export function count(n: number, one: string, many = `${one}s`): string {
-  return `${n.toLocaleString('en-US')} ${n === 1 ? one : many}`;
+  return `${grouped(n)} ${n === 1 ? one : many}`;
 }
 
 /** Joins the pieces that are present, as on a row's second line. */

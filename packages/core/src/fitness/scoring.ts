@@ -69,9 +69,15 @@ export function scoreEvent({ event, raws, points }: Scale, raw: number | null): 
   return { points: earned, next: easiestFor(earned + 1), ...limits };
 }
 
+/** By halving, since a scale is in order. */
 function countWhile(values: readonly number[], holds: (value: number) => boolean): number {
-  const first = values.findIndex((value) => !holds(value));
-  return first < 0 ? values.length : first;
+  let [low, high] = [0, values.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (holds(values[middle] as number)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Null when the table has nothing for this age and sex. A caller with many attempts can pass `scales` in. */

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { declareRecord } from '../records/declare';
 import { day, LIST_LIMIT, line, maybe, oneOf, prose, required } from '../records/fields';
-import { count, joinPresent } from '../text';
+import { count, grouped, joinPresent } from '../text';
 import { formatSeconds } from './events';
 
 export const LOAD_UNITS = { lb: 'lb', kg: 'kg' } as const;
 
-const wholeFromOne = (message: string, most: number, shown = most.toLocaleString('en-US')) =>
+const wholeFromOne = (message: string, most: number, shown = grouped(most)) =>
   v.pipe(v.number(message), v.integer(message), v.minValue(1, message), v.maxValue(most, `Use at most ${shown}`));
 
 const exercise = v.object({

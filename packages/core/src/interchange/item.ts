@@ -99,9 +99,14 @@ export const valueText = (value: unknown) =>
 
 /** The notes, then a line for each thing that has no field of its own at the destination. */
 export function notesOf({ details, other = [] }: Item, placed: readonly Detail[] = []): string {
-  const rest = Object.entries(details)
-    .filter(([key]) => key !== 'notes' && !placed.includes(key as Detail))
-    .map(([key, value]) => [key.charAt(0).toUpperCase() + key.slice(1), value.replaceAll('\n', ', ')] as const);
-  const lines = [...rest, ...other].map(([heading, value]) => valueText(value) && `${heading}: ${valueText(value)}`);
-  return [details.notes, ...lines].filter(Boolean).join('\n');
+  const lines = details.notes ? [details.notes] : [];
+  for (const key of DETAILS) {
+    const text = key === 'notes' || placed.includes(key) ? '' : details[key];
+    if (text) lines.push(`${key.charAt(0).toUpperCase()}${key.slice(1)}: ${text.replaceAll('\n', ', ')}`);
+  }
+  for (const [heading, value] of other) {
+    const text = valueText(value);
+    if (text) lines.push(`${heading}: ${text}`);
+  }
+  return lines.join('\n');
 }

@@ -1,4 +1,5 @@
 import { UserError } from '../errors';
+import { grouped } from '../text';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -35,7 +36,7 @@ export function checkFileSize(bytes: number): void {
 export class OverLimit extends UserError {}
 
 export function checkCount(found: number, noun: string, limit = LIMITS.items): void {
-  if (found > limit) throw new OverLimit(`This file has more than ${limit.toLocaleString('en-US')} ${noun}. Split it.`);
+  if (found > limit) throw new OverLimit(`This file has more than ${grouped(limit)} ${noun}. Split it.`);
 }
 
 /** A running count, which throws once it passes the limit. */

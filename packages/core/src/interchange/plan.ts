@@ -1,4 +1,4 @@
-import { v5 as namedUuid } from 'uuid';
+import murmur from 'imurmurhash';
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import { type Input, type Kind, typeOf, type Values } from '../records/catalog';
@@ -22,6 +22,10 @@ function validate(kind: TargetKind, input: unknown) {
   throw new UserError(`Its ${issue.path?.[0].key ?? 'text'} cannot be saved. ${issue.message}.`);
 }
 
+/** Two 32-bit hashes, since one alone would confuse some pair among 100,000 items. */
+const fingerprintOf = (text: string) =>
+  `${murmur(text, 1).result().toString(36)}-${murmur(text, 2).result().toString(36)}`;
+
 function fingerprintsIn(store: Store, kind: TargetKind): Set<string> {
   const made = [...store.rows(importTable).values()].flatMap((batch) => (batch.kind === kind ? batch.records : []));
   return new Set(made.filter(({ id }) => store.get(kind, id)?.deleted === false).map((each) => each.fingerprint));
@@ -38,12 +42,11 @@ export function* planImport(store: Store, source: Source, kind: TargetKind, swap
     yield 0.3;
   }
   const earlier = new Map<string, string>();
-  const encoder = new TextEncoder();
 
   function recordFor(item: Item): NewRecord {
     if (item.problem) throw new UserError(item.problem);
     const values = validate(kind, target.toRecord(item));
-    const fingerprint = namedUuid(encoder.encode(JSON.stringify(values)), namedUuid.URL);
+    const fingerprint = fingerprintOf(JSON.stringify(values));
     if (imported.has(fingerprint) || (held.size > 0 && target.marks(values).some((mark) => held.has(mark)))) {
       throw new UserError('You already have it.');
     }

@@ -12,8 +12,10 @@ const WORDS: [SiteType, string][] = [
   ['village', 'village town hamlet settlement community pueblo aldea'],
 ];
 
+const KNOWN = WORDS.map(([type, known]) => ({ type, known: new Set(known.split(' ')) }));
+
 /** The type of site that people's own words describe, such as "borehole" or "health post". */
 export function siteTypeOf(described: string): SiteType {
   const said = words(described).flatMap((word) => [word, word.replace(/s$/, '')]);
-  return WORDS.find(([, known]) => known.split(' ').some((word) => said.includes(word)))?.[0] ?? 'general';
+  return KNOWN.find(({ known }) => said.some((word) => known.has(word)))?.type ?? 'general';
 }

@@ -4,6 +4,7 @@ import type { Values } from '../records/catalog';
 import type { Store } from '../store/store';
 import { declareTable } from '../store/table';
 import type { Transaction } from '../store/transaction';
+import { grouped } from '../text';
 import type { Sourced } from './provenance';
 import { CARD_LIMIT, type Card } from './records';
 
@@ -64,7 +65,7 @@ export function cardsToStudy(store: Store, deck: Deck, onlyMissed: boolean): Car
   return onlyMissed ? missed : [...due, ...unseen.slice(0, NEW_PER_SESSION)];
 }
 
-const FULL = `A deck holds at most ${CARD_LIMIT.toLocaleString('en-US')} cards. Start another.`;
+const FULL = `A deck holds at most ${grouped(CARD_LIMIT)} cards. Start another.`;
 
 function cardsIn(tx: Transaction, deckId: string): Card[] {
   const deck = tx.get('deck', deckId);

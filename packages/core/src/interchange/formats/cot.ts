@@ -66,15 +66,14 @@ function shapeXml({ shape, coords }: Geometry, colour = '#ffffff'): string {
 }
 
 /** Every point is neutral: nothing that this app records is a friend or a foe. */
-function eventXml(item: Item, geometry: Geometry, uid: string, now: number): string {
+function eventXml(item: Item, geometry: Geometry, uid: string, times: string): string {
   const [lon, lat] = geometry.coords[0] as Position;
-  const [time, stale] = [now, now + LIFETIME].map((at) => new Date(at).toISOString());
   const [kind, drawing] =
     geometry.shape === 'point'
       ? ['type="a-n-G" how="h-g-i-g-o"', '<usericon iconsetpath="COT_MAPPING_2525B/a-n/a-n-G"/>']
       : ['type="u-d-f" how="h-e"', shapeXml(geometry, item.colour)];
   return [
-    `${XML_HEAD}<event version="2.0" uid="${uid}" ${kind} time="${time}" start="${time}" stale="${stale}">`,
+    `${XML_HEAD}<event version="2.0" uid="${uid}" ${kind} ${times}>`,
     `<point lat="${lat}" lon="${lon}" ${UNKNOWN}/><detail>${drawing}<contact callsign="${escapeXml(item.name)}"/>`,
     `<remarks>${escapeXml(notesOf(item))}</remarks><archive/></detail></event>\n`,
   ].join('');
@@ -89,13 +88,15 @@ const EVENT_LIMIT = 65_534;
 export function* writeDataPackage(items: readonly Item[], title: string, now: number): Steps<Uint8Array> {
   if (items.length > EVENT_LIMIT) throw new UserError('A data package holds at most 65,534 items. Use KML instead.');
   const encoder = new TextEncoder();
+  const [time, stale] = [now, now + LIFETIME].map((at) => new Date(at).toISOString());
+  const times = `time="${time}" start="${time}" stale="${stale}"`;
   const events: Record<string, Uint8Array> = {};
   let contents = '';
   for (const [index, item] of items.entries()) {
     if (!item.geometry) continue;
     const uid = uidFrom(item.uid ?? `${index} ${item.name} ${item.geometry.coords[0]}`);
     const path = `${uid}/${uid}.cot`;
-    events[path] = encoder.encode(eventXml(item, item.geometry, uid, now));
+    events[path] = encoder.encode(eventXml(item, item.geometry, uid, times));
     contents += `<Content ignore="false" zipEntry="${path}">${parameter('uid', uid)}</Content>\n`;
     yield index / items.length;
   }
@@ -103,7 +104,7 @@ export function* writeDataPackage(items: readonly Item[], title: string, now: nu
   const manifest = `<MissionPackageManifest version="2">${about}<Contents>\n${contents}</Contents></MissionPackageManifest>`;
   // Deflating thousands of tiny files one by one takes seconds and saves little.
   return zipSync(
-    { 'MANIFEST/manifest.xml': [encoder.encode(XML_HEAD + manifest), { level: 6 }], ...events },
+    { 'MANIFEST/manifest.xml': [encoder.encode(XML_HEAD + manifest), { level: 1 }], ...events },
     { level: 0 },
   );
 }
