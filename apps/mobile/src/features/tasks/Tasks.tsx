@@ -3,22 +3,21 @@ import { TASK_STATUSES } from '@ca/core/records/task';
 import { identityTable } from '@ca/core/store/identity';
 import type { Store } from '@ca/core/store/store';
 import { moveTask, SCOPES, type Scope, tasksIn } from '@ca/core/tasks/order';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { count } from '@ca/core/text';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useCommit } from '../../state/action';
 import { useQuery, useSelect } from '../../state/store';
-import { IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { RadioChips } from '../../ui/Chip';
 import { FilterChip } from '../../ui/ChoiceField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Inline } from '../../ui/Layout';
 import { SortableList } from '../../ui/SortableList';
-import { RecordRow } from '../records';
-import { TaskBadges, useTaskLine } from './TaskBadges';
 import { TaskMenu } from './TaskMenu';
+import { TaskRow } from './TaskRow';
 
 type Task = Stored<'task'>;
 
@@ -67,7 +66,9 @@ export function Tasks() {
             title={filter === 'open' ? 'No open tasks' : 'No tasks here'}
             text={ABOUT[scope]}
             action={add}
-          />
+          >
+            {scope === 'mine' && <UnderTeam onPress={() => setScope('team')} />}
+          </EmptyState>
         }
       />
       {menuFor && <TaskMenu tasks={tasks} id={menuFor} onMove={move} onClose={() => setMenuFor(undefined)} />}
@@ -75,22 +76,9 @@ export function Tasks() {
   );
 }
 
-const TaskRow = memo(function TaskRow({ task, onMenu }: { task: Task; onMenu(id: string): void }) {
-  const menu = (
-    <IconButton
-      label={`Status and order of ${task.title}`}
-      icon={Ellipsis}
-      ink="muted"
-      onPress={() => onMenu(task.id)}
-    />
-  );
-  return (
-    <RecordRow
-      record={task}
-      icon={undefined}
-      detail={useTaskLine(task)}
-      footer={<TaskBadges task={task} />}
-      control={menu}
-    />
-  );
-});
+const openInTeam = (store: Store) => tasksIn(store, 'team', fits('open')).length;
+
+function UnderTeam({ onPress }: { onPress(): void }) {
+  const open = useQuery(['task'], openInTeam);
+  return open > 0 && <Button kind="quiet" label={`${count(open, 'open task')} under Team`} onPress={onPress} />;
+}
