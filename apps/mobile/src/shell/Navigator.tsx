@@ -20,13 +20,16 @@ import { HOME } from '../navigation/panes';
 import { isPhone } from '../platform/form-factor';
 import { Hideable } from '../platform/Hideable';
 import { Spinner } from '../ui/Progress';
-import { themedStyles, useStyles, useWide } from '../ui/theme';
+import { LIST_WIDTH, themedStyles, useStyles, useWide } from '../ui/theme';
 import { Boundary } from './Boundary';
 import { screens } from './screens';
 import { RAIL_WIDTH } from './TabBar';
 import { Tabs } from './Tabs';
 
 type State = StackNavigationState<ParamListBase>;
+
+// From iOS 26 a swipe from anywhere goes back, which would fight panning a map.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 /**
  * One stack. Phones show it natively. Elsewhere the top screen sits beside the tabs when there is room,
@@ -39,7 +42,7 @@ function AdaptiveStack({ children }: PropsWithChildren) {
     StackActionHelpers<ParamListBase>,
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
-  >(StackRouter, { children, initialRouteName: HOME, screenOptions: { headerShown: false } });
+  >(StackRouter, { children, initialRouteName: HOME, screenOptions });
   const styles = useStyles(sheets);
   const wide = useWide();
   const [, first] = state.routes;
@@ -100,6 +103,6 @@ export function Navigator() {
 const sheets = themedStyles((theme) => ({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  list: { width: RAIL_WIDTH + 420, borderRightWidth: 1, borderColor: theme.line },
+  list: { width: RAIL_WIDTH + LIST_WIDTH, borderRightWidth: 1, borderColor: theme.line },
   rail: { width: RAIL_WIDTH },
 }));

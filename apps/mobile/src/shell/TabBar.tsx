@@ -21,13 +21,13 @@ const ICONS = { Engage: Handshake, Plan: ClipboardList, Map: MapIcon, Ready: Act
 export function TabBar({ state, insets }: BottomTabBarProps) {
   const styles = useStyles(sheets);
   const wide = useWide();
+  const { top, bottom, left, right } = insets;
+  const clearOfEdges = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <View
       role="tablist"
       aria-label="Sections"
-      style={
-        wide ? [styles.rail, { paddingTop: insets.top + space.m }] : [styles.bar, { paddingBottom: insets.bottom }]
-      }
+      style={wide ? [styles.rail, { paddingTop: top + space.m }] : [styles.bar, clearOfEdges]}
     >
       {TABS.map((tab) => (
         <TabButton key={tab} tab={tab} selected={state.routes[state.index]?.name === tab} wide={wide} />

@@ -64,6 +64,8 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const radius = { s: 8, m: 12, l: 16, round: 999 };
 export const TOUCH = 48;
 export const READING_WIDTH = 760;
+/** Of a list that has a record open beside it. */
+export const LIST_WIDTH = 420;
 
 /** From 900 points the tabs become a rail and a detail opens beside its list. */
 export const useWide = () => useWindowDimensions().width >= 900 && !isPhone;
