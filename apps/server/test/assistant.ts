@@ -76,15 +76,19 @@ export const stallsAfter = (content) => (response) =>
   response.writeHead(200, { 'content-type': 'text/event-stream' }).write(delta({ content }));
 
 /** A scripted OpenAI-style runtime. It gives each answer in turn, and the last from then on. */
-export async function standInRuntime(answers, { context = 4096, vision = false } = {}) {
+export async function standInRuntime(answers, { context = 4096, vision = false, ...otherPages } = {}) {
   const requests = [];
   const pages = {
     '/v1/models': { data: [{ id: 'stand-in' }] },
-    '/props': { default_generation_settings: { n_ctx: context }, modalities: { vision } },
+    '/props?model=stand-in': { default_generation_settings: { n_ctx: context }, modalities: { vision } },
+    ...otherPages,
   };
   const server = createServer(async (request, response) => {
     if (request.method === 'GET') {
-      return response.writeHead(200, { 'content-type': 'application/json' }).end(JSON.stringify(pages[request.url]));
+      const page = pages[request.url];
+      return response
+        .writeHead(page ? 200 : 404, { 'content-type': 'application/json' })
+        .end(JSON.stringify(page ?? {}));
     }
     requests.push({ ...(await json(request)), closed: once(response, 'close') });
     answers[Math.min(requests.length, answers.length) - 1](response);

@@ -122,7 +122,8 @@ async function write(call: Call, files: FileText[], model: Model, facts: ModelFa
       }
     } else if ('fractionRead' in output) {
       emit({ type: 'status', text: `The model is reading: ${Math.round(output.fractionRead * 100)}%` });
-    } else emit({ type: 'note', text: 'The reply reached its length limit and is cut short.' });
+    } else if ('thinking' in output) emit({ type: 'status', text: 'The model is thinking' });
+    else emit({ type: 'note', text: 'The reply reached its length limit and is cut short.' });
   }
   if (!written.trim()) throw new UserError('The language model gave an empty reply. Try again.');
   emit({ type: 'text', text: checker.end() });

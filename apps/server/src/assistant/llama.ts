@@ -38,8 +38,11 @@ export async function superviseLlama({ command, model, context, slots, log }: Ll
   const args = [
     ...modelArguments(model),
     ...Object.entries(values).flatMap(([flag, value]) => [`--${flag}`, String(value)]),
-    ...['--no-webui', '--no-slots', '--cache-ram', '0', '--reasoning-budget', '0'],
+    ...['--no-slots', '--cache-ram', '0', '--reasoning-budget', '0'],
   ];
+  // The key is not an argument, which other users of the machine could read. The flag that turns off the chat page
+  // has changed its name, and an unknown flag is fatal where an unknown variable is not.
+  const env = { ...process.env, LLAMA_API_KEY: key, LLAMA_ARG_UI: 'false', LLAMA_ARG_WEBUI: 'false' };
   let child: ChildProcess;
   let restart: NodeJS.Timeout | undefined;
   let pause = SECOND;
@@ -47,10 +50,11 @@ export async function superviseLlama({ command, model, context, slots, log }: Ll
 
   function launch() {
     const started = performance.now();
-    // The key is not an argument, which other users of the machine could read.
-    child = spawn(command, args, { env: { ...process.env, LLAMA_API_KEY: key }, stdio: ['ignore', 'ignore', 'pipe'] });
+    child = spawn(command, args, { env, stdio: ['ignore', 'ignore', 'pipe'] });
     let output = '';
+    let hasServed = false;
     child.stderr?.on('data', (more) => {
+      hasServed ||= /\blistening\b|\bslot\b/.test(output + more);
       output = (output + more).slice(-1500);
     });
     child.on('error', () => {});
@@ -58,7 +62,7 @@ export async function superviseLlama({ command, model, context, slots, log }: Ll
       if (stopping) return;
       if (performance.now() - started > LONGEST_PAUSE) pause = SECOND;
       // Once it has served a request, its output could quote a prompt.
-      const reason = /listening|slot/.test(output) ? undefined : output;
+      const reason = hasServed ? undefined : output;
       log.error({ code, signal, reason }, 'llama-server stopped and will be started again');
       restart = setTimeout(launch, pause);
       pause = Math.min(pause * 2, LONGEST_PAUSE);

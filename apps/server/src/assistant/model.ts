@@ -2,7 +2,7 @@ import { SECOND } from '@ca/core/clock';
 import { UserError } from '@ca/core/errors';
 import OpenAI, { APIConnectionError, APIError } from 'openai';
 import type { ChatCompletionChunk, ChatCompletionMessageParam } from 'openai/resources/chat/completions';
-import * as v from 'valibot';
+import { dialectOf } from './dialects';
 
 export interface ModelSettings {
   url: string;
@@ -17,24 +17,19 @@ export interface ModelFacts {
   /** In tokens, for prompt and reply together. */
   context: number;
   vision: boolean;
-  isLlamaServer: boolean;
+  extras: object;
 }
 
-export type Output = { text: string } | { fractionRead: number } | { cutShort: true };
+export type Output = { text: string } | { fractionRead: number } | { thinking: true } | { cutShort: true };
 
 /** The provider would not answer, and the message is its reason. */
 export class Blocked extends Error {}
 export class Busy extends Error {}
 export class PromptTooLong extends Error {}
 
-/** Ollama's default. It cuts a longer prompt without saying so. */
+/** Ollama's smallest default. It cuts a longer prompt without saying so. */
 const ASSUMED_CONTEXT = 4096;
 const ASKING_TIME = 10 * SECOND;
-
-const llamaProps = v.object({
-  default_generation_settings: v.object({ n_ctx: v.number() }),
-  modalities: v.optional(v.object({ vision: v.boolean() })),
-});
 
 type Chunk = ChatCompletionChunk & { prompt_progress?: { total: number; processed: number } };
 
@@ -44,11 +39,13 @@ function translate(error: unknown): unknown {
   }
   if (!(error instanceof APIError)) return error;
   const { status, type, code, message } = error;
-  if (/exceed_context_size|context.length|context size/i.test(`${type} ${code} ${message}`)) return new PromptTooLong();
+  if (/exceed_context_size|context.length|context size|maximum model length/i.test(`${type} ${code} ${message}`))
+    return new PromptTooLong();
   if (status === 429) return new Busy();
   if (status === 503) return new UserError('The language model is still starting. Try again in a minute.');
   // The provider's own message may quote the key.
   if (status === 401) return new UserError('The language model refused this server’s key. Tell whoever runs it.');
+  if (status === 404) return new UserError('The model that this server names is not installed. Tell whoever runs it.');
   if (status === 400 || status === 403) return new Blocked(message.replace(/^\d+ /, '').slice(0, 500));
   return new UserError('The language model failed. Try again.');
 }
@@ -68,35 +65,29 @@ export class Model {
   /** Asked each time, since the operator can change the runtime's model while this server runs. */
   async facts(): Promise<ModelFacts> {
     const options = { timeout: ASKING_TIME };
-    const [{ data: offered }, props] = await Promise.all([
-      this.client.models.list(options).catch((error) => Promise.reject(translate(error))),
-      // Only llama-server has this page.
-      this.client.get(`${this.root}/props`, options).catch(() => undefined),
-    ]);
+    const { data: offered } = await this.client.models.list(options).catch((error) => Promise.reject(translate(error)));
     const name = this.settings.name ?? (offered.length === 1 ? offered[0]?.id : undefined);
     if (!name) throw new UserError('This server needs to be told which model to use. Ask for --model-name.');
-    const llama = v.is(llamaProps, props) ? props : undefined;
-    const vllm = offered.find(({ id }) => id === name) as { max_model_len?: number } | undefined;
-    const reported = llama?.default_generation_settings.n_ctx ?? vllm?.max_model_len;
+    const get = (path: string) => this.client.get(this.root + path, options).catch(() => undefined);
+    const listed = offered.find(({ id }) => id === name);
+    const { context: reported, vision, extras } = await dialectOf(name, listed, get);
     return {
       name,
       context: Math.min(this.settings.context ?? reported ?? ASSUMED_CONTEXT, reported ?? Number.POSITIVE_INFINITY),
-      vision: llama?.modalities?.vision ?? this.settings.vision ?? false,
-      isLlamaServer: llama !== undefined,
+      vision: vision ?? this.settings.vision ?? false,
+      extras,
     };
   }
 
   /** Resolves once the runtime has accepted the prompt. */
   async start(facts: ModelFacts, messages: ChatCompletionMessageParam[], maxTokens: number, signal: AbortSignal) {
-    // Reading a long prompt can take a CPU minutes. Its progress keeps the app from timing out.
-    const extras = facts.isLlamaServer && { return_progress: true };
     const body = {
       model: facts.name,
       messages,
       max_tokens: maxTokens,
       temperature: 0.2,
       stream: true,
-      ...extras,
+      ...facts.extras,
     } as const;
     const chunks = await this.client.chat.completions
       .create(body, { signal })
@@ -105,15 +96,29 @@ export class Model {
   }
 }
 
+/** Where a runtime puts the thoughts of a model that cannot be kept from thinking. */
+const THOUGHTS = ['reasoning', 'reasoning_content'];
+
+/** vLLM leaves them at the start of the text unless it was given a reasoning parser. */
+function withoutThinking(written: string): string {
+  return '<think>'.startsWith(written.trim()) ? '' : written.replace(/^\s*<think>.*?(?:<\/think>\s*|$)/s, '');
+}
+
 async function* outputsOf(chunks: AsyncIterable<Chunk>): AsyncGenerator<Output> {
   let refusal = '';
   let finish: string | undefined;
+  let [written, shown] = ['', 0];
   try {
     for await (const { choices, prompt_progress: progress } of chunks) {
       if (progress) yield { fractionRead: progress.processed / progress.total };
       // The usage chunk has no choices, and the first delta has no content.
       const { delta, finish_reason: reason } = choices?.[0] ?? {};
-      if (delta?.content) yield { text: delta.content };
+      written += delta?.content ?? '';
+      const answer = withoutThinking(written);
+      if (answer.length > shown) yield { text: answer.slice(shown) };
+      else if (shown === 0 && (delta?.content || THOUGHTS.some((field) => delta && field in delta)))
+        yield { thinking: true };
+      shown = answer.length;
       refusal += delta?.refusal ?? '';
       finish = reason ?? finish;
     }

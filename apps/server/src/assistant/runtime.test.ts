@@ -40,12 +40,16 @@ test('the model is not asked for doctrine when none was found', async () => {
 
 test('what exceeds the context is chosen by relevance, with less each time that the runtime refuses it', async () => {
   const { ask, runtime } = await setUp([TOO_LONG, says('The pump is dry [1].', 'length')]);
-  const pages = Array.from({ length: 60 }, () => 'The central market sells onions, cloth and lamp oil. '.repeat(16));
-  pages[41] += 'The pump is dry.';
-  const reply = await ask({ action: 'report', text: 'Report on the pump', files: { 'a.pdf': await pdfOf(pages) } });
+  const pages = Array.from({ length: 60 }, () => 'The central market sells onions, cloth and pump oil. '.repeat(16));
+  pages[41] += 'The east pump is dry.';
+  const reply = await ask({
+    action: 'report',
+    text: 'Report on the east pump',
+    files: { 'a.pdf': await pdfOf(pages) },
+  });
   const [first, second] = runtime.requests.map(({ messages }) => messages.at(-1).content);
   expect(second.length).toBeLessThan(first.length * 0.7);
-  expect(second).toContain('The pump is dry.');
+  expect(second).toContain('The east pump is dry.');
   expect(reply.notes).toEqual([
     expect.stringMatching(/42 of 60\. The rest was left out/),
     expect.stringMatching(/cut short/),
@@ -147,4 +151,44 @@ test.each([
   [{ modelContext: 'big' }, 'whole number'],
 ])('the server refuses to start with %o', async (assistant, message) => {
   await expect(testServer({ assistant })).rejects.toThrow(message);
+});
+
+const NOT_LLAMA = { '/props?model=stand-in': undefined };
+const NO_THINKING = { chat_template_kwargs: { enable_thinking: false } };
+
+// A reply may take a quarter of the context, which shows what the server took the context to be.
+test.each([
+  ['llama-server', { context: 2048 }, { ...NO_THINKING, return_progress: true, max_tokens: 512 }],
+  ['llama-server that reports no context', { context: 0 }, { ...NO_THINKING, return_progress: true, max_tokens: 1024 }],
+  ['vLLM', { '/v1/models': { data: [{ id: 'stand-in', max_model_len: 2048 }] } }, { ...NO_THINKING, max_tokens: 512 }],
+  [
+    'Ollama',
+    { ...NOT_LLAMA, '/api/ps': { models: [{ name: 'stand-in:latest', context_length: 2048 }] } },
+    { reasoning_effort: 'none', max_tokens: 512 },
+  ],
+  ['any other provider', NOT_LLAMA, { max_tokens: 1024 }],
+])('%s gets only the fields that it knows', async (_, pages, expected) => {
+  const { ask, runtime } = await setUp([says('500 [1].')], pages);
+  await ask(WELLS);
+  const { model, messages, temperature, stream, closed, ...rest } = runtime.requests[0];
+  expect(rest).toEqual(expected);
+});
+
+test.each([
+  [[{ reasoning: 'Perhaps 900.' }, { content: 'It serves 500 [1].' }]],
+  [[{ reasoning_content: 'Perhaps 900.' }, { content: 'It serves 500 [1].' }]],
+  [['<th', 'ink>\nPerhaps 900.</th', 'ink>', '\n\nIt serves', ' 500 [1].'].map((content) => ({ content }))],
+])('a model’s thoughts show as progress and stay out of the reply: %j', async (deltas) => {
+  const stream = deltas.map((each) => delta(each)).join('') + delta({}, 'stop');
+  const { post, replyTo, replies } = await setUp([(response) => response.end(stream)]);
+  const id = await post(WELLS);
+  const statuses = [];
+  replies.subscribe(() => statuses.push(replies.of(id)?.status));
+  expect((await replyTo(id)).text).toBe('It serves 500 [1].');
+  expect(statuses).toContain('The model is thinking');
+});
+
+test('a model that the runtime does not have is named as the cause', async () => {
+  const { ask } = await setUp([fails(404, { message: 'model "stand-in" not found', type: 'not_found_error' })]);
+  await expect(ask(WELLS)).rejects.toThrow('is not installed');
 });
