@@ -1,5 +1,6 @@
+import { writeFileSync } from 'node:fs';
 import { photoOf, says, stallsAfter, standInRuntime } from '../../apps/server/test/assistant';
-import { test as base, expect } from '../support/app';
+import { test as base, expect, LAPTOP } from '../support/app';
 import { assistantDevice, attachFiles, sendFirst } from '../support/assistant';
 import { startServer } from '../support/server';
 import { createAccount, LEAD, submitSignIn } from '../support/team';
@@ -64,7 +65,10 @@ test('a photo loses its position, and what cannot be attached says why', async (
   const file = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
   await attachFiles(app, file('notes.docx', Buffer.from('PK')));
   await expect(app.text('notes.docx is not a PDF or a picture')).toBeVisible();
-  await attachFiles(app, file('big.pdf', Buffer.alloc(20 * 1024 * 1024 + 1, '%PDF-')));
+  // From disk, since Playwright takes many seconds to hand a browser a buffer of this size.
+  const big = test.info().outputPath('big.pdf');
+  writeFileSync(big, Buffer.alloc(20 * 1024 * 1024 + 1, '%PDF-'));
+  await attachFiles(app, big);
   await expect(app.text('big.pdf is larger than 20 MB.')).toBeVisible();
 
   const plain = await photoOf('The bridge is closed to all trucks.');
@@ -113,4 +117,16 @@ test('Draft with AI writes a paragraph from the chosen records, once it is inser
   await expect(app.page.getByRole('textbox').filter({ visible: true }).first()).toHaveValue(
     /\S\n\nThe pump house needs a motor\.$/,
   );
+});
+
+test('on a laptop, Shift+Enter starts a line and Enter sends', async ({ newDevice, server }) => {
+  server.answers.push(says('It is planned observation [1].'));
+  const app = await assistantDevice(newDevice, server, { viewport: LAPTOP });
+  await app.fill({ Message: 'civil' });
+  await app.field('Message').press('Shift+Enter');
+  await app.field('Message').pressSequentially('reconnaissance');
+  await expect(app.field('Message')).toHaveValue('civil\nreconnaissance');
+  await app.field('Message').press('Enter');
+  await app.tap('Agree and send');
+  await expect(app.text('It is planned observation [1].')).toBeVisible();
 });

@@ -25,7 +25,9 @@ test('offline, the primer answers by acronym, a PDF is added and searched, and n
   await app.goOffline();
   await app.tab('Assistant');
   await app.row('Library').click();
+  await expect(app.text('Primer: Civil Affairs')).toBeVisible();
   await app.fill({ 'Search the library': 'what is a CMOC' });
+  await expect(app.text(/^Reading CMOC as “civil-military operations center”/i)).toBeVisible();
   await app
     .row(/civil-military operations center/i)
     .first()
@@ -35,12 +37,13 @@ test('offline, the primer answers by acronym, a PDF is added and searched, and n
   await app.tap('Back');
 
   await app.tap('Publications');
-  await app.upload('Add a publication', pdf);
-  await expect(app.text(/Wells.* added/)).toBeVisible();
+  await app.upload('Add a publication', [{ name: 'Empty.txt', mimeType: 'text/plain', buffer: Buffer.from(' ') }, pdf]);
+  await expect(app.text('Empty.txt: This file holds no text.')).toBeVisible();
+  await expect(app.button('Remove Wells')).toBeVisible();
   await app.expectAccessible();
   await app.tap('Back');
   await app.fill({ 'Search the library': 'chlorinating flooded wells' });
-  await expect(app.row('leave it overnight')).toBeVisible();
+  await expect(app.row('Chlorinate a flooded well')).toBeVisible();
   await app.fill({ 'Search the library': 'sourdough croissant recipe' });
   await expect(app.text('Nothing in the library fits')).toBeVisible();
 });

@@ -8,8 +8,8 @@ import type { Store } from '../store/store';
 import { declareTable } from '../store/table';
 import { joinPresent } from '../text';
 import { ATTACHABLE, describeRecord, shorten } from './describe';
-import { action, attachment, LIMITS, type Source } from './protocol';
-import type { Sent } from './records';
+import { action, attachment, isRecord, LIMITS, type Source } from './protocol';
+import type { Message, Sent } from './records';
 
 const draft = v.object({
   text: v.string(),
@@ -30,8 +30,8 @@ export const EMPTY_DRAFT: MessageDraft = { text: '', action: null, files: [], re
 export const FINDINGS_PER_CELL = 40;
 
 /** What is asked when the user attaches something and types nothing. */
-const UNSPOKEN = {
-  analysis: 'Analyse the mission from what is attached.',
+export const UNSPOKEN = {
+  analysis: 'Analyze the mission from what is attached.',
   report: 'Draft a report from what is attached.',
 };
 
@@ -43,9 +43,12 @@ export function requestOf(typed: MessageDraft): string {
   return text.trim() || (chosen && chosen !== 'doctrine' && hasAttachments(typed) ? UNSPOKEN[chosen] : '');
 }
 
-/** A report is about its attachments, and stray doctrine would only crowd them out. */
-export const wantsDoctrine = (typed: MessageDraft) =>
-  typed.action === 'doctrine' || (typed.action !== 'report' && !hasAttachments(typed));
+const hadAttachments = (earlier: readonly Message[]) =>
+  earlier.some((message) => message.role === 'user' && (message.files.length > 0 || message.sources.some(isRecord)));
+
+/** A report is about its attachments, as is a follow-up to them, and stray doctrine would only crowd them out. */
+export const wantsDoctrine = (typed: MessageDraft, earlier: readonly Message[] = []) =>
+  typed.action === 'doctrine' || (typed.action !== 'report' && !hasAttachments(typed) && !hadAttachments(earlier));
 
 export function checkRoomFor(name: string, size: number, attached: number): void {
   if (attached >= LIMITS.filesPerMessage) throw new UserError('A message can have at most 5 attachments.');

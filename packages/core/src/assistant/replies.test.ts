@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { LocalAssistantClient } from '../../test/assistant';
 import { newDevice } from '../../test/device';
 import { UserError } from '../errors';
-import { EMPTY_DRAFT, toMessage } from './draft';
+import { EMPTY_DRAFT, toMessage, wantsDoctrine } from './draft';
 import { Replies } from './replies';
 import { startThread } from './threads';
 
@@ -23,6 +23,16 @@ test('through the local client, a failure keeps the message and a retry saves th
   expect(replies.of(id)).toBeUndefined();
   expect(messages().map(({ text }) => text)).toEqual(['Is the bridge open?', 'It is open.']);
   expect(client.questions[1]).toEqual(client.questions[0]);
+});
+
+test('a thread with no typed request is named after its attachment, and a follow-up adds no doctrine', async () => {
+  const { store } = await newDevice();
+  const files = [{ id: store.newId(), name: 'survey.pdf', mime: 'application/pdf', sizeBytes: 1 }];
+  const message = toMessage(store, { ...EMPTY_DRAFT, action: 'report', files }, []);
+  const id = await store.transact((tx) => startThread(tx, message, null));
+  expect(store.get('thread', id).title).toBe('Draft report: survey.pdf');
+  const followUp = { ...EMPTY_DRAFT, text: 'Shorter' };
+  expect([wantsDoctrine(followUp), wantsDoctrine(followUp, [message])]).toEqual([true, false]);
 });
 
 test('Stop keeps what has arrived, and says so', async () => {

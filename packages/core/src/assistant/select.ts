@@ -1,5 +1,6 @@
+import { isLight } from '../library/light-words';
 import { rankPassages } from '../library/search';
-import { contentWords } from '../library/terms';
+import { contentWords, stem } from '../library/terms';
 import { count } from '../text';
 import { shorten } from './describe';
 import type { Source } from './protocol';
@@ -30,7 +31,7 @@ const PIECE_LENGTH = 700;
 
 /** Words that say what to write, not what it is about. */
 const REQUEST_WORDS =
-  /\b(?:draft|write|prepare|summari[sz]e|summary|report|analy[sz]e|attach\w*|files?|documents?|pdf|records?|please|short|brief|paragraph|mission analysis)\b/gi;
+  /\b(?:draft|write|prepare|summari[sz]e|summary|report|analy[sz]e|analysis|attach\w*|files?|documents?|pdf|records?|please|short|brief|paragraph|mission)\b/gi;
 
 /** Errs high for English. Other scripts cost about a token a letter. */
 export const tokensIn = (text: string) => Math.ceil(text.length / 3.5 + text.replace(/[\n -~]+/g, '').length);
@@ -74,8 +75,9 @@ function themeOf(pieces: readonly Piece[]): string {
 
 /** The pieces that bear on the request, best first. For "summarise this", those nearest the pieces' own theme. */
 export function mostRelevant(pieces: readonly Piece[], request: string): Piece[] {
-  const matching = rankPassages(pieces, request.replace(REQUEST_WORDS, ' '), pieces.length);
-  return matching.length > 0 ? matching : rankPassages(pieces, themeOf(pieces), pieces.length);
+  const subject = contentWords(request.replace(REQUEST_WORDS, ' ')).filter((word) => !isLight(stem(word)));
+  const matching = rankPassages(pieces, subject.join(' '));
+  return matching.length > 0 ? matching : rankPassages(pieces, themeOf(pieces));
 }
 
 /** Each source with only its chosen pieces, in their own order. */

@@ -5,9 +5,9 @@ import { declareTable } from '../store/table';
 import type { Transaction } from '../store/transaction';
 import { firstLine } from '../text';
 import { shorten } from './describe';
-import { sizeOf } from './draft';
+import { sizeOf, UNSPOKEN } from './draft';
 import { instructionFor } from './instruction';
-import { isRecord, LIMITS, type Provider, type Question } from './protocol';
+import { ACTIONS, isRecord, LIMITS, type Provider, type Question } from './protocol';
 import { MESSAGES_PER_THREAD, type Message, type Sent, type Target } from './records';
 
 export type Thread = Stored<'thread'>;
@@ -54,8 +54,16 @@ export function questionFor(before: readonly Message[], message: Sent, target: T
   };
 }
 
+/** Where nothing was typed, what was attached tells one thread from another. */
+function titleOf({ text, action, files, sources }: Sent): string {
+  const subject = files[0]?.name ?? sources[0]?.title;
+  return action && subject && Object.values(UNSPOKEN).includes(text)
+    ? `${ACTIONS[action]}: ${subject}`
+    : firstLine(text);
+}
+
 export function startThread(tx: Transaction, message: Sent, target: Target | null): string {
-  const title = target ? `Annex K, ${target.name}` : firstLine(message.text);
+  const title = target ? `Annex K, ${target.name}` : titleOf(message);
   return tx.create('thread', { title: shorten(title, 80), target, messages: [message] });
 }
 

@@ -7,7 +7,7 @@ export interface Run {
   found: boolean;
 }
 
-const WORDS_SHOWN = 30;
+const WORDS_SHOWN = 24;
 const WORDS_BEFORE = 4;
 
 /** The stretch of a text that holds most of the stems sought. */

@@ -21,7 +21,7 @@ figure 1-1. Damaged ones are replaced.
 
 1-3. A flooded well is chlorinated overnight, under the S-4.
 
-1-4. An after action review follows.
+1-4. An **after action review****follows.**
 `;
 
 const fileOf = (text, name = 'Unit SOP.md') => ({ name, size: text.length, read: async () => utf8(text) });
@@ -69,6 +69,10 @@ test('nothing is returned when nothing fits, and a file added twice is held once
   const { shelf, find } = await shelved();
   expect(find('sourdough croissant recipe')).toEqual([]);
   expect((await shelf.add(fileOf(MANUAL), readPdfPages))[1]).toBe(false);
+});
+
+test.each(['\n', '\r'])('a file of a million lines ending in %j is refused before it is split', async (end) => {
+  await expect(readPublication(fileOf(end.repeat(1e6)), readPdfPages)).rejects.toThrow('more than 500,000 lines');
 });
 
 test('the primer has at least 120 entries, each its own and labelled as a summary', () => {

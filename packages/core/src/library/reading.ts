@@ -1,4 +1,5 @@
 import { UserError } from '../errors';
+import { checkCount, countSigns, tally } from '../interchange/limits';
 import { runInSlices, stopIfCancelled, type Watch } from '../steps';
 import { type Passage, passageId } from './passage';
 import type { PdfPage } from './pdf';
@@ -14,6 +15,8 @@ export type PdfReader = (bytes: Uint8Array) => AsyncIterable<PdfPage>;
 
 const LARGEST_FILE = 100e6;
 const MOST_CHARACTERS = 10e6;
+const MOST_PAGES = 5000;
+const MOST_LINES = 500_000;
 const PDF_SHARE = 0.85;
 
 const tooLong = () => new UserError('This file holds over 10 million characters. Add it in parts.');
@@ -23,6 +26,7 @@ async function readPages(bytes: Uint8Array, readPdf: PdfReader, { signal, onProg
   let characters = 0;
   for await (const { page, pages, text } of readPdf(bytes)) {
     stopIfCancelled(signal);
+    checkCount(pages, 'pages', MOST_PAGES);
     characters += text.length;
     if (characters > MOST_CHARACTERS) throw tooLong();
     texts.push(text);
@@ -52,8 +56,11 @@ export async function readPublication(
   const bytes = await file.read();
   const isPdf = /\.pdf$/i.test(file.name) || String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
   const pages = isPdf ? await readPages(bytes, readPdf, watch) : undefined;
+  const content = pages ?? readText(bytes);
+  const whole = [content].flat().join('\n');
+  for (const end of '\n\r\f') countSigns(whole, end, tally('lines', MOST_LINES));
   const done = pages ? PDF_SHARE : 0;
-  const split = await runInSlices(splitPublication(file.name, pages ?? readText(bytes)), {
+  const split = await runInSlices(splitPublication(file.name, content), {
     signal: watch.signal,
     onProgress: (fraction) => watch.onProgress?.(done + (1 - done) * fraction),
   });

@@ -1,4 +1,6 @@
 import { runAtOnce } from '../steps';
+import { excerpt, type Run } from './excerpt';
+import { isLight } from './light-words';
 import type { Passage } from './passage';
 import { type Reading, readQuestion, type Wordings, wordingsOf } from './question';
 import { type Scores, scoreItems } from './scoring';
@@ -8,8 +10,8 @@ export interface Answer {
   /** Best first, one for each paragraph. Empty when nothing fits. */
   passages: Passage[];
   readAs: Reading['readAs'];
-  /** The stems that were looked for. */
-  sought: ReadonlySet<string>;
+  /** The stretch of a passage's text that best shows why it was found. */
+  excerpt(text: string): Run[];
 }
 
 export interface SearchOptions {
@@ -36,7 +38,7 @@ const LENT = { alone: 0.9, both: 0.4 };
 const PUBLICATION = /\b[a-z]{2,4} ?\d+-\d+(?:\.\d+)?/gi;
 const PARAGRAPH = /^\W*(?:para(?:graph)?\W*)?(\w{1,2}-\d+)\W*$/i;
 
-const keyOf = ({ pub, para }: Passage) => `${pub}\n${para}`;
+const keyOf = ({ pub, year, para }: Passage) => `${pub}\n${year}\n${para}`;
 const squeezed = (name: string) => name.replace(' ', '').toUpperCase();
 const isEntry = ({ para, text }: Passage) => text.startsWith(`${para}:`);
 
@@ -49,16 +51,10 @@ function ranking(score: Float32Array, weakest: number): number[] {
 }
 
 /** Orders any texts by how well they answer, leaving out those that have nothing in common with the question. */
-export function rankPassages<Item extends Searchable>(
-  items: readonly Item[],
-  question: string,
-  limit = items.length,
-): Item[] {
+export function rankPassages<Item extends Searchable>(items: readonly Item[], question: string): Item[] {
   const indexes = [runAtOnce(buildIndex(items))];
   const { score } = scoreItems(indexes, readQuestion(question, indexes, wordingsOf(indexes)));
-  return ranking(score, 0)
-    .slice(0, limit)
-    .map((at) => items[at] as Item);
+  return ranking(score, 0).map((at) => items[at] as Item);
 }
 
 /** A search over a fixed set of indexed publications. */
@@ -74,13 +70,12 @@ export class LibrarySearch {
     this.wordings = wordingsOf(indexes);
     this.pubs = new Set(this.passages.map(({ pub }) => squeezed(pub)));
     const pieces = new Map<string, number[]>();
-    const piecesOf = (passage: Passage) => `${keyOf(passage)}\n${passage.year}`;
     for (const [at, passage] of this.passages.entries()) {
       if (!passage.summary) continue;
-      this.cited.set(at, pieces.get(piecesOf(passage)) ?? []);
-      pieces.set(piecesOf(passage), this.cited.get(at) ?? []);
+      this.cited.set(at, pieces.get(keyOf(passage)) ?? []);
+      pieces.set(keyOf(passage), this.cited.get(at) ?? []);
     }
-    for (const [at, passage] of this.passages.entries()) if (!passage.summary) pieces.get(piecesOf(passage))?.push(at);
+    for (const [at, passage] of this.passages.entries()) if (!passage.summary) pieces.get(keyOf(passage))?.push(at);
   }
 
   find(question: string, { limit = 5, typing = false, summaries = true }: SearchOptions = {}): Answer {
@@ -93,23 +88,15 @@ export class LibrarySearch {
       para || (named && !rest.trim())
         ? this.passages.filter((passage) => wanted(passage) && (!para || passage.para === para))
         : [];
-    if (lookedUp.length > 0) return { passages: distinct(lookedUp, limit), readAs: [], sought: new Set() };
+    if (lookedUp.length > 0) return answerOf(distinct(lookedUp, limit), { ideas: [], terms: [], readAs: [] });
 
     const reading = readQuestion(rest, this.indexes, this.wordings, typing);
     const { score, cover } = this.withPrimer(this.inContext(scoreItems(this.indexes, reading)));
     for (const [at, passage] of this.passages.entries()) if (score[at] && !wanted(passage)) score[at] = 0;
     const ranked = ranking(score, WEAKEST);
     const fits = ranked.slice(0, 3).some((item) => (cover[item] ?? 0) >= FIT);
-    return {
-      passages: fits
-        ? distinct(
-            ranked.map((item) => this.passages[item] as Passage),
-            limit,
-          )
-        : [],
-      readAs: reading.readAs,
-      sought: new Set(reading.ideas.flat().flatMap((wording) => wording.stems)),
-    };
+    const passages = fits ? ranked.map((item) => this.passages[item] as Passage) : [];
+    return answerOf(distinct(passages, limit), reading);
   }
 
   /** A paragraph seldom repeats what its neighbours have said, so it gains from the better of them in its section. */
@@ -138,13 +125,19 @@ export class LibrarySearch {
   }
 }
 
-/** The first piece of each paragraph, and one definition of a term however many glossaries repeat it. */
+function answerOf(passages: Passage[], { ideas, readAs }: Reading): Answer {
+  // One word of a longer wording, such as "operations", would be marked everywhere.
+  const wordings = ideas.flat().filter(({ stems }) => stems.length === 1);
+  const sought = new Set(wordings.flatMap(({ stems }) => stems).filter((root) => !isLight(root)));
+  return { passages, readAs, excerpt: (text) => excerpt(text, sought) };
+}
+
+/** The best piece or summary of each paragraph, and one definition of a term however many glossaries repeat it. */
 function distinct(passages: readonly Passage[], limit: number): Passage[] {
   const kept = new Map<string, Passage>();
   for (const passage of passages) {
     if (kept.size >= limit) break;
-    const key =
-      passage.summary || !passage.para ? passage.id : isEntry(passage) ? passage.para.toLowerCase() : keyOf(passage);
+    const key = !passage.para ? passage.id : isEntry(passage) ? passage.para.toLowerCase() : keyOf(passage);
     if (!kept.has(key)) kept.set(key, passage);
   }
   return [...kept.values()];

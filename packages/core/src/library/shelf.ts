@@ -11,14 +11,13 @@ import { type PdfReader, type PublicationFile, passagesOf, readPublication } fro
 import { LibrarySearch } from './search';
 import { buildIndex, type TextIndex } from './text-index';
 
-export { excerpt } from './excerpt';
-
 const storedPassages = v.array(
   v.object({ para: v.string(), heading: v.string(), text: v.string(), page: v.optional(v.number()) }),
 );
 
 export interface OpenLibrary {
   search: LibrarySearch;
+  primer: readonly Passage[];
   /** How many publications are still to be indexed. */
   waiting: number;
   /** The names of those that could not be read. */
@@ -78,7 +77,7 @@ export class Shelf {
     const ids = [PRIMER_ID, ...held.keys()];
     const ready: TextIndex<Passage>[] = [];
     const damaged: string[] = [];
-    const soFar = (waiting: number) => ({ search: new LibrarySearch([...ready]), waiting, damaged });
+    const soFar = (waiting: number) => ({ search: new LibrarySearch([...ready]), primer: PRIMER, waiting, damaged });
     for (const [at, id] of ids.entries()) {
       if (at > 0 && !this.indexes.has(id)) onReady?.(soFar(ids.length - at));
       try {

@@ -7,8 +7,9 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { useGo } from '../../navigation/go';
 import { useAction } from '../../state/action';
 import { useStore } from '../../state/store';
@@ -17,7 +18,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Chip';
 import { Inline, Stack } from '../../ui/Layout';
 import { TextField } from '../../ui/TextField';
-import { space } from '../../ui/theme';
+import { space, useWide } from '../../ui/theme';
 import { useLibrarySearch } from '../library';
 import { AttachedChips, AttachSheet } from './Attach';
 import type { Access } from './access';
@@ -44,18 +45,21 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
   const store = useStore();
   const replies = useReplies();
   const pending = usePending(thread?.id ?? '');
-  const searchLibrary = useLibrarySearch();
+  const library = useLibrarySearch();
   const { run, busy, error } = useAction();
   const [attaching, setAttaching] = useState(false);
   const [preview, setPreview] = useState<Question>();
+  const wide = useWide();
   const { value } = draft;
   // In a thread the replies need the room.
   const Actions = thread ? Strip : Chips;
   // A paragraph of an order is never drafted from nothing.
   const empty = requestOf(value) === '' || (target !== null && !thread && !hasAttachments(value));
+  const answering = thread && pending && !pending.failed;
+  const canSend = !empty && access.ready && !answering;
 
   async function compose() {
-    const passages = wantsDoctrine(value) && !target ? await searchLibrary(value.text) : [];
+    const passages = wantsDoctrine(value, thread?.messages) && !target ? await library.search(value.text) : [];
     return toMessage(store, value, passages);
   }
 
@@ -73,6 +77,14 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
     );
     void replies.fetch(id);
     onStarted?.(id);
+  }
+
+  /** At a laptop's keyboard, Enter sends and Shift+Enter starts a line. Only a browser's event has these fields. */
+  function sendOnEnter(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (!wide || key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    if (canSend) void run(send);
   }
 
   const choose = (action: Action) => (now: MessageDraft) => {
@@ -94,6 +106,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
               role="checkbox"
               label={ACTIONS[action]}
               selected={value.action === action}
+              trailingIcon={value.action === action ? X : undefined}
               onPress={() => draft.change(choose(action))}
             />
           ))}
@@ -109,6 +122,8 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
         placeholder={value.action ? PROMPTS[value.action] : 'Message'}
         value={value.text}
         onChange={(text) => draft.change(() => ({ text }))}
+        onFocus={library.prepare}
+        onKeyPress={sendOnEnter}
         style={value.text.length > 160 || value.text.split('\n').length > 5 ? styles.longText : undefined}
       />
       <Inline gap="none">
@@ -122,7 +137,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
             onPress={() => run(async () => setPreview(questionFor(thread?.messages ?? [], await compose(), target)))}
           />
         </Inline>
-        {thread && pending && !pending.failed ? (
+        {answering ? (
           <Button icon={Square} label="Stop" onPress={() => replies.stop(thread.id)} />
         ) : (
           <Button
@@ -130,7 +145,7 @@ export function Composer({ draft, access, thread, target = thread?.target ?? nul
             icon={SendHorizontal}
             label="Send"
             busy={busy}
-            disabled={empty || !access.ready}
+            disabled={!canSend}
             onPress={() => run(send)}
           />
         )}

@@ -56,7 +56,7 @@ export default function ReplyView({ reply, thread }: Props) {
           <LineView key={at} line={line} sources={sources} onOpen={open} />
         ))}
       </Stack>
-      <Banner tone="warning" text={notes.join('\n')} />
+      <Banner tone="warning" text={notes.join('\n\n')} />
       {thread && sources.length > 0 && (
         <Disclosure label={`Sources (${sources.length})`} startOpen={cited.size === 0 && sources.length <= 5}>
           <Rows>

@@ -3,10 +3,10 @@ import { type Thread, unanswered } from '@ca/core/assistant/threads';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useContext, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContext } from 'react';
+import { View } from 'react-native';
 import { TopScreenContext, useGo } from '../../navigation/go';
+import { AboveKeyboard } from '../../platform/keyboard';
 import { useList, useRow } from '../../state/store';
 import { Badge } from '../../ui/Badge';
 import { Rows } from '../../ui/Card';
@@ -29,44 +29,40 @@ export function ThreadList() {
   // The open screen may have a composer of its own.
   const covered = useContext(TopScreenContext) !== undefined;
   const beside = useWide() && covered;
-  const { top } = useSafeAreaInsets();
-  const [windowTop, setWindowTop] = useState(top);
   return (
-    <View style={styles.fill} ref={(view) => view?.measureInWindow((_, y) => setWindowTop(y))}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={windowTop} style={styles.fill}>
-        <List
-          items={useList('thread')}
-          headingOf={() => 'Threads'}
-          render={(thread) => <ThreadRow thread={thread} />}
-          action={beside ? { label: 'New', name: 'New thread', onPress: () => go.pane('assistant') } : undefined}
-          header={
-            <Rows>
-              <Row
-                icon={BookOpen}
-                title="Doctrine library"
-                detail="Search it with no connection"
-                trailing={<Icon glyph={ChevronRight} ink="muted" />}
-                onPress={() => go.to('library')}
-              />
-            </Rows>
-          }
-          empty={
-            <EmptyState
-              icon={MessageSquareText}
-              title="No threads yet"
-              text="Ask about doctrine, or attach records and files for an analysis or a report."
+    <AboveKeyboard style={styles.fill}>
+      <List
+        items={useList('thread')}
+        headingOf={() => 'Threads'}
+        render={(thread) => <ThreadRow thread={thread} />}
+        action={beside ? { label: 'New', name: 'New thread', onPress: () => go.pane('assistant') } : undefined}
+        header={
+          <Rows>
+            <Row
+              icon={BookOpen}
+              title="Doctrine library"
+              detail="Search it with no connection"
+              trailing={<Icon glyph={ChevronRight} ink="muted" />}
+              onPress={() => go.to('library')}
             />
-          }
-        />
-        {!covered && (
-          <View style={styles.footer}>
-            <View style={styles.composer}>
-              <Composer draft={draft} access={access} onStarted={(id) => go.to('thread', { id })} />
-            </View>
+          </Rows>
+        }
+        empty={
+          <EmptyState
+            icon={MessageSquareText}
+            title="No threads yet"
+            text="Ask about doctrine, or attach records and files for an analysis or a report."
+          />
+        }
+      />
+      {!covered && (
+        <View style={styles.footer}>
+          <View style={styles.composer}>
+            <Composer draft={draft} access={access} onStarted={(id) => go.to('thread', { id })} />
           </View>
-        )}
-      </KeyboardAvoidingView>
-    </View>
+        </View>
+      )}
+    </AboveKeyboard>
   );
 }
 

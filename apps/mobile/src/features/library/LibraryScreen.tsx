@@ -1,6 +1,7 @@
+import { HEADING_SEPARATOR, type Passage } from '@ca/core/library/passage';
 import { count } from '@ca/core/text';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { Banner } from '../../ui/Banner';
@@ -9,45 +10,67 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/Layout';
 import { List } from '../../ui/List';
 import { Spinner } from '../../ui/Progress';
+import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { PassageRow } from './PassageRow';
 import { useOpenLibrary } from './shelf';
 
-const UNASKED = {
-  title: 'Look up doctrine',
-  text: 'Ask in plain words or by acronym. A primer is built in, and you can add whole publications.',
-};
-const UNANSWERED = {
-  title: 'Nothing in the library fits',
-  text: 'Try other words, or add the publication that covers it.',
-};
+const RESULTS = 12;
 
+const topicOf = ({ heading }: Passage) => `Primer: ${heading.split(HEADING_SEPARATOR)[0]}`;
+
+/** Until something is typed, it lists the primer. */
 export function LibraryScreen() {
   const go = useGo();
   const { value: library, error } = useOpenLibrary();
   const [typed, setTyped] = useState('');
   const question = useDeferredValue(typed.trim());
-  const answer = useMemo(() => library?.search.find(question, { typing: true }), [library, question]);
-  const { waiting = 0, damaged = [] } = library ?? {};
+  const answer = useMemo(
+    () => (question.length > 1 ? library?.search.find(question, { typing: true, limit: RESULTS }) : undefined),
+    [library, question],
+  );
+  const render = useCallback(
+    (passage: Passage) => <PassageRow passage={passage} runs={answer?.excerpt(passage.text)} />,
+    [answer],
+  );
+  const { waiting = 0, damaged = [], primer = [] } = library ?? {};
+  const readAs = answer?.readAs.map(([word, meant]) => `${word} as “${meant}”`).join(', ');
+  const toPublications = () => go.to('publications');
   const header = (
     <Stack gap="s">
-      <SearchField label="Search the library" value={typed} onChange={setTyped} />
+      <SearchField
+        autoFocus
+        label="Search the library"
+        placeholder="A question, term or acronym"
+        value={typed}
+        onChange={setTyped}
+      />
+      {Boolean(readAs) && <Text variant="small" ink="muted">{`Reading ${readAs}`}</Text>}
       <Banner text={waiting > 0 ? `Still indexing ${count(waiting, 'publication')}.` : null} />
       <Banner tone="danger" text={damaged.length > 0 ? `Could not read ${damaged.join(', ')}. Add it again.` : null} />
     </Stack>
+  );
+  const nothingFits = (
+    <EmptyState
+      icon={BookOpen}
+      title={waiting > 0 ? 'Nothing fits so far' : 'Nothing in the library fits'}
+      text="Try other words, or add the publication that covers it."
+      action={{ label: 'Add publications', onPress: toPublications }}
+    />
   );
   return (
     <Screen
       title="Library"
       fill
       error={error}
-      actions={<Button kind="quiet" label="Publications" onPress={() => go.to('publications')} />}
+      actions={<Button kind="quiet" label="Publications" onPress={toPublications} />}
     >
       <List
         header={header}
-        items={answer?.passages ?? []}
-        render={(passage) => <PassageRow passage={passage} />}
-        empty={library || error ? <EmptyState icon={BookOpen} {...(question ? UNANSWERED : UNASKED)} /> : <Spinner />}
+        items={answer?.passages ?? primer}
+        headingOf={answer ? undefined : topicOf}
+        render={render}
+        empty={library || error ? nothingFits : <Spinner />}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ export function PassageRow({ passage, runs, onPress }: Props) {
       <Text variant="strong" numberOfLines={2}>
         {isTerm ? passage.para : ownHeading(passage.heading) || passage.pub}
       </Text>
-      <Text variant="small" ink="muted" numberOfLines={runs ? 5 : 2}>
+      <Text variant="small" ink="muted" numberOfLines={runs ? 4 : 2}>
         {runs?.map(({ text, found }, at) =>
           found ? (
             // biome-ignore lint/suspicious/noArrayIndexKey: words have no other identity

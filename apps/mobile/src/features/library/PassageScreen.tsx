@@ -1,4 +1,4 @@
-import { citation, HEADING_SEPARATOR, type Passage, publicationIdOf } from '@ca/core/library/passage';
+import { citation, HEADING_SEPARATOR, ownHeading, type Passage, publicationIdOf } from '@ca/core/library/passage';
 import type { Shelf } from '@ca/core/library/shelf';
 import { joinPresent } from '@ca/core/text';
 import { setStringAsync } from 'expo-clipboard';
@@ -77,7 +77,7 @@ export function PassageScreen({ id }: { id: string }) {
       )}
       <Card>
         <Heading passage={passage} above={passage.summary ? undefined : edition} />
-        <Text selectable>{passage.text}</Text>
+        <Lines text={passage.text} />
       </Card>
       {passage.summary && (
         <Banner
@@ -123,15 +123,27 @@ function Heading({ passage, above }: { passage: Passage; above?: string }) {
 }
 
 function Following({ passage, previous }: { passage: Passage; previous: Passage }) {
-  const own = passage.heading.split(HEADING_SEPARATOR).at(-1);
+  const own = ownHeading(passage.heading);
   const numbered = passage.para !== previous.para && passage.para !== own && !passage.text.startsWith(passage.para);
   return (
     <Stack gap="xs">
       {passage.heading !== previous.heading && <Text variant="strong">{own}</Text>}
-      <Text selectable>
-        {numbered && <Text variant="strong" ink="accent">{`${passage.para}  `}</Text>}
-        {passage.text}
-      </Text>
+      <Lines text={passage.text} number={numbered ? passage.para : undefined} />
+    </Stack>
+  );
+}
+
+/** With room between them, since most are the items of a list. */
+function Lines({ text, number }: { text: string; number?: string }) {
+  return (
+    <Stack gap="s">
+      {text.split('\n').map((line, at) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: lines have no other identity
+        <Text key={at} selectable>
+          {at === 0 && number && <Text variant="strong" ink="accent">{`${number}  `}</Text>}
+          {line}
+        </Text>
+      ))}
     </Stack>
   );
 }

@@ -1,17 +1,20 @@
 import type { ServerFile } from '@ca/core/accounts/schemas';
 import { downloadServerFile } from '@ca/core/accounts/server-files';
+import { UserError } from '@ca/core/errors';
+import { passageId } from '@ca/core/library/passage';
 import { type Publication, publicationTable, removePublication } from '@ca/core/library/publications';
 import type { PublicationFile } from '@ca/core/library/reading';
-import type { Watch } from '@ca/core/steps';
+import { stopIfCancelled, type Watch } from '@ca/core/steps';
 import type { Store } from '@ca/core/store/store';
 import { count, joinPresent } from '@ca/core/text';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { pickFiles } from '../../platform/files';
 import { usePdfReader } from '../../platform/pdf-reader';
-import { useAction, useCommit } from '../../state/action';
+import { messageOf, useAction, useCommit } from '../../state/action';
 import { useLongWork } from '../../state/long-work';
 import { useQuery } from '../../state/store';
 import { Button, IconButton } from '../../ui/Button';
@@ -35,17 +38,29 @@ export function Publications() {
   const publications = useQuery([publicationTable], held);
   const work = useLongWork();
 
-  const add = (open: (watched: Watch) => PublicationFile) =>
-    work.watch(async (watched) => {
-      const [{ pub }, isNew] = await (await shelf()).add(open(watched), readPdf, watched);
-      toast({ text: isNew ? `${pub} added` : `${pub} is already in the library` });
-    });
-  async function addFromDevice() {
-    const [file] = await pickFiles();
-    if (file) await run(() => add(() => file)).finally(file.release);
+  async function add(file: PublicationFile, watch: Watch) {
+    const [{ pub }, isNew] = await (await shelf()).add(file, readPdf, watch);
+    toast({ text: isNew ? `${pub} added` : `${pub} is already in the library` });
   }
-  const download = (file: ServerFile) =>
-    run(() => add((watch) => ({ ...file, read: () => downloadServerFile(connection, 'publications', file, watch) })));
+  /** One that cannot be read does not keep the others out. */
+  async function addAll(files: PublicationFile[], { signal, onProgress }: Required<Watch>) {
+    const failures: string[] = [];
+    for (const [at, file] of files.entries()) {
+      await add(file, { signal, onProgress: (done) => onProgress((at + done) / files.length) }).catch((failure) => {
+        stopIfCancelled(signal);
+        failures.push(`${file.name}: ${messageOf(failure)}`);
+      });
+    }
+    if (failures.length > 0) throw new UserError(failures.join('\n'));
+  }
+  async function addFromDevice() {
+    const files = await pickFiles({ multiple: true });
+    await run(() => work.watch((watch) => addAll(files, watch)));
+    for (const file of files) file.release();
+  }
+  const addFromServer = (file: ServerFile, watch: Watch) =>
+    add({ ...file, read: () => downloadServerFile(connection, 'publications', file, watch) }, watch);
+  const download = (file: ServerFile) => run(() => work.watch((watch) => addFromServer(file, watch)));
 
   const footer = (
     <WorkFooter label="Reading the publication" work={work}>
@@ -73,6 +88,7 @@ export function Publications() {
 }
 
 function PublicationRow({ publication: { id, pub, title, year, passages, emptyPages } }: { publication: Publication }) {
+  const go = useGo();
   const commit = useCommit();
   const { ask } = usePrompts();
   async function remove() {
@@ -86,6 +102,7 @@ function PublicationRow({ publication: { id, pub, title, year, passages, emptyPa
       icon={BookOpen}
       title={joinPresent([pub, title !== pub && title], ', ')}
       detail={joinPresent([year ? String(year) : '', count(passages, 'passage'), unread])}
+      onPress={() => go.to('passage', { id: passageId(id, 0) })}
       control={<IconButton label={`Remove ${pub}`} icon={Trash2} onPress={remove} />}
     />
   );

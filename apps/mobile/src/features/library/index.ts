@@ -1,2 +1,1 @@
-export { PassageRow } from './PassageRow';
 export { useLibrarySearch } from './shelf';

@@ -1,7 +1,7 @@
 import type { Passage } from '@ca/core/library/passage';
 import { publicationTable } from '@ca/core/library/publications';
 import type { OpenLibrary, Shelf } from '@ca/core/library/shelf';
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { messageOf } from '../../state/action';
 import { useSelect } from '../../state/store';
 
@@ -11,12 +11,14 @@ export const ShelfContext = createContext<(() => Promise<Shelf>) | null>(null);
 export const useShelf = () => useContext(ShelfContext) as () => Promise<Shelf>;
 
 /** Searches the primer and every added publication. Resolves to nothing when nothing fits. */
-export function useLibrarySearch(): (question: string, limit?: number) => Promise<Passage[]> {
+export function useLibrarySearch() {
   const shelf = useShelf();
-  return useCallback(
-    async (question, limit) => (await (await shelf()).open()).search.find(question, { limit }).passages,
-    [shelf],
-  );
+  const open = async () => (await shelf()).open();
+  return {
+    search: async (question: string): Promise<Passage[]> => (await open()).search.find(question).passages,
+    /** Starts indexing, so that the first search need not wait for it. That search shows any failure. */
+    prepare: () => void open().catch(() => {}),
+  };
 }
 
 /** What `read` gives, read again when it or the library changes. It may `show` something sooner. */
@@ -38,7 +40,7 @@ export function useFromShelf<Value>(read: (shelf: Shelf, show: (value: Value) =>
   return state;
 }
 
-const open = (shelf: Shelf, show: (library: OpenLibrary) => void) => shelf.open(show);
+const openShelf = (shelf: Shelf, show: (library: OpenLibrary) => void) => shelf.open(show);
 
 /** A search that works at once, and takes in each publication as it is indexed. */
-export const useOpenLibrary = () => useFromShelf(open);
+export const useOpenLibrary = () => useFromShelf(openShelf);

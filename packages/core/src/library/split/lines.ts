@@ -21,7 +21,7 @@ const RULE = /^[-=_*|:\s]{3,}$/;
 function plain(marked: string): string {
   return marked
     .replace(/!?\[([^[\]]*)\]\([^()\s]*\)/g, '$1')
-    .replace(/([\p{L}\p{N}.:,)])\*{2,3}(?=[\p{L}\p{N}(])/gu, '$1 ')
+    .replace(/([\p{L}\p{N}.:,)])\*{2,6}(?=[\p{L}\p{N}(])/gu, '$1 ')
     .replace(/\*+|`/g, '')
     .replace(INVISIBLE, '')
     .replace(/\s+/g, ' ')
