@@ -29,6 +29,7 @@ test.each([
   ['another type', 'a=b', { 'content-type': 'text/plain' }, 415, 'unsupported-type'],
   ['too much', `"${'a'.repeat(20_000)}"`, JSON_TYPE, 413, 'too-large'],
   ['too much once inflated', gzipSync(' '.repeat(5e6)), { ...JSON_TYPE, 'content-encoding': 'gzip' }, 413, 'too-large'],
+  ['endless nesting', '['.repeat(1000), JSON_TYPE, 413, 'too-large'],
   ['broken gzip', 'not gzip', { ...JSON_TYPE, 'content-encoding': 'gzip' }, 400, 'malformed'],
 ])('a request with %s is refused from the catalogue', async (_, body, headers, status, code) => {
   const server = await testServer();

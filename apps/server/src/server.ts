@@ -20,6 +20,7 @@ import { openDatabase, type Storage } from './db/database';
 import { groupCommits } from './db/group-commit';
 import { registerFiles } from './files';
 import { answerError } from './http/errors';
+import { addBodyParsers } from './http/json';
 import { type LogOptions, loggerOptions, logRequests } from './http/logging';
 import { describeApi } from './http/openapi';
 import { route } from './http/route';
@@ -59,8 +60,7 @@ async function createApp({ tls, tlsProxy, log }: ServerOptions): Promise<Fastify
     frameworkErrors: answerError,
   }) as unknown as FastifyInstance;
   app.setErrorHandler(answerError);
-  app.removeContentTypeParser('text/plain');
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, async (_: unknown, body: Buffer) => body);
+  addBodyParsers(app);
   logRequests(app);
   // Pinning https would stop a new phone from clicking through to fetch a local authority's certificate.
   await addSecurityHeaders(app, { https: tls ? !tls.authority : Boolean(tlsProxy) });

@@ -6,8 +6,16 @@ declare module '../db/tables' {
     /** `state` is the JSON of the record's heads, and of when each arrived. */
     records: { teamId: string; key: string; seq: number; deletedAt: number | null; state: string };
     commits: { teamId: string; seq: number; tag: string };
-    /** A file is kept as the pieces in which it was uploaded. `size` is the whole file's. */
-    filePieces: { teamId: string; key: string; start: number; end: number; size: number; bytes: Uint8Array };
+    /** A file is kept as the pieces in which it was uploaded. `size` is the whole file's. Only a parcel expires. */
+    filePieces: {
+      teamId: string;
+      key: string;
+      start: number;
+      end: number;
+      size: number;
+      bytes: Uint8Array;
+      expiresAt: number | null;
+    };
   }
 }
 
@@ -47,4 +55,17 @@ async function createRecords(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
-export const syncMigrations: Record<string, Migration> = { '002-records': { up: createRecords } };
+async function addParcels({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.alterTable('filePieces').addColumn('expiresAt', 'bigint').execute();
+  await schema
+    .createIndex('parcels')
+    .on('filePieces')
+    .columns(['teamId', 'expiresAt'])
+    .where('expiresAt', 'is not', null)
+    .execute();
+}
+
+export const syncMigrations: Record<string, Migration> = {
+  '002-records': { up: createRecords },
+  '004-parcels': { up: addParcels },
+};

@@ -135,7 +135,9 @@ test('another team’s lead, a removed member and a revoked device get nothing b
     const access = { ownerId: client.userId };
     const attempts = [
       () => client.remote.pull(START),
-      () => client.remote.getFile(file, 0, 10),
+      () => client.remote.getFile(file),
+      () => client.connection.fetch(`/teams/${teamId}/parcels/any?offset=0&length=1`),
+      () => client.connection.fetch(`/teams/${teamId}/parcels/any?offset=0&size=1`, { method: 'PUT' }),
       () => client.remote.putFile(file, { offset: 0, size: 1, bytes: new Uint8Array(1) }),
       ...SHAREABLE.map((kind) => () => push(client, { kind, id: 'new' }, { access, main: {} })),
     ];

@@ -10,6 +10,7 @@ import type { Db } from '../db/tables';
 import { route } from '../http/route';
 import { registerRecordFiles } from './files';
 import { announce, registerLive } from './live';
+import { dropExpiredParcels, makeParcel, openParcel, registerParcels } from './parcels';
 import { purgeTrash } from './purge';
 import { servingOf } from './team-log';
 
@@ -31,8 +32,9 @@ export async function registerSync(api: Api): Promise<void> {
       reply: syncReply,
       bodyLimit: REQUEST_LIMIT,
     },
-    async ({ caller, body: { push, ...position } }) => {
+    async ({ caller, body: { push: inline, parcel, inPieces, ...position } }) => {
       const { teamId, userId, deviceId } = caller;
+      const push = parcel ? await openParcel(api, caller, parcel) : inline;
       const changes = push ? unpack(push) : [];
       const carries = changes.some(({ versions }) => versions.some(({ version }) => version.author !== userId));
       const { reply, notice } = await inTeam(api, caller, async (trx, { role }) => {
@@ -41,14 +43,19 @@ export async function registerSync(api: Api): Promise<void> {
         return serve(servingOf(trx, teamId, api.clock.now()), { userId, role, roleOf }, position, changes);
       });
       announce(api, teamId, notice, deviceId);
-      return encodeReply(reply);
+      const page = encodeReply(reply);
+      if (!inPieces || 'reset' in page || !page.pull) return page;
+      const name = await makeParcel(api, caller, page.pull);
+      return name ? { ...page, pull: undefined, parcel: name } : page;
     },
   );
   registerLive(api);
   registerRecordFiles(api);
+  registerParcels(api);
 
-  await purgeTrash(api);
+  const purge = () => purgeTrash(api).then(() => dropExpiredParcels(api));
+  await purge();
   const failed = (err: unknown) => api.app.log.error({ err }, 'purge failed');
-  const hourly = setInterval(() => purgeTrash(api).catch(failed), HOUR).unref();
+  const hourly = setInterval(() => purge().catch(failed), HOUR).unref();
   api.app.addHook('onClose', async () => clearInterval(hourly));
 }

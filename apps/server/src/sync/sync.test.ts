@@ -4,7 +4,7 @@ import { DAY } from '@ca/core/clock';
 import { conflictsOf } from '@ca/core/sync/conflicts';
 import { fetchFile } from '@ca/core/sync/files';
 import { outboxOf, takeBatch } from '@ca/core/sync/outbox';
-import { HEARTBEAT } from '@ca/core/sync/protocol';
+import { HEARTBEAT, SHARED_PART_CHARACTERS } from '@ca/core/sync/protocol';
 import { PAUSED_KEY, syncSettingsTable, teamIn, uploadTable } from '@ca/core/sync/tables';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { testServer } from '../../test/server';
@@ -31,6 +31,16 @@ test('a reply lost ten times gives one record, no conflict and an empty outbox',
   for (const client of [member, lead]) await client.sync();
   expect([names(lead), conflictsOf(member.store), outboxOf(member.store).pending]).toEqual([['Amina'], [], []]);
   expect(await rows('commits')).toHaveLength(1);
+});
+
+test('a part over the stated size is denied, whatever the device checked', async () => {
+  const { rows, member } = await setUp();
+  await share(member, 'Amina');
+  const { push } = takeBatch(member.store, 1000);
+  const main = push[0].versions.find(({ part }) => part === 'main');
+  main.version = { ...main.version, body: { ...main.version.body, unknown: 'x'.repeat(SHARED_PART_CHARACTERS) } };
+  const { denied } = await member.remote.push({ mark: null, since: 0, cursor: 0, budget: 1000 }, push);
+  expect([denied.length, await rows('records')]).toEqual([push[0].versions.length, []]);
 });
 
 test('twenty parallel pushes of one change give one revision', async () => {

@@ -6,6 +6,7 @@ import type { TeamRecord } from '@ca/core/sync/team-record';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { dropParcels } from './parcels';
 
 /** Both databases limit the parameters of one statement. */
 const ROWS_AT_A_TIME = 500;
@@ -70,6 +71,7 @@ export function teamLog(db: Db, teamId: string): TeamLog {
     async commit(written, [seq, tag]) {
       for (const some of chunks(written)) await putRecords(db, teamId, some.map(rowOf));
       await addCommit(db, teamId, seq, tag);
+      if (written.some((record) => record.clearedSeq === record.seq)) await dropParcels(db, teamId);
     },
     async removeFiles(record, files) {
       for (const keys of chunks(files.map((file) => fileKey({ ...record, file })))) {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { UserError } from '../errors';
-import { pack, unpack } from './columns';
+import { pack, packed, unpack } from './columns';
 
 const name = fc.constantFrom('a', 'b', 'c/d', 'ج');
 const counter = fc.integer({ min: 1 });
@@ -30,7 +31,7 @@ test('changes come back from their columns as they were', () => {
 });
 
 test('spoilt columns give changes or a refusal', () => {
-  const column = fc.constantFrom('records', 'versions', 'counters', 'vectors');
+  const column = fc.constantFrom('records', 'versions', 'counters', 'times', 'vectors');
   const property = fc.property(
     changes,
     column,
@@ -44,4 +45,16 @@ test('spoilt columns give changes or a refusal', () => {
     },
   );
   fc.assert(property, { seed: 1 });
+});
+
+test('any value in place of a column is refused by the schema, or gives changes or a refusal', () => {
+  const column = fc.constantFrom(...Object.keys(packed.entries));
+  const property = fc.property(changes, column, fc.jsonValue(), (each, spoilt, value) => {
+    try {
+      unpack(v.parse(packed, { ...pack(each), [spoilt]: value }));
+    } catch (error) {
+      expect(error).toSatisfy((thrown) => thrown instanceof UserError || v.isValiError(thrown));
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -34,7 +34,7 @@ export const packed = v.object({
   columns: v.array(v.array(v.unknown())),
 });
 
-type Packed = v.InferOutput<typeof packed>;
+export type Packed = v.InferOutput<typeof packed>;
 
 /** Returns each key's position, adding it on first sight. */
 function dictionary(added: (key: string) => void) {

@@ -1,11 +1,10 @@
-import { isRefusal, Unreachable } from '../accounts/refusals';
+import { isRefusal } from '../accounts/refusals';
 import { UserError } from '../errors';
 import { entryTable, filesOf, teamParts } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Bytes } from '../vault/ports';
-import { concatBytes } from '../vault/sealing';
 import { keyOf } from './parts';
-import { FILE_LIMIT, type FileRef, type SyncStore } from './protocol';
+import { FILE_LIMIT, type FileRef, type OnProgress, type SyncStore } from './protocol';
 import { outboxTable, uploadTable } from './tables';
 
 const isShared = (store: Store, { kind, id, file }: FileRef) =>
@@ -28,11 +27,13 @@ export class Uploader {
     return undefined;
   }
 
-  async sendPiece(target: FileRef, length: number): Promise<void> {
-    if (await this.finishes(target, length)) {
-      this.current = undefined;
-      await this.store.transact((tx) => tx.remove(uploadTable, target.file));
-    }
+  /** Resolves to whether the piece had the full length. */
+  async sendPiece(target: FileRef, length: number): Promise<boolean> {
+    const resumed = this.current?.file === target.file && this.current.stored !== undefined;
+    if (!(await this.finishes(target, length))) return resumed;
+    this.current = undefined;
+    await this.store.transact((tx) => tx.remove(uploadTable, target.file));
+    return false;
   }
 
   private async finishes(target: FileRef, length: number): Promise<boolean> {
@@ -57,34 +58,15 @@ export class Uploader {
   }
 }
 
-const FIRST_PIECE = 16_000;
-const LARGEST_PIECE = 1_000_000;
-const TRIES = 5;
-
 /** Fetches a teammate's file and keeps it, sealed, for as long as its record names it. */
 export async function fetchFile(
   store: Store,
   remote: SyncStore,
   target: FileRef,
-  onProgress?: (fraction: number) => void,
+  onProgress?: OnProgress,
 ): Promise<Bytes> {
-  const pieces: Bytes[] = [];
-  let [received, size, length, failures] = [0, 1, FIRST_PIECE, 0];
-  while (received < size) {
-    try {
-      const piece = await remote.getFile(target, received, length);
-      if (!piece) throw new UserError('Its owner has not uploaded this file yet.');
-      if (piece.size > FILE_LIMIT || (piece.bytes.length === 0 && piece.size > 0)) throw new Unreachable();
-      pieces.push(piece.bytes);
-      [received, size, failures] = [received + piece.bytes.length, piece.size, 0];
-      length = Math.min(length * 4, LARGEST_PIECE);
-      onProgress?.(received / size);
-    } catch (error) {
-      if (!(error instanceof Unreachable) || ++failures === TRIES) throw error;
-      length = FIRST_PIECE;
-    }
-  }
-  const bytes = concatBytes(...pieces);
+  const bytes = await remote.getFile(target, onProgress);
+  if (!bytes) throw new UserError('Its owner has not uploaded this file yet.');
   await store.transact((tx) => isShared(store, target) && tx.putFile(target.file, bytes));
   return bytes;
 }

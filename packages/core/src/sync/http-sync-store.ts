@@ -1,158 +1,104 @@
-import { gzipSync } from 'fflate';
-import * as v from 'valibot';
 import type { Connection } from '../accounts/connection';
-import type { Outgoing } from '../accounts/http';
-import { isRefusal, Refusal, Unreachable } from '../accounts/refusals';
-import { SECOND } from '../clock';
+import { isRefusal, Unreachable } from '../accounts/refusals';
+import { type Clock, systemClock } from '../clock';
 import type { Bytes } from '../vault/ports';
-import { concatBytes, fromUtf8, utf8 } from '../vault/sealing';
+import { fromUtf8, utf8 } from '../vault/sealing';
+import { Pieces } from './pieces';
 import {
   type Change,
   COMPRESS_FROM,
   type FileRef,
-  HEARTBEAT,
+  type OnProgress,
+  PIECE,
+  type Piece,
   type Position,
+  type Reply,
   type Subscriber,
   type SyncStore,
 } from './protocol';
-import { decodeNotice, decodeReply, encodeRequest } from './wire';
-
-/** The part of the standard WebSocket that is used. */
-export interface Socket {
-  send(text: string): void;
-  close(): void;
-  addEventListener(type: 'open' | 'message' | 'close' | 'error', listener: (event: { data?: unknown }) => void): void;
-}
+import { Requests } from './requests';
+import { listen, type Socket } from './socket';
+import { decodeReply, encodeRequest, gzip, parcelName, unwrapChanges, wrap } from './wire';
 
 export interface HttpPorts {
   connection: Connection;
   server: string;
   teamId: string;
   openSocket(url: string): Socket;
+  clock?: Clock;
 }
 
-const STALL = 20 * SECOND;
-/** An upload reports no progress, so it gets the time that half of a 9.6 kbit/s link would take. */
-const SLOWEST_BYTES_PER_SECOND = 600;
-
-export const SIZE_HEADER = 'x-file-size';
-export const storedBytes = v.object({ stored: v.number() });
-
 export class HttpSyncStore implements SyncStore {
-  private readonly inFlight = new Set<AbortController>();
-  private readonly base: string;
+  private readonly requests: Requests;
+  private readonly pieces: Pieces;
+  /** The last exchange did not get through, perhaps because it was too long for the link. */
+  private interrupted = false;
 
   constructor(private readonly ports: HttpPorts) {
-    this.base = `/teams/${ports.teamId}`;
+    this.requests = new Requests(ports.connection, `/teams/${ports.teamId}`);
+    this.pieces = new Pieces(this.requests, ports.clock ?? systemClock);
   }
 
   pull(position: Position) {
     return this.push(position, []);
   }
 
-  push(position: Position, changes: Change[]) {
-    const json = utf8(JSON.stringify(encodeRequest(position, changes)));
-    const compress = json.length >= COMPRESS_FROM;
-    const body = compress ? (gzipSync(json, { mtime: 0 }) as Bytes) : json;
-    const headers = { 'content-type': 'application/json', ...(compress && { 'content-encoding': 'gzip' }) };
-    return this.send('/sync', { method: 'POST', headers, body }, (bytes) => decodeReply(JSON.parse(fromUtf8(bytes))));
-  }
-
-  putFile(target: FileRef, { offset, size, bytes }: { offset: number; size: number; bytes: Bytes }) {
-    const request = { method: 'PUT', headers: { 'content-type': 'application/octet-stream' }, body: bytes };
-    const read = (reply: Bytes) => v.parse(storedBytes, JSON.parse(fromUtf8(reply))).stored;
-    return this.send(`${filePath(target)}?offset=${offset}&size=${size}`, request, read);
-  }
-
-  async getFile(target: FileRef, offset: number, length: number) {
-    const read = (bytes: Bytes, { headers }: Response) => ({
-      bytes,
-      size: v.parse(v.pipe(v.string(), v.digits(), v.transform(Number)), headers.get(SIZE_HEADER)),
-    });
+  async push(position: Position, changes: Change[]): Promise<Reply> {
     try {
-      return await this.send(`${filePath(target)}?offset=${offset}&length=${length}`, {}, read);
+      const reply = await this.exchange(position, changes);
+      this.interrupted = false;
+      return reply;
     } catch (error) {
-      if (isRefusal(error, 'not-found')) return undefined;
-      throw error;
+      // The server drops parcels when it likes, and the next attempt makes them again.
+      const failure = isRefusal(error, 'not-found') ? new Unreachable(error) : error;
+      if (failure instanceof Unreachable) this.interrupted = true;
+      throw failure;
     }
+  }
+
+  putFile(target: FileRef, piece: Piece) {
+    return this.pieces.put(filePath(target), piece);
+  }
+
+  getFile(target: FileRef, onProgress?: OnProgress) {
+    return this.pieces.download(filePath(target), onProgress).catch((error) => {
+      if (!isRefusal(error, 'not-found')) throw error;
+      return undefined;
+    });
   }
 
   subscribe(subscriber: Subscriber): () => void {
     const { connection, server, openSocket } = this.ports;
-    let socket: Socket | undefined;
-    let watchdog: ReturnType<typeof setTimeout> | undefined;
-    let ended = false;
-    const end = () => {
-      ended = true;
-      clearTimeout(watchdog);
-      socket?.close();
-    };
-    const lost = () => {
-      if (ended) return;
-      end();
-      subscriber.closed();
-    };
-    // A link that dies in silence closes no socket.
-    const expectWithin = (time: number) => {
-      clearTimeout(watchdog);
-      watchdog = setTimeout(lost, time);
-    };
-    const heard = (text: string) => {
-      expectWithin(HEARTBEAT + STALL);
-      if (text === '') return;
-      const { after, mark, pull } = decodeNotice(text);
-      if (after) subscriber.notice({ after, mark, pull });
-      else subscriber.hello(mark);
-    };
-    const open = (token: string) => {
-      if (ended) return;
-      socket = openSocket(`${server.replace(/^http/, 'ws')}${this.base}/live`);
-      // The token is the first message, because addresses end up in proxies' logs.
-      socket.addEventListener('open', () => socket?.send(token));
-      socket.addEventListener('close', lost);
-      socket.addEventListener('error', lost);
-      socket.addEventListener('message', ({ data }) => {
-        try {
-          if (!ended) heard(String(data));
-        } catch {
-          lost();
-        }
-      });
-      expectWithin(STALL);
-    };
-    connection.token().then(open).catch(lost);
-    return end;
+    const url = `${server.replace(/^http/, 'ws')}${this.requests.base}/live`;
+    return listen(() => openSocket(url), connection.token(), subscriber);
   }
 
   abort(): void {
-    for (const request of this.inFlight) request.abort();
+    this.requests.abandon();
   }
 
-  /** Gives up when nothing arrives for a while, however long the whole reply takes. */
-  private async send<Result>(path: string, request: Outgoing, read: (bytes: Bytes, response: Response) => Result) {
-    const control = new AbortController();
-    const giveUpIn = (time: number) => setTimeout(() => control.abort(), time);
-    let timer = giveUpIn(STALL + ((request.body?.length ?? 0) / SLOWEST_BYTES_PER_SECOND) * SECOND);
-    this.inFlight.add(control);
-    try {
-      const response = await this.ports.connection.fetch(this.base + path, { ...request, signal: control.signal });
-      const reader = response.body?.getReader();
-      const pieces: Uint8Array[] = [];
-      for (;;) {
-        clearTimeout(timer);
-        timer = giveUpIn(STALL);
-        const piece = (await reader?.read())?.value;
-        if (!piece) return read(concatBytes(...pieces), response);
-        pieces.push(piece);
-      }
-    } catch (error) {
-      // Only the server's own refusal means anything. A reply that cannot be read is no reply.
-      throw error instanceof Refusal || error instanceof Unreachable ? error : new Unreachable(error);
-    } finally {
-      clearTimeout(timer);
-      this.inFlight.delete(control);
+  /** Changes that are too long for one request go before it, or come after it, as a parcel that can be resumed. */
+  private async exchange(position: Position, changes: Change[]): Promise<Reply> {
+    const request = { ...encodeRequest(position, changes), inPieces: this.interrupted || undefined };
+    let outgoing = post(request);
+    if (outgoing.body.length > Math.max(PIECE.least, this.interrupted ? 0 : position.budget)) {
+      const bytes = wrap(request.push);
+      const parcel = parcelName(bytes);
+      await this.pieces.upload(`/parcels/${parcel}`, bytes);
+      outgoing = post({ ...request, push: undefined, parcel });
     }
+    const read = (bytes: Bytes) => decodeReply(JSON.parse(fromUtf8(bytes)));
+    const reply = await this.requests.send('/sync', outgoing, read);
+    if ('reset' in reply || !reply.parcel) return reply;
+    return { ...reply, pull: unwrapChanges(await this.pieces.download(`/parcels/${reply.parcel}`)) };
   }
+}
+
+function post(message: object) {
+  const json = utf8(JSON.stringify(message));
+  const compress = json.length >= COMPRESS_FROM;
+  const headers = { 'content-type': 'application/json', ...(compress && { 'content-encoding': 'gzip' }) };
+  return { method: 'POST', headers, body: compress ? gzip(json) : json };
 }
 
 const filePath = ({ kind, id, file }: FileRef) => `/files/${[kind, id, file].map(encodeURIComponent).join('/')}`;

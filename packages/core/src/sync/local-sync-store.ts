@@ -85,11 +85,10 @@ export class LocalTeam {
         this.data.files.set(fileKey(target), { ...stored, bytes: concatBytes(stored.bytes, bytes) });
         return offset + bytes.length;
       },
-      getFile: async (target, offset, length) => {
+      getFile: async (target) => {
         member();
         const stored = this.data.files.get(fileKey(target));
-        if (!stored || stored.bytes.length < stored.size) return undefined;
-        return { size: stored.size, bytes: stored.bytes.slice(offset, offset + length) };
+        return stored && stored.bytes.length === stored.size ? stored.bytes : undefined;
       },
       abort() {},
     };

@@ -2,18 +2,17 @@ import { isRefusal } from '../accounts/refusals';
 import { SECOND } from '../clock';
 import type { Ref } from '../records/fields';
 import type { Store } from '../store/store';
-import { applyNotice, exchange } from './exchange';
+import { applyNotice, exchange, type Outcome } from './exchange';
 import { Uploader } from './files';
 import { hasReady } from './outbox';
-import { BUDGET, type Notice, type SyncStore } from './protocol';
+import type { Pace } from './pace';
+import type { Notice, SyncStore } from './protocol';
 import { teamIn } from './tables';
 
 export const POLL = 15 * SECOND;
 const LONGEST_RETRY = 10 * SECOND;
 /** Without the socket nothing announces a new role, so the roster is read on every few polls. */
 const POLLS_PER_ROSTER = 4;
-/** Requests are sized to take about this long, so that a link cut every 20 seconds still carries some. */
-const REQUEST_TIME = 5 * SECOND;
 
 export interface LoopStatus {
   /** The socket is open. */
@@ -25,6 +24,8 @@ export interface LoopStatus {
 export interface LoopPorts {
   store: Store;
   remote: SyncStore;
+  /** Of each request's budget. */
+  pace: Pace;
   reloadRoster(): Promise<void>;
   onStatus(status: LoopStatus): void;
   onRejected(records: Ref[]): void;
@@ -38,7 +39,6 @@ export class SyncLoop {
   private readonly stopWatching: () => void;
   private closeSocket?: () => void;
   private timer?: ReturnType<typeof setTimeout>;
-  private budget = BUDGET.first;
   private behind = true;
   private rosterStale = false;
   private failures = 0;
@@ -67,8 +67,8 @@ export class SyncLoop {
     this.ports.remote.abort();
   }
 
-  private nextStep(): (() => Promise<void>) | undefined {
-    const { store } = this.ports;
+  private nextStep(): (() => Promise<unknown>) | undefined {
+    const { store, pace } = this.ports;
     if (this.stopped) return undefined;
     const notice = this.notices.shift();
     if (notice) {
@@ -79,9 +79,7 @@ export class SyncLoop {
     if (this.behind || teamIn(store)?.pullFirst || hasReady(store)) return () => this.exchange();
     if (this.rosterStale) return () => this.reloadRoster();
     const file = this.uploader.next();
-    return (
-      file && (() => this.sized(() => this.uploader.sendPiece(file, Math.round(this.budget / 2)).then(() => true)))
-    );
+    return file && (() => pace.time((budget) => this.uploader.sendPiece(file, Math.round(budget / 2)), Boolean));
   }
 
   private async run(): Promise<void> {
@@ -97,31 +95,17 @@ export class SyncLoop {
   }
 
   private async exchange(): Promise<void> {
-    const { store, remote, onRejected } = this.ports;
+    const { store, remote, pace, onRejected } = this.ports;
     this.behind = false;
-    await this.sized(async () => {
-      const { more, rejected } = await exchange(store, remote, this.budget);
-      if (more) this.behind = true;
-      if (rejected.length > 0) onRejected(rejected);
-      return more || hasReady(store);
-    });
+    const wasFull = ({ more }: Outcome) => more || hasReady(store);
+    const { more, rejected } = await pace.time((budget) => exchange(store, remote, budget), wasFull);
+    if (more) this.behind = true;
+    if (rejected.length > 0) onRejected(rejected);
     if (this.stopped) return;
     this.failures = 0;
     this.report({ failure: undefined });
     this.closeSocket ??= this.listen();
     if (!this.status.live) this.askAgainIn(POLL);
-  }
-
-  /** `request` resolves to whether it used its whole budget, since only then does its time say that more would fit. */
-  private async sized(request: () => Promise<boolean>): Promise<void> {
-    const { clock } = this.ports.store;
-    const started = clock.monotonic();
-    const full = await request();
-    this.scaleBudget(Math.min(full ? 4 : 1, REQUEST_TIME / (clock.monotonic() - started + 1)));
-  }
-
-  private scaleBudget(factor: number): void {
-    this.budget = Math.round(Math.min(BUDGET.most, Math.max(BUDGET.least, this.budget * factor)));
   }
 
   private async reloadRoster(): Promise<void> {
@@ -134,7 +118,6 @@ export class SyncLoop {
 
   private async failed(failure: unknown): Promise<void> {
     this.behind = true;
-    this.scaleBudget(1 / 4);
     this.report({ failure });
     // If this fails too, the retry meets the same refusal and asks again.
     if (isRefusal(failure, 'not-a-member')) await this.reloadRoster().catch(() => {});

@@ -66,6 +66,15 @@ export interface FileRef extends Ref {
 
 export const fileKey = ({ kind, id, file }: FileRef) => `${kind}/${id}/${file}`;
 
+export interface Piece {
+  offset: number;
+  /** Of the whole. */
+  size: number;
+  bytes: Bytes;
+}
+
+export type OnProgress = (fraction: number) => void;
+
 /** A team's database, as one member sees it. */
 export interface SyncStore {
   /** Also pulls, to save a round trip. */
@@ -73,19 +82,23 @@ export interface SyncStore {
   pull(position: Position): Promise<Reply>;
   subscribe(subscriber: Subscriber): () => void;
   /** Adds `bytes` if they start where the stored ones end. Resolves to how many are stored. */
-  putFile(target: FileRef, piece: { offset: number; size: number; bytes: Bytes }): Promise<number>;
+  putFile(target: FileRef, piece: Piece): Promise<number>;
   /** Undefined until the whole file has been uploaded. */
-  getFile(target: FileRef, offset: number, length: number): Promise<{ size: number; bytes: Bytes } | undefined>;
+  getFile(target: FileRef, onProgress?: OnProgress): Promise<Bytes | undefined>;
   /** Abandons the requests in flight, which may be on a link that no longer exists. */
   abort(): void;
 }
 
 export const BUDGET = { least: 16_000, first: 64_000, most: 1_000_000 };
+/** In bytes. The least takes 4 seconds at 9.6 kbit/s. */
+export const PIECE = { least: 4000, first: 16_000, most: 1_000_000 };
 /** A smaller body fits one packet anyway, and compressing it would cost more at both ends than it saves. */
 export const COMPRESS_FROM = 800;
 export const REQUEST_LIMIT = 32 * 1024 * 1024;
 /** An open socket says nothing else while the team is idle. */
 export const HEARTBEAT = 30 * SECOND;
+/** Of one part's body as JSON. A version must fit in one request, or it would stay in the outbox for ever. */
+export const SHARED_PART_CHARACTERS = 2_000_000;
 export const FILE_LIMIT = 25 * 1024 * 1024;
 
 /** Roughly what a version adds to a message, besides its body. */

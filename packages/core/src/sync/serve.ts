@@ -13,6 +13,7 @@ import {
   type Position,
   type Reply,
   type Sent,
+  SHARED_PART_CHARACTERS,
   weightOf,
 } from './protocol';
 import { blankRecord, changeSince, expandPatch, type TeamRecord, wholeChange, withVersions } from './team-record';
@@ -77,7 +78,8 @@ function judge(record: TeamRecord, change: Change, asker: Asker, since: number) 
     sent.patch && isName(sent.part) && !known(sent) ? expandPatch(record, sent, since) : sent,
   );
   if (!offered.every((sent) => sent !== undefined)) return null;
-  const accepted = admit(record, record.parts, offered, { carrier: asker, roleOf: asker.roleOf });
+  const fitting = offered.filter(({ version }) => JSON.stringify(version.body).length <= SHARED_PART_CHARACTERS);
+  const accepted = admit(record, record.parts, fitting, { carrier: asker, roleOf: asker.roleOf });
   const taken = new Set(accepted);
   return { accepted, denied: offered.flatMap((sent, at) => (taken.has(sent) || known(sent) ? [] : [at])) };
 }

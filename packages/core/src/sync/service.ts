@@ -8,7 +8,8 @@ import { fetchFile } from './files';
 import { type HttpPorts, HttpSyncStore } from './http-sync-store';
 import { type LoopStatus, SyncLoop } from './loop';
 import { follow, follows, type Membership } from './membership';
-import type { FileRef, SyncStore } from './protocol';
+import { Pace } from './pace';
+import { BUDGET, type FileRef, type OnProgress, type SyncStore } from './protocol';
 import { PAUSED_KEY, syncSettingsTable } from './tables';
 
 /** Why nothing is being sent. */
@@ -33,6 +34,8 @@ function membershipIn(store: Store): Membership | undefined {
 export class SyncService {
   status: SyncStatus = { live: false, idle: 'offline' };
   private active?: { key: string; loop: SyncLoop; remote: SyncStore };
+  /** Outlasts a loop, so that a network which comes and goes loses neither the pace nor a download's start. */
+  private link?: { key: string; remote: SyncStore; pace: Pace };
   private readonly listeners = new Set<() => void>();
   private online = false;
   private following = false;
@@ -58,7 +61,7 @@ export class SyncService {
     this.active?.loop.syncNow();
   }
 
-  async fetchFile(target: FileRef, onProgress?: (fraction: number) => void): Promise<Bytes> {
+  async fetchFile(target: FileRef, onProgress?: OnProgress): Promise<Bytes> {
     if (!this.active) throw new UserError('This file is not on this device. Connect and sync to fetch it.');
     return fetchFile(this.ports.store, this.active.remote, target, onProgress);
   }
@@ -84,10 +87,15 @@ export class SyncService {
     this.active = undefined;
     this.report({ live: false, idle });
     if (!key || !session?.team) return;
-    const { server, team } = session;
-    const remote = new HttpSyncStore({ connection: account.connection, server, teamId: team.id, openSocket });
+    if (this.link?.key !== key) {
+      const { clock } = store;
+      const where = { server: session.server, teamId: session.team.id };
+      const remote = new HttpSyncStore({ ...where, connection: account.connection, openSocket, clock });
+      this.link = { key, remote, pace: new Pace(BUDGET, clock) };
+    }
+    const { remote, pace } = this.link;
     const onStatus = (status: LoopStatus) => this.report(status);
-    const loop = new SyncLoop({ store, remote, onStatus, onRejected, reloadRoster: () => account.reload() });
+    const loop = new SyncLoop({ store, remote, pace, onStatus, onRejected, reloadRoster: () => account.reload() });
     this.active = { key, loop, remote };
   }
 

@@ -1,4 +1,9 @@
+import { gunzipSync, gzipSync } from 'fflate';
+import { v5 } from 'uuid';
 import * as v from 'valibot';
+import { id } from '../records/fields';
+import type { Bytes } from '../vault/ports';
+import { fromUtf8, utf8 } from '../vault/sealing';
 import { pack, packed, unpack } from './columns';
 import { BUDGET, type Change, type Notice, type Page, type Position, type Reply } from './protocol';
 
@@ -11,12 +16,18 @@ export const syncRequest = v.object({
   cursor: count,
   budget: v.pipe(count, v.minValue(1), v.maxValue(BUDGET.most)),
   push: v.optional(packed),
+  /** Holds `push`, and was uploaded beforehand. */
+  parcel: v.optional(id),
+  /** Asks for a long `pull` as a parcel. */
+  inPieces: v.optional(v.boolean()),
 });
 
 const page = v.object({
   denied: v.optional(v.array(v.tuple([count, count]))),
   resend: v.optional(v.array(count)),
   pull: v.optional(packed),
+  /** Holds `pull`, and waits to be downloaded. */
+  parcel: v.optional(id),
   cursor: count,
   left: v.optional(count),
   mark,
@@ -45,12 +56,24 @@ export function encodeReply(reply: Reply): v.InferOutput<typeof syncReply> {
   };
 }
 
-export function decodeReply(json: unknown): Reply {
+export function decodeReply(json: unknown): (Page & { parcel?: string }) | { reset: true } {
   const reply = v.parse(syncReply, json);
   if ('reset' in reply) return reply;
   const { denied = [], resend = [], pull, left = 0 } = reply;
-  return { ...reply, denied, resend, pull: pull ? unpack(pull) : [], left } satisfies Page;
+  return { ...reply, denied, resend, pull: pull ? unpack(pull) : [], left };
 }
+
+export const SIZE_HEADER = 'x-file-size';
+export const storedBytes = v.object({ stored: v.number() });
+
+/** With no time in its header, so that the same changes make the same parcel. */
+export const gzip = (bytes: Bytes) => gzipSync(bytes, { mtime: 0 }) as Bytes;
+
+export const wrap = (changes: unknown) => gzip(utf8(JSON.stringify(changes)));
+export const unwrapChanges = (parcel: Bytes) => unpack(v.parse(packed, JSON.parse(fromUtf8(gunzipSync(parcel)))));
+
+/** A hash of the content, so that a later attempt finds what an earlier one left, on any node. */
+export const parcelName = (parcel: Uint8Array) => v5(parcel, v5.URL);
 
 type Announcement = Partial<Notice> & Pick<Notice, 'mark'>;
 
