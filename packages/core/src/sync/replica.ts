@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import type { Ref } from '../records/fields';
 import { type Entry, entryTable, filesOf, teamParts } from '../store/entry';
 import type { Transaction } from '../store/transaction';
@@ -89,9 +90,11 @@ function entryFor(entry: Entry | undefined, team: Parts, userId: string): Entry 
 
 /** Puts a record's new state in place of one that this user did not choose to give up. */
 export function replaceEntry(tx: Transaction, record: Ref, next?: Entry, weigh?: Partial<Transition>): void {
-  const before = tx.read(entryTable(record.kind), record.id)?.parts ?? {};
+  const entry = tx.read(entryTable(record.kind), record.id);
+  const before = entry?.parts ?? {};
   const after = next?.parts ?? {};
-  tx.put(entryTable(record.kind), record.id, next);
+  // An acknowledgement changes nothing here, and need not seal the record's page again.
+  if (!deepEqual(entry, next)) tx.put(entryTable(record.kind), record.id, next);
   listLosses(tx, record, { before, after, presence: teamParts(next).presence, ...weigh });
   if (before.main && !after.main) clearCopies(tx, record);
 
