@@ -53,9 +53,12 @@ export async function registerSync(api: Api): Promise<void> {
   registerRecordFiles(api);
   registerParcels(api);
 
-  const purge = () => purgeTrash(api).then(() => dropExpiredParcels(api));
+  // A server with a full disk must still start, to be read from.
+  const purge = () =>
+    purgeTrash(api)
+      .then(() => dropExpiredParcels(api))
+      .catch((err) => api.app.log.error({ err }, 'purge failed'));
   await purge();
-  const failed = (err: unknown) => api.app.log.error({ err }, 'purge failed');
-  const hourly = setInterval(() => purge().catch(failed), HOUR).unref();
+  const hourly = setInterval(purge, HOUR).unref();
   api.app.addHook('onClose', async () => clearInterval(hourly));
 }
