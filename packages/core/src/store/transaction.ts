@@ -5,6 +5,7 @@ import type { Fields, RecordType } from '../records/declare';
 import type { Ref } from '../records/fields';
 import { canWrite } from '../records/permissions';
 import { keyOf, writeOf } from '../sync/parts';
+import { SHARED_PART_CHARACTERS } from '../sync/protocol';
 import { saveEntry } from '../sync/replica';
 import { purgeForTeam, share, unshare } from '../sync/sharing';
 import { conflictTable, teamOf } from '../sync/tables';
@@ -17,9 +18,6 @@ import type { Store } from './store';
 import type { RowChanges, Table } from './table';
 
 export const FILE_PREFIX = 'file/';
-
-/** A version must fit in one request, or it would stay in the outbox for ever. */
-const SHARED_PART_CHARACTERS = 2_000_000;
 
 export interface CreateOptions {
   id?: string;
