@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { DAY, HOUR, MINUTE } from '../src/clock';
 import { UserError } from '../src/errors';
 import { entryTable, teamParts } from '../src/store/entry';
-import { exportHeads, importHeads } from '../src/sync/carry';
+import { exportHeads } from '../src/sync/carry';
 import { conflictsOf, mayRestore, restoreConflict } from '../src/sync/conflicts';
 import { applyNotice, exchange } from '../src/sync/exchange';
 import { allRecords } from '../src/sync/membership';
@@ -12,7 +12,7 @@ import { keyOf, removalOf, versionsIn } from '../src/sync/parts';
 import { conflictTable, outboxTable } from '../src/sync/tables';
 import { counterOf, covered, editBase, idOf, winner } from '../src/sync/version';
 import { decodeNotice, encodeNotice } from '../src/sync/wire';
-import { localTeam } from './team';
+import { importHeads, localTeam } from './team';
 
 const USERS = ['lead', 'ana', 'ben'];
 /** Ana has two devices, and so has the lead. */

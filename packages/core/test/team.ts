@@ -1,4 +1,6 @@
+import { runAtOnce } from '../src/steps';
 import { Store } from '../src/store/store';
+import { mergeShared, teamChanges } from '../src/sync/carry';
 import { unpack } from '../src/sync/columns';
 import { exchange } from '../src/sync/exchange';
 import { LocalTeam } from '../src/sync/local-sync-store';
@@ -20,6 +22,8 @@ export async function syncFully(store, remote, budget = BUDGET.first) {
   }
   throw new Error('The outbox does not drain');
 }
+
+export const importHeads = (tx, file, roster) => runAtOnce(mergeShared(tx, teamChanges(tx.store, file), roster));
 
 /** A team in memory: the server's own rules, real stores, and the wire format between them. Ids repeat run to run. */
 export function localTeam(roles = { lead: 'lead', ana: 'member', ben: 'member' }, teamId = 'team') {
