@@ -4,9 +4,15 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('pmtiles');
 
-config.resolver.resolveRequest = (context, name, platform) => {
+const COMMON_JS = new Set([
   // Its ES module build has no default export under Metro, which leaves the page blank.
-  if (name === 'tslib') return context.resolveRequest({ ...context, isESMImport: false }, name, platform);
+  'tslib',
+  // In a phone's web view, its own `interopDefault` is compiled to the name of Metro's helper, and replaces it.
+  'unpdf',
+]);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (COMMON_JS.has(name)) return context.resolveRequest({ ...context, isESMImport: false }, name, platform);
   const resolved = context.resolveRequest(context, name, platform);
   // A package's `exports` bypass Metro's choice of a `.web` twin.
   if (name === '@wuba/react-native-echarts/svgChart' && platform === 'web') {

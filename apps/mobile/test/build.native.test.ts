@@ -1,23 +1,45 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { expo } from '../../../scripts/expo.mjs';
+import { openWebView } from './web-view';
 
 // Inside the workspace, so that the copy of the app finds its packages.
 mkdirSync('.cache', { recursive: true });
 const scratch = resolve(mkdtempSync('.cache/native-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
-test('the iOS and Android bundles export', () => {
+describe('the exported bundles', () => {
   const out = join(scratch, 'export');
-  // Hermes' compiler ships for x64 only.
-  const bytecode = process.arch === 'x64' || process.platform === 'darwin' ? [] : ['--no-bytecode'];
-  expo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', out, ...bytecode], {
-    env: { EXPO_NO_BUNDLE_SPLITTING: '1' },
+
+  beforeAll(() => {
+    // Hermes' compiler ships for x64 only.
+    const bytecode = process.arch === 'x64' || process.platform === 'darwin' ? [] : ['--no-bytecode'];
+    expo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', out, ...bytecode]);
   });
-  const { fileMetadata } = JSON.parse(readFileSync(join(out, 'metadata.json'), 'utf8'));
-  for (const platform of ['ios', 'android']) expect(existsSync(join(out, fileMetadata[platform].bundle))).toBe(true);
+
+  test.each(['ios', 'android'])('%s has one', (platform) => {
+    const { fileMetadata } = JSON.parse(readFileSync(join(out, 'metadata.json'), 'utf8'));
+    expect(existsSync(join(out, fileMetadata[platform].bundle))).toBe(true);
+  });
+
+  test('the PDF reader’s web view reads a PDF with no server', async () => {
+    const pdf = await PDFDocument.create();
+    for (const text of ['Civil reconnaissance', 'Civil engagement']) pdf.addPage().drawText(text);
+    const file = Buffer.from(await pdf.save());
+    const texts = [];
+    let browser;
+    const problem = await new Promise((onEnd) => {
+      const readFrom = (start) => file.subarray(start, start + 500).toString('base64');
+      const onPage = ({ text }) => texts.push(text);
+      browser = openWebView(join(out, 'www.bundle'), { size: file.length }, { readFrom, onPage, onEnd });
+      browser.catch(onEnd);
+    });
+    await (await browser).close();
+    expect({ problem, texts }).toEqual({ problem: null, texts: ['Civil reconnaissance', 'Civil engagement'] });
+  });
 });
 
 /** The text of this file in each library that a build for the platform links and that has it. */

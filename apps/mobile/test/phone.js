@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, DeviceEventEmitter } from 'react-native';
 
-const SLOW = { timeout: 120_000 };
+export const SLOW = { timeout: 120_000 };
 
 export const see = (text) => screen.findByText(text, {}, SLOW);
 export const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));

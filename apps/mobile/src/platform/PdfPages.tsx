@@ -4,6 +4,8 @@ import { type PdfPage, readPdfPages } from '@ca/core/library/pdf';
 import { base64 } from '@scure/base';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
+// unpdf would load it lazily, and Expo gives a web view's lazy parts an address that the build does not have.
+import 'unpdf/pdfjs';
 
 interface Props {
   size: number;

@@ -3,9 +3,10 @@ import type { SizeFor } from './photos-redraw';
 // Not expo-image-manipulator: in a browser it leaves unsealed copies behind object URLs that outlive the lock.
 export async function redrawAsJpeg(uri: string, sizeFor: SizeFor, quality: number) {
   const image = new Image();
-  image.src = uri;
-  await image.decode();
+  // Loading reads the size and no pixels, so a picture can be refused before it is decoded.
+  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror, src: uri }));
   const { width, height } = sizeFor(image.naturalWidth, image.naturalHeight);
+  await image.decode();
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG has no transparency, and would turn it black.

@@ -1,9 +1,13 @@
 import '../platform/runtime';
 import { systemClock } from '@ca/core/clock';
+import { FONT } from '@ca/core/map/base-style';
 import { isKind } from '@ca/core/records/catalog';
 import { loadSample } from '@ca/core/sample/load';
 import { newDevice } from '@ca/core/testing/device';
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import * as MapLibre from '@maplibre/maplibre-react-native';
+import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { SLOW } from '../../test/phone';
 import { FeaturesContext } from '../navigation/features';
 import { HOME, PANES, tabOf } from '../navigation/panes';
 import { DeviceContext } from '../state/device';
@@ -18,7 +22,7 @@ beforeAll(async () => {
 });
 
 /** Mounts the unlocked app on these routes, and returns what React and the app complained of. */
-async function complaintsOn(...routes) {
+async function complaintsOn(routes, andThen) {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderAsync(
     <FeaturesContext value={features}>
@@ -29,6 +33,7 @@ async function complaintsOn(...routes) {
   );
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  await andThen?.();
   await screen.unmountAsync();
   const complaints = errors.mock.calls.map((call) => call.join(' ').slice(0, 600));
   errors.mockRestore();
@@ -38,7 +43,27 @@ async function complaintsOn(...routes) {
 const homeAt = (pane) => ({ name: HOME, state: { routes: [{ name: tabOf(pane), params: { pane } }] } });
 
 test.each(Object.values(PANES).flatMap(Object.keys))('the %s pane mounts', async (pane) => {
-  expect(await complaintsOn(homeAt(pane))).toEqual([]);
+  expect(await complaintsOn([homeAt(pane)])).toEqual([]);
+});
+
+test('the map unpacks its files and is given only addresses on the phone', async () => {
+  async function layOut() {
+    const layout = { x: 0, y: 0, width: 390, height: 600 };
+    // The map's code arrives lazily, and its frame with it.
+    return waitFor(async () => {
+      for (const spinner of screen.queryAllByLabelText('Loading the map'))
+        await fireEventAsync(spinner, 'layout', { nativeEvent: { layout } });
+      return screen.UNSAFE_getByType(MapLibre.Map);
+    }, SLOW);
+  }
+  const complaints = await complaintsOn([homeAt('map')], async () => {
+    const { glyphs, sources } = (await layOut()).props.mapStyle;
+    expect(sources.world.url).toMatch(/^pmtiles:\/\/file:\/\/\//);
+    const block = (range) => new File(glyphs.replace('{fontstack}', FONT).replace('{range}', range));
+    expect(block('0-255').size).toBeGreaterThan(0);
+    expect(block('65280-65535').exists).toBe(true);
+  });
+  expect(complaints).toEqual([]);
 });
 
 /** The sample record that a screen is named after, or that its address starts with. */
@@ -51,6 +76,6 @@ test.each(Object.entries(screens))('the %s screen mounts, with its record and wi
   const unknown = Object.fromEntries([...path.matchAll(/:(\w+)(?![\w?])/g)].map(([, param]) => [param, 'unknown']));
   const record = sampleFor(name, path);
   for (const params of [unknown, ...(record ? [{ ...unknown, id: record.id }] : [])]) {
-    expect(await complaintsOn(homeAt('assistant'), { name, params })).toEqual([]);
+    expect(await complaintsOn([homeAt('assistant'), { name, params }])).toEqual([]);
   }
 });
