@@ -21,6 +21,12 @@ beforeAll(async () => {
   await device.store.transact(loadSample);
 });
 
+/** A browser shows text wherever it is. A phone drops any that is not inside a `Text`. */
+const strayText = () =>
+  screen.UNSAFE_root.findAll(({ type }) => type === 'View').flatMap(({ children }) =>
+    children.filter((child) => typeof child === 'string'),
+  );
+
 /** Mounts the unlocked app on these routes, and returns what React and the app complained of. */
 async function complaintsOn(routes, andThen) {
   const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -34,6 +40,7 @@ async function complaintsOn(routes, andThen) {
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
   await andThen?.();
+  expect(strayText()).toEqual([]);
   await screen.unmountAsync();
   const complaints = errors.mock.calls.map((call) => call.join(' ').slice(0, 600));
   errors.mockRestore();
