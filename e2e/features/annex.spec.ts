@@ -1,4 +1,5 @@
 import { expect, LAPTOP, test } from '../support/app';
+import { visit } from '../support/screens';
 
 test('on a laptop, a paragraph shows a changed source, is filled again, and keeps a draft through a reload', async ({
   app,
@@ -29,4 +30,17 @@ test('on a laptop, a paragraph shows a changed source, is filled again, and keep
   await app.row('Check and mark final').click();
   await expect(app.text(/^Final/).first()).toBeVisible();
   await expect(app.field('Paragraph text')).toBeHidden();
+});
+
+test('filling a paragraph again removes the text of records that have all been deleted', async ({ app }) => {
+  await app.loadSample();
+  await visit(app, 'documents/sample-annex?section=ngo');
+  await app.row('Maren Lund').click();
+  await app.tap('Delete');
+  await app.tap('Move to trash');
+  await app.tap('Review');
+  await app.tap('Fill it again');
+  await expect(app.text(/^No record is left for 1e\(3\)/)).toBeVisible();
+  await app.tap('Fill');
+  await expect(app.field('Paragraph text')).toHaveValue('');
 });

@@ -14,15 +14,25 @@ const order = (app) => app.page.getByRole('button', { name: /^Task [A-C]/ });
 /** Drags the first row's handle below the second row, with the given pointer. */
 async function dragDown(app, pointer) {
   const handles = app.page.getByTestId('drag-handle');
+  // A trial waits for the row to stand still.
+  await handles.nth(1).hover({ trial: true });
+  // After its rows change, the list cancels any drag when the browser is next idle.
+  await app.page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => requestIdleCallback(resolve))));
   const [from, to] = [await handles.nth(0).boundingBox(), await handles.nth(1).boundingBox()];
   const x = from.x + 20;
   const y = from.y + from.height / 2;
   await pointer.down(x, y);
-  await app.page.waitForTimeout(400);
+  const isLifted = (handle) => {
+    for (let box = handle; box; box = box.parentElement) if (getComputedStyle(box).boxShadow !== 'none') return true;
+    return false;
+  };
+  await expect.poll(() => handles.nth(0).evaluate(isLifted)).toBe(true);
   for (let step = 1; step <= 20; step++) {
     await pointer.move(x, y + (step * (to.y - from.y + 10)) / 20);
-    await app.page.waitForTimeout(20);
+    await app.page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  // The second row has made way.
+  await expect.poll(async () => (await handles.nth(1).boundingBox()).y).toBeLessThan((from.y + to.y) / 2);
   await pointer.up();
 }
 

@@ -1,5 +1,4 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { PANES } from '../../apps/mobile/src/navigation/panes';
 
 const FEATURES = 'apps/mobile/src/features';
 
@@ -12,8 +11,14 @@ export function registeredScreens() {
   return Object.fromEntries(screens);
 }
 
-export const paneAddresses = () =>
-  Object.entries(PANES).flatMap(([tab, panes]) => Object.keys(panes).map((pane) => `${tab.toLowerCase()}/${pane}`));
+export function paneAddresses() {
+  const tabs = readFileSync('apps/mobile/src/navigation/panes.ts', 'utf8').matchAll(/^ {2}(\w+): \{([^}]+)\}/gm);
+  const addresses = [...tabs].flatMap(([, tab, panes]) =>
+    panes.match(/\w+(?=:)/g).map((pane) => `${tab.toLowerCase()}/${pane}`),
+  );
+  if (addresses.length === 0) throw new Error('The panes could not be read.');
+  return addresses;
+}
 
 /** Follows an address as the browser's Forward does. Loading it would lock the app. */
 export function visit(app, address) {
