@@ -1,7 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../platform/keyboard';
 import { Banner } from './Banner';
 import { IconButton } from './Button';
 import { FaultsContext, useFaultScroller } from './faults';
@@ -28,7 +29,7 @@ export function Page({ title, onBack, actions, footer, error, fill, children }: 
   const styles = useStyles(sheets);
   return (
     <SafeAreaView style={styles.page}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <Inline gap="none" style={[styles.header, !fill && column, !onBack && styles.noBack]}>
           {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
           <Text role="heading" aria-level={1} variant="heading" grow numberOfLines={2}>
@@ -45,7 +46,7 @@ export function Page({ title, onBack, actions, footer, error, fill, children }: 
             </Stack>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

@@ -6,9 +6,9 @@ import { Text } from './Text';
 export function Stats({ figures }: { figures: [figure: number | string, caption: string][] }) {
   return (
     <Card>
-      <Inline wrap top gap="m" style={{ justifyContent: 'space-between' }}>
+      <Inline top gap="m" style={{ justifyContent: 'space-between' }}>
         {figures.map(([figure, caption]) => (
-          <Stack key={caption} gap="none" accessible>
+          <Stack key={caption} gap="none" accessible style={{ flexShrink: 1 }}>
             <Text variant="heading" figures>
               {figure}
             </Text>

@@ -10,7 +10,7 @@ import { highestMarking, holdsSample, orderedSections } from './sections';
 export const SAMPLE_NOTICE = 'CONTAINS FICTIONAL SAMPLE DATA';
 
 /** A section's text as plain paragraphs, bullets and tables. */
-export function bodyBlocks(body: string): Block[] {
+function bodyBlocks(body: string): Block[] {
   return parseBody(body).flatMap((part): Block[] => {
     if (!isPassage(part)) return [part];
     const { text, items } = part;

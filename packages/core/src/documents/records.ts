@@ -17,7 +17,7 @@ export type Marking = keyof typeof MARKINGS;
 
 export const SECTION_LIMIT = 300_000;
 export const SOURCE_LIMIT = 2000;
-export const PIN_LIMIT = 99;
+const PIN_LIMIT = 99;
 
 /** A record that a section was written from, as it stood then. */
 const source = v.object({ ...ref.entries, updatedAt: v.string(), sample: v.optional(v.boolean()) });

@@ -53,7 +53,7 @@ export function briefDocument(store: Store, brief: Brief): DocumentModel {
     title(name),
     facts({
       [ENGAGEMENT_NAMES[engagement.type]]:
-        `${formatDateTime(startAt)} (${dateTimeGroup(startAt, currentMission(store)?.zone)})`,
+        `${formatDateTime(startAt)} local (${dateTimeGroup(startAt, currentMission(store)?.zone)})`,
       Where: joinPresent([place, position && formatMgrs(position)], ', '),
       Who: lines(people.map(describe)),
       Interpreter: engagement.interpreter,

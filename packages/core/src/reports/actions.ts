@@ -25,12 +25,12 @@ export async function saveReport(store: Store, report: Report, photos: readonly 
   });
 }
 
-/** The team's records that certain people own, the trash included. */
-export function ownedBy(store: Store, isOwner: (userId: string) => boolean): Stored[] {
+/** The team's records, the trash included. */
+export function teamRecords(store: Store): Stored[] {
   const kinds = KINDS.filter((kind) => typeOf(kind).shareable);
   return kinds
     .flatMap((kind): Stored[] => [...store.list(kind), ...store.trash(kind)])
-    .filter((record) => record.shared && isOwner(record.ownerId));
+    .filter((record) => record.shared);
 }
 
 export function transferRecords(tx: Transaction, records: readonly Stored[], ownerId: string): void {

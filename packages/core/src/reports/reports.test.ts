@@ -6,7 +6,7 @@ import { withStatus } from '../promises/actions';
 import { loadSample } from '../sample/load';
 import { keepPhoto } from '../sites/photos';
 import { saveTask, setTaskStatus } from '../tasks/actions';
-import { ownedBy, saveReport, transferRecords } from './actions';
+import { saveReport, teamRecords, transferRecords } from './actions';
 import { continuityBook, crosswalk, runningEstimate } from './picture';
 import { sitrep } from './sitrep';
 import { assessmentReport, engagementReport } from './visits';
@@ -108,14 +108,7 @@ test('only a lead transfers records, and private ones stay', async () => {
   await store.transact((tx) =>
     [true, true, false].map((shared) => tx.create('contact', { name: 'Someone' }, { shared })),
   );
-  const transfer = () =>
-    store.transact((tx) =>
-      transferRecords(
-        tx,
-        ownedBy(store, (owner) => owner === me),
-        'successor',
-      ),
-    );
+  const transfer = () => store.transact((tx) => transferRecords(tx, teamRecords(store), 'successor'));
   await expect(transfer()).rejects.toThrow('may not');
   await store.transact((tx) => tx.setIdentity({ role: 'lead' }));
   await transfer();

@@ -10,7 +10,7 @@ import { joinPresent } from '../text';
 import { each, listing, nameOf, namesOf, promiseLine, type Report, tabled, taskLine, visitLine } from './writing';
 
 const when = (store: Store, instant: string) =>
-  `When: ${formatDateTime(instant)} (${dateTimeGroup(instant, currentMission(store)?.zone)})`;
+  `When: ${formatDateTime(instant)} local (${dateTimeGroup(instant, currentMission(store)?.zone)})`;
 
 export function engagementReport(store: Store, meeting: Stored<'engagement'>): Report {
   const { id, place, position, interpreter, attendees } = meeting;

@@ -10,7 +10,7 @@ type Answers = Partial<Values<'assessment'>['answers']>;
 export const UNKNOWN = 'Unknown';
 
 /** The Sphere Handbook's minimum, in litres per person per day. */
-export const SPHERE_LITRES = 15;
+const SPHERE_LITRES = 15;
 
 /** Null when either figure is unknown or nobody is served. */
 export function waterSupply({ litres, people }: Answers): { meetsSphere: boolean; text: string } | null {

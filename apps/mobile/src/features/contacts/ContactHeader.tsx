@@ -23,9 +23,9 @@ export function ContactHeader({ contact }: { contact: Stored<'contact'> }) {
           {name}
         </Text>
         {summary !== '' && <Text ink="muted">{summary}</Text>}
-        <Inline>
+        <Inline wrap style={{ rowGap: 0 }}>
           {rating && <Dots rating={rating} />}
-          <Text variant="small" ink={rating ? 'accent' : 'muted'} grow>
+          <Text variant="small" ink={rating ? 'accent' : 'muted'}>
             {joinPresent([rating ? RATINGS[rating - 1] : 'Not rated', count(meetings, 'meeting')])}
           </Text>
         </Inline>

@@ -43,7 +43,7 @@ function ParagraphPage({ annex, paragraph, onOpen, saveRef }: ParagraphProps) {
       error={form.error}
       footer={
         <Inline>
-          {next && <Button grow label="Next paragraph" onPress={saveThen(() => onOpen(next.key))} />}
+          {next && <Button grow={!editable} label="Next paragraph" onPress={saveThen(() => onOpen(next.key))} />}
           {editable && (
             <Button
               grow

@@ -52,7 +52,7 @@ function TitledSections({ doc }: { doc: Doc }) {
       </Text>
       {doc.form === 'report' && editable && (
         <Banner
-          text="A draft, and every page says so."
+          text="Every page says DRAFT until it is final."
           action={{ label: 'Mark final', onPress: () => setStatus('final') }}
         />
       )}

@@ -1,8 +1,8 @@
 import { COLOURS, type Mark, PAGE, type Page, svgPath, type TextMark } from '@ca/core/documents/print/page';
-import { base64 } from '@scure/base';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Image, Path, Text } from 'react-native-svg';
+import { toBase64 } from '../../platform/base64';
 import { PAGE_FONTS } from './printer';
 
 /** Joined and right-to-left text is drawn from the PDF's glyphs, since SVG text on phones does not shape it. */
@@ -23,7 +23,7 @@ function MarkView({ mark }: { mark: Mark }) {
   }
   if (mark.type === 'image') {
     const { format, bytes } = mark.picture;
-    const uri = `data:image/${format === 'jpg' ? 'jpeg' : format};base64,${base64.encode(bytes)}`;
+    const uri = `data:image/${format === 'jpg' ? 'jpeg' : format};base64,${toBase64(bytes)}`;
     return <Image x={mark.x} width={mark.width} height={mark.height} href={{ uri }} />;
   }
   if (mark.glyphs) return <Path d={outlineOf(mark)} fill={COLOURS.ink} />;

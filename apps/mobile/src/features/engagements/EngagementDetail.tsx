@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Prose } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { FindingsSection } from '../frameworks';
 import { PromisesSection } from '../promises';
 import { Detail, LinkedSection, LinksSection } from '../records';
 import { AssessmentsSection } from '../sites';
@@ -41,20 +42,7 @@ export function EngagementDetail({ id }: { id: string }) {
           <Prose title="Do not promise" text={engagement.doNotPromise} />
           <Prose title="Discussion notes" text={engagement.notes} />
           <Prose title="Outcome" text={engagement.outcome} />
-          <LinkedSection
-            title="Findings"
-            kind="finding"
-            to={id}
-            whenEmpty="What you learned here feeds the crosswalk and Annex K."
-            action={
-              <Button
-                kind="quiet"
-                icon={Plus}
-                label="Add finding"
-                onPress={() => go.to('editFinding', { sourceKind: 'engagement', sourceId: id })}
-              />
-            }
-          />
+          <FindingsSection kind="engagement" id={id} />
           <PromisesSection engagementId={id} />
           <LinkedSection
             title="Follow-up tasks"

@@ -3,6 +3,7 @@ import { refsTo } from '@ca/core/records/fields';
 import { joinPresent } from '@ca/core/text';
 import { useLinkedTo, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
+import { Prose } from '../../ui/Card';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
 import { Disclosure } from '../../ui/Disclosure';
@@ -74,6 +75,7 @@ export function EngagementEditor({ id, contactId, step }: Props) {
       />
       <NoteLines form={editor} />
       <Additions form={editor} />
+      {inMeeting && <Prose title="Talking points" text={values.talkingPoints ?? ''} />}
       {record && <AlreadyLinked id={record.id} />}
       <TextField
         label="Outcome"

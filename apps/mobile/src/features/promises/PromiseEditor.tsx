@@ -51,7 +51,7 @@ export function PromiseEditor({
       <ChoiceField label="Who delivers" options={SIDES} {...field('side')} />
       <ChoiceField
         label="Status"
-        hint="Keep Requested until someone has actually agreed"
+        hint={values.status === 'requested' ? 'It stays a request until someone has actually agreed' : undefined}
         options={PROMISE_STATUSES}
         {...field('status')}
         onChange={choose}

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useCommit } from '../../state/action';
+import { useTeammateName } from '../../state/names';
 import { useRecord, useSelect } from '../../state/store';
-import { useMembers } from '../../state/team';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -95,6 +95,6 @@ export function Missing({ kind, id }: { kind: Kind; id: string }) {
 
 export function Ownership({ record, readOnly }: { record: Stored; readOnly: boolean }) {
   const mine = useSelect((store) => !record.shared || store.identity.userId === record.ownerId);
-  const owner = useMembers().find((member) => member.userId === record.ownerId)?.name ?? 'a former teammate';
+  const owner = useTeammateName()(record.ownerId);
   return mine ? null : <Banner text={`Belongs to ${owner}.${readOnly ? ' Only they or a lead can edit it.' : ''}`} />;
 }

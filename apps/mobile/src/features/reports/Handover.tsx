@@ -1,13 +1,13 @@
 import { KINDS, type Kind, typeOf } from '@ca/core/records/catalog';
-import { ownedBy, transferRecords } from '@ca/core/reports/actions';
-import type { Store } from '@ca/core/store/store';
+import { teamRecords, transferRecords } from '@ca/core/reports/actions';
 import { count } from '@ca/core/text';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useCommit } from '../../state/action';
+import { useTeammateName } from '../../state/names';
 import { useQuery, useSelect } from '../../state/store';
 import { useMembers } from '../../state/team';
 import { Button } from '../../ui/Button';
@@ -17,8 +17,6 @@ import { usePrompts } from '../../ui/Prompts';
 import { Row } from '../../ui/Row';
 import { SwitchField } from '../../ui/SwitchField';
 import { Text } from '../../ui/Text';
-
-const FORMER = 'former';
 
 const useIsLead = () => useSelect((store) => store.identity.role === 'lead');
 
@@ -56,23 +54,18 @@ export function Transfer() {
   const [from, setFrom] = useState<string>();
   const [to, setTo] = useState<string>();
   const [leftOut, setLeftOut] = useState<Partial<Record<Kind, boolean>>>({});
-  const owned = useQuery(
-    KINDS,
-    useCallback(
-      (store: Store) =>
-        ownedBy(store, (ownerId) =>
-          from === FORMER ? !members.some(({ userId }) => userId === ownerId) : ownerId === from,
-        ),
-      [from, members],
-    ),
-  );
-  const names = Object.fromEntries(members.map(({ userId, name }) => [userId, name]));
+  const nameOf = useTeammateName();
+  const shared = useQuery(KINDS, teamRecords);
+  const owned = shared.filter(({ ownerId }) => ownerId === from);
+  const present = members.map(({ userId }) => userId);
+  const named = (userIds: string[]) =>
+    Object.fromEntries([...new Set(userIds)].map((userId) => [userId, nameOf(userId)]));
   const chosen = owned.filter(({ kind }) => !leftOut[kind]);
 
   async function transfer() {
     if (!to || !(await commit((tx) => transferRecords(tx, chosen, to)))) return;
     go.back();
-    toast({ text: `${count(chosen.length, 'record')} transferred to ${names[to]}` });
+    toast({ text: `${count(chosen.length, 'record')} transferred to ${nameOf(to)}` });
   }
   const ready = isLead && to !== undefined && to !== from && chosen.length > 0;
   return (
@@ -88,15 +81,20 @@ export function Transfer() {
       }
     >
       <Text ink="muted">
-        Only a lead can do this. The new owner can edit them, and the old one can still read them.
+        A lead can give someone’s shared records a new owner, who can then edit them. The old one can still read them.
       </Text>
       <ChoiceField<string>
         label="From"
-        options={{ ...names, [FORMER]: 'Former members' }}
+        options={named([...present, ...shared.map(({ ownerId }) => ownerId)])}
         value={from}
         onChange={setFrom}
       />
-      <ChoiceField<string> label="To" options={names} value={to} onChange={setTo} />
+      <ChoiceField<string>
+        label="To"
+        options={named(present.filter((userId) => userId !== from))}
+        value={to}
+        onChange={setTo}
+      />
       {from && owned.length === 0 && <Text ink="muted">They own no shared records.</Text>}
       {[...new Set(owned.map(({ kind }) => kind))].map((kind) => (
         <SwitchField

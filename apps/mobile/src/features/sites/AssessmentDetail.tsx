@@ -17,8 +17,9 @@ import { Prose, Rows, Section } from '../../ui/Card';
 import { Inline } from '../../ui/Layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { FindingsSection } from '../frameworks';
 import { PositionFact } from '../map';
-import { Detail, LinkedSection, LinkRow, LinksSection, SyncBadge } from '../records';
+import { Detail, LinkRow, LinksSection, SyncBadge } from '../records';
 import { ConditionBadge } from './AssessmentRow';
 import { Photo } from './Photos';
 
@@ -45,20 +46,7 @@ export function AssessmentDetail({ id }: { id: string }) {
           ))}
           <Prose title="Notes" text={assessment.notes} />
           <Suggestions assessment={assessment} />
-          <LinkedSection
-            title="Findings"
-            kind="finding"
-            to={id}
-            whenEmpty="Findings carry this into the crosswalk and Annex K."
-            action={
-              <Button
-                kind="quiet"
-                icon={Plus}
-                label="Add finding"
-                onPress={() => go.to('editFinding', { sourceKind: 'assessment', sourceId: id })}
-              />
-            }
-          />
+          <FindingsSection kind="assessment" id={id} />
           <LinksSection
             title="Met there"
             links={[...refsTo('contact', ...assessment.contactIds), ...refsTo('engagement', assessment.engagementId)]}

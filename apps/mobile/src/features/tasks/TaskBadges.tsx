@@ -5,8 +5,8 @@ import type { Store } from '@ca/core/store/store';
 import { isOverdue, progressOf } from '@ca/core/tasks/tree';
 import { count, joinPresent } from '@ca/core/text';
 import { useCallback } from 'react';
+import { useTeammateName } from '../../state/names';
 import { useQuery, useToday } from '../../state/store';
-import { useMembers } from '../../state/team';
 import { Badge } from '../../ui/Badge';
 import { SyncBadge } from '../records';
 
@@ -23,9 +23,9 @@ export const useProgress = (id: string) =>
 /** Who has it, when it is due, and how far its subtasks are. */
 export function useTaskLine(task: Task): string {
   const { done, total } = useProgress(task.id);
-  const assignee = useMembers().find(({ userId }) => userId === task.assigneeId)?.name ?? 'A former teammate';
+  const nameOf = useTeammateName();
   return joinPresent([
-    task.shared && (task.assigneeId ? assignee : 'Unassigned'),
+    task.shared && (task.assigneeId ? nameOf(task.assigneeId) : 'Unassigned'),
     task.dueOn && `Due ${formatDate(task.dueOn)}`,
     total > 0 && `${done} of ${count(total, 'subtask')} done`,
   ]);

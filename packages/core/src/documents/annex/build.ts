@@ -47,7 +47,8 @@ function paragraphBlocks(store: Store, annex: Annex, of: AnnexParagraph): Block[
     { text: title, bold: level === 0, underline: true },
     { text: unnumbered ? ': ' : '. ', bold: level === 0 },
   ];
-  const opening = [...labelSpans(level, label, marking, level === 0), ...(of.untitled ? [] : heading)];
+  // A bare "None." would not say of what.
+  const opening = [...labelSpans(level, label, marking, level === 0), ...(of.untitled && section.body ? [] : heading)];
   const body = section.body || standingText(annex, of) || (children.length > 0 ? '' : 'None.');
   return [
     ...subparagraphs(body, { opening, level, marking, anchor: key, hasChildren: children.length > 0 }),

@@ -6,7 +6,7 @@ import type { Align, Span } from '../model';
 export const twips = (points: number) => Math.round(points * 20);
 export const pixels = (points: number) => points / 0.75;
 
-export const ALIGNMENTS = { left: 'left', centre: 'center', right: 'right' } as const;
+const ALIGNMENTS = { left: 'left', centre: 'center', right: 'right' } as const;
 
 /** From one right-to-left letter to the last before a left-to-right one. */
 const RIGHT_TO_LEFT_STRETCH = new RegExp(`([${RIGHT_TO_LEFT}](?:[^\\p{L}]*[${RIGHT_TO_LEFT}])*)`, 'u');
