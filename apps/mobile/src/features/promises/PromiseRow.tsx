@@ -10,7 +10,7 @@ import { useGo } from '../../navigation/go';
 import { useLinkedTo, useToday } from '../../state/store';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { RecordRow, RecordsSection, useLinkTitles } from '../records';
+import { RecordRow, RecordsSection, SyncBadge, useLinkTitles } from '../records';
 
 type Pledge = Stored<'promise'>;
 
@@ -38,7 +38,12 @@ export function PromiseRow({ promise }: { promise: Pledge }) {
       record={promise}
       icon={promise.side === 'ours' ? ArrowUpRight : ArrowDownLeft}
       detail={joinPresent([name, summaryOf(promise)])}
-      trailing={<PromiseBadge promise={promise} />}
+      footer={
+        <>
+          <PromiseBadge promise={promise} />
+          <SyncBadge record={promise} />
+        </>
+      }
     />
   );
 }
