@@ -1,10 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { localTeam, syncAll } from '../../test/team';
+import { importHeads, localTeam, syncAll } from '../../test/team';
 import { DAY, HOUR } from '../clock';
+import { runAtOnce } from '../steps';
 import { saveRecord } from '../store/actions';
 import { draftKey, draftTable } from '../store/drafts';
-import { exportBackup, mergeBackup } from './backup-heads';
-import { exportHeads, importHeads, previewImport } from './carry';
+import { Transaction } from '../store/transaction';
+import { exportBackup, restoreHeads } from './backup-heads';
+import { exportHeads, planImport, teamChanges } from './carry';
 import {
   conflictsOf,
   copyConflict,
@@ -156,7 +158,9 @@ describe('files', () => {
     const { roster, lead, ana, ben } = await setUp();
     await edit(ana, { role: 'By hand' });
     const file = exportHeads(ana.store);
-    expect(previewImport(ben.store, file, roster())).toMatchObject({
+    expect(
+      runAtOnce(planImport(new Transaction(ben.store), teamChanges(ben.store, file), roster())).summary,
+    ).toMatchObject({
       updated: [amina],
       unconfirmed: [amina],
       refused: [],
@@ -190,11 +194,11 @@ describe('files', () => {
     const backup = exportBackup(ana.store);
     await ana.do((tx) => tx.purge('contact', erased));
     await ana.do((tx) => tx.update('contact', kept, { role: 'Newer' }));
-    expect(await ana.do((tx) => mergeBackup(tx, backup))).toEqual({ restored: 0, skipped: 0 });
+    expect(await ana.do((tx) => runAtOnce(restoreHeads(tx, backup)))).toEqual({ restored: 0, skipped: 0 });
     expect([ana.store.get('contact', erased), ana.store.get('contact', kept).role]).toEqual([undefined, 'Newer']);
 
     const fresh = await device();
-    expect(await fresh.do((tx) => mergeBackup(tx, backup))).toEqual({ restored: 3, skipped: 0 });
+    expect(await fresh.do((tx) => runAtOnce(restoreHeads(tx, backup)))).toEqual({ restored: 3, skipped: 0 });
     fresh.remote = ana.remote;
     await syncAll(fresh, ben);
     expect(ben.store.list('contact')).toMatchObject([{ role: 'Unsent' }]);
