@@ -14,6 +14,17 @@ async function withFile(name, bytes) {
   return { server, dana, path, file, download: () => downloadServerFile(dana.connection, 'maps', file) };
 }
 
+test('a file arrives over a link that never carries 10 kB in one request', async () => {
+  const bytes = randomBytes(100_000);
+  const { dana, download } = await withFile('island.pmtiles', bytes);
+  dana.link.fetch = async (...call) => {
+    const response = await fetch(...call);
+    if ((await response.clone().arrayBuffer()).byteLength >= 10_000) throw new TypeError('fetch failed');
+    return response;
+  };
+  expect(bytes.equals(await download())).toBe(true);
+});
+
 test.each(['island.pmtiles', 'Île 100% (v2) #1?.pmtiles', 'a%20b.pdf', 'page.html'])(
   '%s arrives whole over a link that drops every other request',
   async (name) => {

@@ -1,10 +1,11 @@
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
+import { PIECE } from '@ca/core/accounts/pace';
 import { Refusal } from '@ca/core/accounts/refusals';
 import { DAY } from '@ca/core/clock';
 import { id } from '@ca/core/records/fields';
 import { type Packed, packed } from '@ca/core/sync/columns';
-import { PIECE, REQUEST_LIMIT } from '@ca/core/sync/protocol';
+import { REQUEST_LIMIT } from '@ca/core/sync/protocol';
 import { parcelName } from '@ca/core/sync/wire';
 import * as v from 'valibot';
 import { inTeam, type TeamCaller } from '../accounts/caller';

@@ -1,5 +1,5 @@
+import { PIECE } from '@ca/core/accounts/pace';
 import { Refusal } from '@ca/core/accounts/refusals';
-import { PIECE } from '@ca/core/sync/protocol';
 import { SIZE_HEADER, storedBytes } from '@ca/core/sync/wire';
 import type { FastifyReply } from 'fastify';
 import * as v from 'valibot';

@@ -1,14 +1,13 @@
 import * as v from 'valibot';
-import { UserError } from '../errors';
+import { systemClock } from '../clock';
 import type { Connection } from './connection';
+import { Pace, PIECE } from './pace';
 import { Unreachable } from './refusals';
+import { Abandoned, Requests } from './requests';
 import { type ServerFile, type Shelf, serverFile } from './schemas';
 
-/** About half a minute at 64 kbit/s, which is the most that a dropped link then costs. */
-const PIECE = 256 * 1024;
+/** A map pack can be gigabytes. */
 const LARGEST_PIECE = 8 * 1024 * 1024;
-const QUICK = 1000;
-const ATTEMPTS = 3;
 
 /** The files that the server's operator has put on a shelf. */
 export function listServerFiles(connection: Connection, shelf: Shelf): Promise<ServerFile[]> {
@@ -23,38 +22,37 @@ export interface DownloadOptions {
   onPiece(bytes: Uint8Array<ArrayBuffer>, offset: number): unknown;
 }
 
-/** Downloads in ranges that grow on a quick link. A range that fails is asked for again. */
+/** Downloads in ranges that suit the link. A range that fails is asked for again. */
 export async function downloadInPieces(
   connection: Connection,
   shelf: Shelf,
   file: ServerFile,
   { signal, from = 0, onPiece }: DownloadOptions,
 ): Promise<void> {
-  const path = `/files/${shelf}/${encodeURIComponent(file.name)}?modifiedAt=${file.modifiedAt}`;
+  const requests = new Requests(connection, `/files/${shelf}`);
+  const path = `/${encodeURIComponent(file.name)}?modifiedAt=${file.modifiedAt}`;
+  const pace = new Pace({ ...PIECE, most: LARGEST_PIECE }, systemClock);
+  const abandon = () => requests.abandon();
+  let offset = from;
 
-  async function readRange(start: number, length: number, attempts = ATTEMPTS): Promise<Uint8Array<ArrayBuffer>> {
-    try {
-      const response = await connection.fetch(path, {
-        signal,
-        headers: { range: `bytes=${start}-${start + length - 1}` },
-      });
-      const bytes = new Uint8Array(await response.arrayBuffer());
+  async function nextRange(size: number) {
+    if (signal?.aborted) throw new Abandoned();
+    const length = Math.min(size, file.size - offset);
+    return requests.send(path, { headers: { range: `bytes=${offset}-${offset + length - 1}` } }, (bytes) => {
       if (bytes.length !== length) throw new Unreachable();
       return bytes;
-    } catch (error) {
-      if (signal?.aborted || (error instanceof UserError && !(error instanceof Unreachable))) throw error;
-      if (attempts === 1) throw new Unreachable(error);
-      return readRange(start, length, attempts - 1);
-    }
+    });
   }
 
-  let piece = PIECE;
-  for (let offset = from; offset < file.size; ) {
-    const began = performance.now();
-    const bytes = await readRange(offset, Math.min(piece, file.size - offset));
-    piece = performance.now() - began < QUICK ? Math.min(piece * 2, LARGEST_PIECE) : PIECE;
-    await onPiece(bytes, offset);
-    offset += bytes.length;
+  signal?.addEventListener('abort', abandon);
+  try {
+    while (offset < file.size) {
+      const bytes = await pace.persist(nextRange);
+      await onPiece(bytes, offset);
+      offset += bytes.length;
+    }
+  } finally {
+    signal?.removeEventListener('abort', abandon);
   }
 }
 

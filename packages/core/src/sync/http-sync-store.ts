@@ -1,5 +1,7 @@
 import type { Connection } from '../accounts/connection';
+import { PIECE } from '../accounts/pace';
 import { isRefusal, Unreachable } from '../accounts/refusals';
+import { Requests } from '../accounts/requests';
 import { type Clock, systemClock } from '../clock';
 import type { Bytes } from '../vault/ports';
 import { fromUtf8, utf8 } from '../vault/sealing';
@@ -9,14 +11,12 @@ import {
   COMPRESS_FROM,
   type FileRef,
   type OnProgress,
-  PIECE,
   type Piece,
   type Position,
   type Reply,
   type Subscriber,
   type SyncStore,
 } from './protocol';
-import { Requests } from './requests';
 import { listen, type Socket } from './socket';
 import { decodeReply, encodeRequest, gzip, parcelName, unwrapChanges, wrap } from './wire';
 

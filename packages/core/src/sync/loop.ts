@@ -1,3 +1,4 @@
+import type { Pace } from '../accounts/pace';
 import { isRefusal } from '../accounts/refusals';
 import { SECOND } from '../clock';
 import type { Ref } from '../records/fields';
@@ -5,7 +6,6 @@ import type { Store } from '../store/store';
 import { applyNotice, exchange, type Outcome } from './exchange';
 import { Uploader } from './files';
 import { hasReady } from './outbox';
-import type { Pace } from './pace';
 import type { Notice, SyncStore } from './protocol';
 import { teamIn } from './tables';
 

@@ -1,15 +1,13 @@
 import * as v from 'valibot';
+import { Pace, PIECE } from '../accounts/pace';
 import { Unreachable } from '../accounts/refusals';
+import type { Requests } from '../accounts/requests';
 import type { Clock } from '../clock';
 import type { Bytes } from '../vault/ports';
 import { concatBytes, fromUtf8 } from '../vault/sealing';
-import { Pace } from './pace';
-import { type OnProgress, PIECE, type Piece, REQUEST_LIMIT } from './protocol';
-import { Abandoned, type Requests } from './requests';
+import { type OnProgress, type Piece, REQUEST_LIMIT } from './protocol';
 import { SIZE_HEADER, storedBytes } from './wire';
 
-/** A cut is often over at once. After this many failures in a row the caller decides when to try again. */
-const TRIES = 5;
 /** How many interrupted downloads are kept in memory. */
 const UNFINISHED = 4;
 
@@ -39,7 +37,7 @@ export class Pieces {
       this.put(path, { offset, size: whole.length, bytes: whole.slice(offset, offset + length) });
     // An empty piece asks how much an earlier attempt left there.
     let stored = await put(0, 0);
-    while (stored < whole.length) stored = await this.persist((length) => put(stored, length));
+    while (stored < whole.length) stored = await this.pace.persist((length) => put(stored, length));
   }
 
   async download(path: string, onProgress?: OnProgress): Promise<Bytes> {
@@ -48,7 +46,7 @@ export class Pieces {
     let received = pieces[0]?.length ?? 0;
     try {
       for (;;) {
-        const { bytes, size } = await this.persist((length) => this.get(path, received, length));
+        const { bytes, size } = await this.pace.persist((length) => this.get(path, received, length));
         pieces.push(bytes);
         received += bytes.length;
         if (received >= size) return concatBytes(...pieces);
@@ -71,15 +69,5 @@ export class Pieces {
   private keep(path: string, start: Bytes): void {
     this.unfinished.set(path, start);
     for (const old of [...this.unfinished.keys()].slice(0, -UNFINISHED)) this.unfinished.delete(old);
-  }
-
-  private async persist<Result>(piece: (length: number) => Promise<Result>): Promise<Result> {
-    for (let tries = 1; ; tries++) {
-      try {
-        return await this.pace.time(piece);
-      } catch (error) {
-        if (!(error instanceof Unreachable) || error instanceof Abandoned || tries === TRIES) throw error;
-      }
-    }
   }
 }

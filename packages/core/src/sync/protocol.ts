@@ -90,8 +90,6 @@ export interface SyncStore {
 }
 
 export const BUDGET = { least: 16_000, first: 64_000, most: 1_000_000 };
-/** In bytes. The least takes 4 seconds at 9.6 kbit/s. */
-export const PIECE = { least: 4000, first: 16_000, most: 1_000_000 };
 /** A smaller body fits one packet anyway, and compressing it would cost more at both ends than it saves. */
 export const COMPRESS_FROM = 800;
 export const REQUEST_LIMIT = 32 * 1024 * 1024;

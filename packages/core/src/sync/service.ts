@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import { Pace } from '../accounts/pace';
 import { sessionOf } from '../accounts/session';
 import { UserError } from '../errors';
 import type { Ref } from '../records/fields';
@@ -8,7 +9,6 @@ import { fetchFile } from './files';
 import { type HttpPorts, HttpSyncStore } from './http-sync-store';
 import { type LoopStatus, SyncLoop } from './loop';
 import { follow, follows, type Membership } from './membership';
-import { Pace } from './pace';
 import { BUDGET, type FileRef, type OnProgress, type SyncStore } from './protocol';
 import { PAUSED_KEY, syncSettingsTable } from './tables';
 

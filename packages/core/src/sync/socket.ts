@@ -1,5 +1,5 @@
+import { STALL } from '../accounts/requests';
 import { HEARTBEAT, type Subscriber } from './protocol';
-import { STALL } from './requests';
 import { decodeNotice } from './wire';
 
 /** The part of the standard WebSocket that is used. */

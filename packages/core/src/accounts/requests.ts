@@ -1,9 +1,9 @@
-import type { Connection } from '../accounts/connection';
-import type { Outgoing } from '../accounts/http';
-import { Refusal, Unreachable } from '../accounts/refusals';
 import { SECOND } from '../clock';
 import type { Bytes } from '../vault/ports';
 import { concatBytes } from '../vault/sealing';
+import type { Connection } from './connection';
+import type { Outgoing } from './http';
+import { Refusal, Unreachable } from './refusals';
 
 export const STALL = 20 * SECOND;
 /** An upload reports no progress, so it gets the time that half of a 9.6 kbit/s link would take. */
