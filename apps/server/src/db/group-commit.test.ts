@@ -25,6 +25,12 @@ test('work that fails undoes its own writes and nobody else’s', async () => {
   expect(await stored()).toEqual(['a', 'c']);
 });
 
+test('more work than one group holds is all committed', async () => {
+  const { put, stored } = await setUp();
+  await Promise.all(Array.from({ length: 100 }, (_, n) => put(String(n))));
+  expect(await stored()).toHaveLength(100);
+});
+
 test('when the shared commit fails, nobody in the group is told of success', async () => {
   const { put, outcomes, stored } = await setUp();
   async function failAtCommit(trx) {

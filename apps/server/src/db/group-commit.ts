@@ -11,6 +11,9 @@ interface Job {
   reject(reason: unknown): void;
 }
 
+/** Node accepts one new connection in each turn of the event loop, so long turns would shut new devices out. */
+const LARGEST_GROUP = 32;
+
 const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const UNDO = CompiledQuery.raw('rollback to job');
 const RELEASE = CompiledQuery.raw('release job');
@@ -35,7 +38,8 @@ export function groupCommits(db: Db): Transact {
   const waiting: Job[] = [];
 
   async function commitWaiting() {
-    const group = waiting.splice(0);
+    const group = waiting.splice(0, LARGEST_GROUP);
+    if (waiting.length > 0) setImmediate(commitWaiting);
     const outcomes: (() => void)[] = [];
     try {
       await db.transaction().execute(async (trx) => {
