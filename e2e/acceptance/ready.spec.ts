@@ -42,8 +42,9 @@ test('check 7: a run with a critical item failed has the outcome fail', async ({
     mimeType: 'text/csv',
     buffer: Buffer.from('item,critical\nMap,no\nRadio,yes'),
   });
+  await app.row('2. Radio').click();
   await app.tap('Move item 2 up');
-  await expect(app.field('Item 2')).toHaveValue('Map');
+  await expect(app.row('2. Map')).toBeVisible();
   await app.expectAccessible();
   await app.tap('Save');
   await app.tap('Start a run');

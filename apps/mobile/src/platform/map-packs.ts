@@ -1,5 +1,6 @@
 import type { KeptFile, TileSource } from '@ca/core/map/tile-source';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { readRange, writePieces } from './file-bytes';
 
 const folder = () => new Directory(Paths.document, 'map-packs');
 const shelf = () => new Directory(folder(), 'kept');
@@ -13,37 +14,20 @@ function keptIn(home: Directory): KeptFile[] {
     .flatMap((file) => (file instanceof File ? { ...rangesOf(file), remove: async () => home.delete() } : []));
 }
 
-export function rangesOf(file: File) {
-  return {
-    name: file.name,
-    size: file.size,
-    uri: file.uri,
-    async read(start: number, end: number) {
-      // Bundled packs lie in the app's read-only folder.
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(end - start);
-      } finally {
-        handle.close();
-      }
-    },
-  };
-}
+export const rangesOf = (file: File) => ({
+  name: file.name,
+  size: file.size,
+  uri: file.uri,
+  read: async (start: number, end: number) => readRange(file, start, end),
+});
 
 export const tileSource: TileSource = {
   list: async () => contentsOf(shelf()).flatMap((home) => (home instanceof Directory ? keptIn(home) : [])),
   copies: async () => new Map(contentsOf(copies()).map(({ name, size }) => [name, size ?? 0])),
-  async append(copy, piece, offset) {
+  async append(copy, piece) {
     const file = new File(copies(), copy);
     if (!file.exists) file.create({ intermediates: true });
-    const handle = file.open();
-    try {
-      handle.offset = offset;
-      handle.writeBytes(piece);
-    } finally {
-      handle.close();
-    }
+    await writePieces(file, [piece]);
   },
   async finish(copy, name) {
     const home = new Directory(shelf(), String(Date.now()));

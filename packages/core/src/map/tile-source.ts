@@ -21,6 +21,7 @@ export interface TileSource {
   list(): Promise<KeptFile[]>;
   /** How many bytes each unfinished copy has. */
   copies(): Promise<Map<string, number>>;
+  /** `offset` is how many bytes the copy has so far. */
   append(copy: string, piece: Uint8Array, offset: number): Promise<void>;
   finish(copy: string, name: string): Promise<void>;
   discard(copy: string): Promise<void>;

@@ -1,14 +1,10 @@
 import '../../platform/runtime';
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
+import { see, tap, type } from '../../../test/phone';
 import { App } from '../../shell/App';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
-
-const SLOW = { timeout: 120_000 };
-const tap = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }, SLOW));
-const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label, {}, SLOW), text);
-const see = (text) => screen.findByText(text, {}, SLOW);
 
 test('a phone has no server until one is entered, refuses plain HTTP, and takes the code from a link', async () => {
   fetch.mockRejectedValue(new Error('fetch failed'));

@@ -1,28 +1,25 @@
 import { count, joinPresent } from '@ca/core/text';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useGo } from '../../../navigation/go';
-import { Screen } from '../../../navigation/Screen';
 import { useAction } from '../../../state/action';
 import { linesOf } from '../../../state/lines';
 import { pickAndRead } from '../../../state/picked-file';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { Stack } from '../../../ui/Layout';
-import { List } from '../../../ui/List';
+import { Rows, Section } from '../../../ui/Card';
 import { usePrompts } from '../../../ui/Prompts';
 import { TextField } from '../../../ui/TextField';
-import { DraftBanner, useRecordEditor } from '../../records';
-import { SourceFields, SourceNote, useChecklist } from '../material';
-import { type EditItems, ItemFields } from './ItemFields';
-
-const blankItem = () => ({ text: '', critical: false });
+import { Editor, useRecordEditor } from '../../records';
+import { SourceFields, useChecklist } from '../material';
+import { blankItem, type EditItems, ItemFields } from './ItemFields';
 
 export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }) {
   const go = useGo();
   const { ask, toast } = usePrompts();
   const importing = useAction();
+  const [open, setOpen] = useState<number>();
   const original = useChecklist(copyId);
   const editor = useRecordEditor({
     kind: 'checklist',
@@ -72,9 +69,14 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
   }, []);
 
   const faulty = lines.find((line) => line.field('text').error);
-  const header = (
-    <Stack gap="l">
-      <DraftBanner form={editor} />
+  const error = faulty ? `Not saved. Item ${faulty.number}: ${faulty.field('text').error}` : editor.error;
+  function addItem() {
+    add(blankItem());
+    setOpen(lines.length + 1);
+  }
+
+  return (
+    <Editor editor={{ ...editor, error }}>
       <TextField label="Title" {...field('title')} />
       <SourceFields source={field('source')} date={field('sourceDate')} />
       <Button
@@ -84,25 +86,22 @@ export function ChecklistEditor({ id, copyId }: { id?: string; copyId?: string }
         onPress={() => importing.run(importItems)}
       />
       <Banner tone="danger" text={importing.error} />
-    </Stack>
-  );
-  return (
-    <Screen
-      fill
-      title={editor.title}
-      error={faulty ? `Not saved. Item ${faulty.number}: ${faulty.field('text').error}` : editor.error}
-      footer={<Button kind="primary" label="Save" busy={editor.busy} onPress={editor.save} />}
-    >
-      <List
-        items={lines}
-        keyOf={({ number }) => String(number)}
-        header={header}
-        render={({ item, number, field: of }) => (
-          <ItemFields number={number} {...item} error={of('text').error} edit={edit} />
-        )}
-        empty={<SourceNote text="No items yet. Add one, or import some." />}
-        footer={<Button icon={Plus} label="Add item" onPress={() => add(blankItem())} />}
-      />
-    </Screen>
+      <Section title="Items: tap one to change it">
+        <Rows>
+          {lines.map(({ item, number, field: of }) => (
+            <ItemFields
+              key={number}
+              number={number}
+              {...item}
+              error={of('text').error}
+              open={number === open}
+              onOpen={setOpen}
+              edit={edit}
+            />
+          ))}
+        </Rows>
+        <Button icon={Plus} label="Add item" onPress={addItem} />
+      </Section>
+    </Editor>
   );
 }
