@@ -84,6 +84,15 @@ test('pins follow an edit and a move, whether or not the clusters are made again
   expect(await pinsAfter({ position: null })).toEqual([]);
 });
 
+test('a promise is pinned where its contact is', async () => {
+  const { store } = await newDevice();
+  await store.transact(loadSample);
+  const promise = store.list('promise').find(({ contactId }) => store.get('contact', contactId)?.position);
+  const { position } = store.get('contact', promise.contactId);
+  const index = new PinIndex(store, [{ ...promise, engagementId: null }]);
+  expect(index.hit(view(position, 15), position).records).toMatchObject([{ id: promise.id }]);
+});
+
 test('the user’s own places are found by name, each once', async () => {
   const { store } = await newDevice();
   await store.transact((tx) => {

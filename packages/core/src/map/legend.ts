@@ -3,8 +3,8 @@ import { conditionOf } from '../sites/reading';
 import { CONDITIONS, type Condition } from '../sites/records';
 import type { Store } from '../store/store';
 
-/** Every kind of record that declares a position is a layer of the map. */
-export const MAPPED_KINDS = KINDS.filter((kind) => typeOf(kind).position);
+/** Every kind of record that has or borrows a position is a layer of the map. */
+export const MAPPED_KINDS = KINDS.filter((kind) => typeOf(kind).position || typeOf(kind).placedBy);
 
 export interface PinStyle {
   /** Dark enough for a white letter. */
@@ -26,6 +26,8 @@ const PIN_STYLES: Partial<Record<string, PinStyle>> = {
   contact: { colour: '#1F5675' },
   engagement: { colour: '#3B5A2C' },
   finding: { colour: '#9C2F6F' },
+  promise: { colour: '#7A4F00' },
+  assessment: { colour: '#2F6F73' },
   site: {
     colour: '#6B7463',
     reads: ['assessment'],

@@ -1,8 +1,9 @@
 import { deepEqual } from 'fast-equals';
 import type { FeatureCollection } from 'geojson';
 import Supercluster, { type ClusterProperties } from 'supercluster';
-import { positionOf, type Stored, titleOf } from '../records/catalog';
+import { type Stored, titleOf } from '../records/catalog';
 import type { Position } from '../records/fields';
+import { mapPositionOf } from '../records/place';
 import type { Store } from '../store/store';
 import { collection, point } from './geojson';
 import { pinColourOf, pinLetterOf } from './legend';
@@ -28,8 +29,8 @@ function clustered(positions: Position[]) {
 
 /** The records that have a position, clustered for every zoom. Build it again when they change. */
 export class PinIndex {
-  private readonly records: Stored[];
-  private readonly positions: Position[];
+  private readonly records: Stored[] = [];
+  private readonly positions: Position[] = [];
   private readonly clusters: Supercluster<Pin>;
 
   /** Clustering is nearly all of the cost, and most changes move no pin, so `earlier` lends its clusters if it can. */
@@ -38,8 +39,12 @@ export class PinIndex {
     records: readonly Stored[],
     earlier?: PinIndex,
   ) {
-    this.records = records.filter((record) => positionOf(record));
-    this.positions = this.records.map((record) => positionOf(record) as Position);
+    for (const record of records) {
+      const position = mapPositionOf(store, record);
+      if (!position) continue;
+      this.records.push(record);
+      this.positions.push(position);
+    }
     this.clusters =
       earlier && deepEqual(earlier.positions, this.positions) ? earlier.clusters : clustered(this.positions);
   }

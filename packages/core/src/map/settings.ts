@@ -14,7 +14,8 @@ export type MapSettings = v.InferOutput<typeof settings>;
 /** Sealed like a record, since where the map was left says where the team works. */
 export const mapSettingsTable = declareTable('mapSettings', settings, 'carried');
 export const MAP_SETTINGS_KEY = 'map';
-export const DEFAULT_MAP_SETTINGS: MapSettings = { hiddenKinds: [], grid: false, camera: null };
+/** Promises and assessments lie on other pins, where a cluster would hide a site's condition, so they start off. */
+export const DEFAULT_MAP_SETTINGS: MapSettings = { hiddenKinds: ['promise', 'assessment'], grid: false, camera: null };
 
 export function changeMapSettings(tx: Transaction, changes: Partial<MapSettings>): void {
   const current = tx.read(mapSettingsTable, MAP_SETTINGS_KEY) ?? DEFAULT_MAP_SETTINGS;

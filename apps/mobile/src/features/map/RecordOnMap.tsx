@@ -1,13 +1,15 @@
+import { boundsOf } from '@ca/core/geo/measure';
 import { formatMgrs } from '@ca/core/geo/mgrs';
 import { extentOf } from '@ca/core/map/shapes';
-import { positionOf, type Stored } from '@ca/core/records/catalog';
+import type { Stored } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
+import { mapPositionOf } from '@ca/core/records/place';
 import { joinPresent } from '@ca/core/text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
-import { useLinkTarget } from '../../state/store';
+import { useLinkTarget, useSelect } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fact } from '../../ui/Fact';
@@ -16,14 +18,17 @@ import { useLinkTitles } from '../records';
 import { MapCanvas } from './lazy';
 import { useOpening } from './opening';
 
+const usePositionOf = (record?: Stored) => useSelect((store) => record && mapPositionOf(store, record));
+
 export function RecordOnMap({ kind, id }: Ref) {
   const record = useLinkTarget({ kind, id });
-  const view = useMemo(() => record && extentOf([record]), [record]);
+  const position = usePositionOf(record);
+  const view = useMemo(() => (position ? boundsOf([position]) : record && extentOf([record])), [record, position]);
   const { open, chooser } = useOpening();
   return (
     <Screen fill title={useLinkTitles([{ kind, id }])}>
       {record && view ? (
-        <MapCanvas view={view} highlight={positionOf(record)} onOpen={open} />
+        <MapCanvas view={view} highlight={position} onOpen={open} />
       ) : (
         <EmptyState icon={MapPin} title="Not on the map" text="Give the record a position to see it here." />
       )}
@@ -35,8 +40,8 @@ export function RecordOnMap({ kind, id }: Ref) {
 /** The line of a detail screen that says where the record is, with the way to the map. */
 export function PositionFact({ record, place }: { record: Stored; place?: string }) {
   const go = useGo();
-  const position = positionOf(record);
-  const fact = <Fact icon={MapPin} text={joinPresent([place, position && formatMgrs(position)])} />;
+  const position = usePositionOf(record);
+  const fact = <Fact icon={MapPin} text={joinPresent([place, position && formatMgrs(position)], '\n')} />;
   if (!position) return fact;
   return (
     <Inline>
