@@ -185,7 +185,8 @@ test('a download that the link cut off is resumed after a restart, and goes on b
   await mkdir(`${server.data}/maps`, { recursive: true });
   await writeFile(`${server.data}/maps/Delta.pmtiles`, Buffer.concat([await readFile(PACK), Buffer.alloc(1e6)]));
   await createAccount(server, LEAD);
-  const app = await signIn(await newDevice(), server, LEAD);
+  // Requests slip past a route while a service worker is taking over the page.
+  const app = await signIn(await newDevice({ serviceWorkers: 'block' }), server, LEAD);
   const startOf = (route) => Number(route.request().headers().range.match(/\d+/)[0]);
   let link = (route) => (startOf(route) < FIRST_PIECE ? route.continue() : route.abort());
   await app.page.context().route('**/files/maps/*', (route) => link(route));
