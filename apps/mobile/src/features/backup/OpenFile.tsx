@@ -1,5 +1,7 @@
+import { sessionOf } from '@ca/core/accounts/session';
 import type { Parcel } from '@ca/core/backup/parcel';
 import type { ImportPreview } from '@ca/core/backup/preview';
+import { teamIn } from '@ca/core/sync/tables';
 import { count, joinPresent } from '@ca/core/text';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useEffect, useState } from 'react';
@@ -7,7 +9,7 @@ import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { type PickedFile, pickFiles } from '../../platform/files';
 import { useAction } from '../../state/action';
-import { useStore } from '../../state/store';
+import { useSelect, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Rows } from '../../ui/Card';
@@ -33,6 +35,7 @@ function OpenFile({ title, text }: { title: string; text: string }) {
   const [opened, setOpened] = useState<{ parcel: Parcel; summary?: ImportPreview }>();
   const [progress, setProgress] = useState(0);
   const [outcome, setOutcome] = useState<Outcome>();
+  const mustSignIn = useSelect((of) => teamIn(of) !== undefined && !sessionOf(of));
   useEffect(() => () => file?.release(), [file]);
 
   async function choose() {
@@ -81,6 +84,12 @@ function OpenFile({ title, text }: { title: string; text: string }) {
         <Origin parcel={opened.parcel} />
         <Banner tone="accent" text={outcome.done} />
         <Banner tone="warning" text={outcome.warning} />
+        {mustSignIn && (
+          <Banner
+            text={`Sign in as ${opened.parcel.madeBy ?? 'before'} to sync with your team again.`}
+            action={{ label: 'Sign in', onPress: () => go.to('signIn') }}
+          />
+        )}
       </Screen>
     );
   }
