@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 import type { ScreenName } from '../../navigation/feature';
 import { useSlot } from '../../navigation/features';
+import { useBack } from '../../platform/back';
 import { biometricAvailable, hasHardwareKeystore } from '../../platform/keystore';
 import { useAction } from '../../state/action';
 import { useDevice } from '../../state/device';
@@ -63,6 +64,7 @@ function Welcome({ onChoose }: { onChoose(start: Start): void }) {
 function ChoosePin({ onChoose, onBack }: { onChoose(pin: string, biometric: boolean): Promise<void>; onBack(): void }) {
   const form = useForm(newPinSchema, { pin: '', again: '' });
   const action = useAction();
+  useBack(onBack);
   const [offered, setOffered] = useState(false);
   const [biometric, setBiometric] = useState(false);
   useEffect(() => void biometricAvailable().then(setOffered), []);
