@@ -24,6 +24,8 @@ async function score(file: string, options: RosterOptions): Promise<void> {
   const { table, rows, lacking } = await scoreRoster(bytes, OFFICIAL_TABLES, options);
   process.stdout.write(writeCsv(rows));
   const standard = table.test === 'aft' ? `, ${options.standard} standard` : '';
-  console.error(`Scored ${count(rows.length - 1, 'row')} by the ${table.version}${standard}.`);
+  console.error(
+    `Scored ${count(rows.slice(1).filter((row) => row.at(-1)).length, 'row')} by the ${table.version}${standard}.`,
+  );
   if (lacking.length > 0) console.error(`No column was found for ${lacking.join(', ')}.`);
 }

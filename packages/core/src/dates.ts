@@ -19,7 +19,7 @@ export const formatDateTime = (moment: Moment) => format(toDate(moment), 'd MMM 
 /** Military zone letters from UTC−12 to UTC+12. J, the observer's local time, is never used in an order. */
 export const ZONE_LETTERS = [...'YXWVUTSRQPONZABCDEFGHIKLM'];
 
-export const zoneOffsetHours = (letter: string) => ZONE_LETTERS.indexOf(letter) - 12;
+const zoneOffsetHours = (letter: string) => ZONE_LETTERS.indexOf(letter) - 12;
 
 export const MONTHS = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
 

@@ -11,6 +11,7 @@ import { readRows } from './formats/rows';
 import { readVCards } from './formats/vcard';
 import { findAll, parseXml } from './formats/xml';
 import { checkGeometry, type Item, LONG_TEXT, orSkip, skip, valueText } from './item';
+import { checkLegible } from './legible';
 import { checkCount, checkFileSize, LIMITS, OverLimit, tally } from './limits';
 import { recogniser } from './table/header';
 import { type Table, tablesOf } from './table/read';
@@ -38,15 +39,22 @@ function* readXml(text: string): Steps<Item[]> {
 }
 
 /** Goes by the content, since phones and mail rename files. Null for what can only be a table. */
-function* readText(text: string): Steps<Item[] | null> {
+function* readFormat(text: string): Steps<Item[] | null> {
   const start = text.trimStart();
   if (/^<[?!a-z]/i.test(start)) return yield* readXml(text);
   if (/^(\{|\[\s*\{)|"type": ?"FeatureCollection"/.test(start.slice(0, 1000))) return yield* readGeoJson(start);
   return /^[ \t]*BEGIN:VCARD/im.test(start.slice(0, 1000)) ? yield* readVCards(start) : null;
 }
 
+function* readText(bytes: Uint8Array): Steps<Item[] | null> {
+  const text = decode(bytes);
+  const items = yield* readFormat(text);
+  if (items) checkLegible(text, bytes);
+  return items;
+}
+
 function* readMember(bytes: Uint8Array, allowance: Allowance, depth: number): Steps<Item[]> {
-  const items = yield* isZip(bytes) ? readArchive(bytes, allowance, depth + 1) : readText(decode(bytes));
+  const items = yield* isZip(bytes) ? readArchive(bytes, allowance, depth + 1) : readText(bytes);
   if (!items) throw new UserError('This file is not what its name says.');
   return items;
 }
@@ -91,7 +99,7 @@ function* readArchive(bytes: Uint8Array, allowance: Allowance, depth: number): S
 }
 
 function* readItems(bytes: Uint8Array): Steps<Item[] | null> {
-  if (!isZip(bytes)) return yield* readText(decode(bytes));
+  if (!isZip(bytes)) return yield* readText(bytes);
   return listZip(bytes).some(({ name }) => WORKBOOK.test(name)) ? null : yield* readArchive(bytes, newAllowance(), 1);
 }
 

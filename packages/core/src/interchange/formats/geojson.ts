@@ -80,7 +80,7 @@ export function* readGeoJson(text: string): Steps<Item[]> {
   return items;
 }
 
-export function toGeoJson(geometry: Geometry) {
+function toGeoJson(geometry: Geometry) {
   if (geometry.shape === 'polygon') return { type: 'Polygon', coordinates: closedRings(geometry) };
   if (geometry.shape === 'line') return { type: 'LineString', coordinates: geometry.coords };
   return { type: 'Point', coordinates: geometry.coords[0] as Position };

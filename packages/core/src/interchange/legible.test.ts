@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { readChecklist } from '../study/checklist-file';
+import { readDeck } from '../study/deck-file';
+import { readSource } from './read';
+
+/** As Windows saves it: one byte a letter. */
+function saved(text, codePage) {
+  const letters = [...new TextDecoder(codePage).decode(Uint8Array.from({ length: 256 }, (_, byte) => byte))];
+  return Uint8Array.from([...text], (letter) => letters.indexOf(letter));
+}
+const sheet = (name) => `Name,Role\r\nAna Kel,Nurse\r\n${name},Mayor\r\n`;
+const secondName = async (file) => (await readSource(file)).table.rows[1].cells[0];
+
+test.each([
+  ['محمد', 'windows-1256'],
+  ['علي', 'windows-1256'],
+  ['Иван Петров', 'windows-1251'],
+  ['Наталія', 'windows-1251'],
+  ['Μαρία', 'windows-1253'],
+  ['דוד', 'windows-1255'],
+])('%s in %s is refused with its row and the remedy', (name, codePage) =>
+  expect(readSource(saved(sheet(name), codePage))).rejects.toThrow(/^Row 3 reads .* old code page.* CSV UTF-8/),
+);
+
+test.each([
+  [readDeck, 'Water\tВода'],
+  [readChecklist, 'Шлем'],
+  [readSource, 'BEGIN:VCARD\nFN:Иван\nEND:VCARD'],
+  [readSource, '<kml><Placemark><name>Школа</name></Placemark></kml>'],
+])('so is every other kind of file: %#', (read, text) =>
+  expect(read(saved(text, 'windows-1251'))).rejects.toThrow('old code page'),
+);
+
+const WESTERN = [
+  'Aïcha a été créée à Ségou',
+  'João da Conceição é à ré',
+  'Þórður Ægisson þáð á þá',
+  'Gül Üçü',
+  'Jääskeläinen',
+  '±½° «é» 3×4÷2',
+];
+
+test.each(WESTERN)('%s is read from Windows-1252', async (name) =>
+  expect(await secondName(Buffer.from(sheet(name), 'latin1'))).toBe(name),
+);
+
+test.each([...WESTERN, 'Đỗ Thị Ánh ở Đà Nẵng', 'Şükrü Çağlar', 'àéîõü'])('%s is read from Unicode', async (name) => {
+  expect(await secondName(Buffer.from(sheet(name)))).toBe(name);
+  expect(await secondName(Buffer.from(`\uFEFF${sheet(name)}`, 'utf16le'))).toBe(name);
+});
