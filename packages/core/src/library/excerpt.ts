@@ -24,7 +24,7 @@ export function excerpt(text: string, sought: ReadonlySet<string>): Run[] {
     new Set(matches.slice(from, from + WORDS_SHOWN - 2 * WORDS_BEFORE).filter(Boolean)).size;
   let best = 0;
   for (const [at, match] of matches.entries()) if (match && variety(at) > variety(best)) best = at;
-  const from = Math.max(0, best - WORDS_BEFORE);
+  const from = Math.max(0, Math.min(best - WORDS_BEFORE, words.length - WORDS_SHOWN));
   const runs = words
     .slice(from, from + WORDS_SHOWN)
     .map((word, at) => ({ text: `${word} `, found: Boolean(matches[from + at]) }));

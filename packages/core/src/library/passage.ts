@@ -23,6 +23,9 @@ export const HEADING_SEPARATOR = ' › ';
 
 export const ownHeading = (heading: string) => heading.split(HEADING_SEPARATOR).at(-1) ?? '';
 
+/** A glossary's entry, which opens with its term. */
+export const isEntry = ({ para, text }: Passage) => text[para.length] === ':' && text.startsWith(para);
+
 export function citation({ pub, para, summary }: Pick<Passage, 'pub' | 'para' | 'summary'>): string {
   return (summary ? 'Summary of ' : '') + joinPresent([pub, para], ', ');
 }

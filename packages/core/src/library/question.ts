@@ -1,15 +1,8 @@
 import { distance } from 'fastest-levenshtein';
-import { COMMON_ACRONYMS } from './common-acronyms';
 import { isLight } from './light-words';
-import { PLAIN_WORDS } from './plain-words';
-import { contentWords, stem, stems } from './terms';
+import { contentWords, stem } from './terms';
 import type { TextIndex } from './text-index';
-
-/** One way in which a text may say something: stems in a row, and how far they can be trusted to mean it. */
-export interface Wording {
-  stems: readonly string[];
-  trust: number;
-}
+import { otherWordings, TRUST, type Wording } from './wordings';
 
 /** One thing that a question asks about. A passage scores for its best wording only. */
 export type Idea = Wording[];
@@ -25,31 +18,6 @@ export interface Reading {
 
 const LONGEST_QUESTION = 48;
 const LONGEST_PHRASE = 10;
-const TRUST = { same: 1, respelled: 0.9, plain: 0.7, completed: 0.8 };
-
-/** Joined stems, and the other wordings that they have. */
-export type Wordings = Map<string, (Wording & { text: string })[]>;
-
-/** The plain words, and in both directions the acronyms that these publications define. */
-export function wordingsOf(indexes: readonly TextIndex[]): Wordings {
-  const wordings: Wordings = new Map();
-  function add(from: string, text: string, trust: number) {
-    const [key, to] = [stems(from).join(' '), stems(text)];
-    const known = wordings.get(key) ?? [];
-    if (!key || to.length === 0 || known.some((wording) => wording.stems.join() === to.join())) return;
-    wordings.set(key, [...known, { stems: to, trust, text }]);
-  }
-  for (const [short, long] of [...indexes.flatMap((index) => index.acronyms), ...COMMON_ACRONYMS]) {
-    add(short, long, TRUST.same);
-    // Two letters are too often something else.
-    add(long, short, short.length > 2 ? TRUST.same : TRUST.respelled);
-  }
-  for (const line of PLAIN_WORDS.trim().split('\n')) {
-    const [plain = [], doctrinal = []] = line.split(': ').map((side) => side.split(', '));
-    for (const from of plain) for (const to of doctrinal) add(from, to, TRUST.plain);
-  }
-  return wordings;
-}
 
 const letters = (word: string) => [...word].sort().join('');
 
@@ -81,18 +49,15 @@ function complete(start: string, indexes: readonly TextIndex[]): string | undefi
   return best?.[0];
 }
 
+const isKnown = (root: string, indexes: readonly TextIndex[]) =>
+  isLight(root) || indexes.some(({ places }) => places.has(root)) || otherWordings([root], indexes).length > 0;
+
 /** While `typing`, the last word may be unfinished. */
-export function readQuestion(
-  question: string,
-  indexes: readonly TextIndex[],
-  wordings: Wordings,
-  typing = false,
-): Reading {
+export function readQuestion(question: string, indexes: readonly TextIndex[], typing = false): Reading {
   const typed = contentWords(question).slice(0, LONGEST_QUESTION);
   const reading: Reading = { ideas: [], terms: [], readAs: [] };
   const roots = typed.map((word, at) => {
-    const known =
-      isLight(stem(word)) || wordings.has(stem(word)) || indexes.some(({ places }) => places.has(stem(word)));
+    const known = isKnown(stem(word), indexes);
     const mayBeCutShort = word.length > 4 || (typing && at === typed.length - 1);
     const completed = !known && mayBeCutShort ? complete(word, indexes) : undefined;
     const respelled = known || completed ? undefined : respell(word, indexes);
@@ -107,12 +72,12 @@ export function readQuestion(
   for (let from = 0; from < roots.length; from++) {
     for (let to = from + 1; to <= Math.min(roots.length, from + LONGEST_PHRASE); to++) {
       const run = roots.slice(from, to);
-      const others = wordings.get(run.join(' '));
-      if (!others) continue;
+      const others = otherWordings(run, indexes);
+      if (others.length === 0) continue;
       for (const idea of reading.ideas.slice(from, to)) idea.push(...others);
       if (run.length > 1) reading.terms.push([{ stems: run, trust: TRUST.same }, ...others]);
       const spelledOut = others.find(({ trust, stems }) => trust === TRUST.same && stems.length > run.length);
-      if (spelledOut) reading.readAs.push([typed.slice(from, to).join('-').toUpperCase(), spelledOut.text]);
+      if (spelledOut?.text) reading.readAs.push([typed.slice(from, to).join('-').toUpperCase(), spelledOut.text]);
     }
   }
   return reading;

@@ -1,8 +1,8 @@
 import { runAtOnce } from '../steps';
 import { excerpt, type Run } from './excerpt';
 import { isLight } from './light-words';
-import type { Passage } from './passage';
-import { type Reading, readQuestion, type Wordings, wordingsOf } from './question';
+import { isEntry, type Passage } from './passage';
+import { type Reading, readQuestion } from './question';
 import { type Scores, scoreItems } from './scoring';
 import { buildIndex, type Searchable, type TextIndex } from './text-index';
 
@@ -40,7 +40,6 @@ const PARAGRAPH = /^\W*(?:para(?:graph)?\W*)?(\w{1,2}-\d+)\W*$/i;
 
 const keyOf = ({ pub, year, para }: Passage) => `${pub}\n${year}\n${para}`;
 const squeezed = (name: string) => name.replace(' ', '').toUpperCase();
-const isEntry = ({ para, text }: Passage) => text.startsWith(`${para}:`);
 
 /** The items that scored, best first. */
 function ranking(score: Float32Array, weakest: number): number[] {
@@ -53,22 +52,20 @@ function ranking(score: Float32Array, weakest: number): number[] {
 /** Orders any texts by how well they answer, leaving out those that have nothing in common with the question. */
 export function rankPassages<Item extends Searchable>(items: readonly Item[], question: string): Item[] {
   const indexes = [runAtOnce(buildIndex(items))];
-  const { score } = scoreItems(indexes, readQuestion(question, indexes, wordingsOf(indexes)));
+  const { score } = scoreItems(indexes, readQuestion(question, indexes));
   return ranking(score, 0).map((at) => items[at] as Item);
 }
 
 /** A search over a fixed set of indexed publications. */
 export class LibrarySearch {
   private readonly passages: Passage[];
-  private readonly wordings: Wordings;
   private readonly pubs: Set<string>;
   /** For each of the primer's entries, the pieces of the paragraph that it cites. */
   private readonly cited = new Map<number, number[]>();
 
   constructor(private readonly indexes: readonly TextIndex<Passage>[]) {
     this.passages = indexes.flatMap((index) => index.items);
-    this.wordings = wordingsOf(indexes);
-    this.pubs = new Set(this.passages.map(({ pub }) => squeezed(pub)));
+    this.pubs = new Set([...new Set(this.passages.map(({ pub }) => pub))].map(squeezed));
     const pieces = new Map<string, number[]>();
     for (const [at, passage] of this.passages.entries()) {
       if (!passage.summary) continue;
@@ -90,9 +87,9 @@ export class LibrarySearch {
         : [];
     if (lookedUp.length > 0) return answerOf(distinct(lookedUp, limit), { ideas: [], terms: [], readAs: [] });
 
-    const reading = readQuestion(rest, this.indexes, this.wordings, typing);
+    const reading = readQuestion(rest, this.indexes, typing);
     const { score, cover } = this.withPrimer(this.inContext(scoreItems(this.indexes, reading)));
-    for (const [at, passage] of this.passages.entries()) if (score[at] && !wanted(passage)) score[at] = 0;
+    if (named || !summaries) for (const [at, passage] of this.passages.entries()) if (!wanted(passage)) score[at] = 0;
     const ranked = ranking(score, WEAKEST);
     const fits = ranked.slice(0, 3).some((item) => (cover[item] ?? 0) >= FIT);
     const passages = fits ? ranked.map((item) => this.passages[item] as Passage) : [];
@@ -101,14 +98,19 @@ export class LibrarySearch {
 
   /** A paragraph seldom repeats what its neighbours have said, so it gains from the better of them in its section. */
   private inContext({ score: own, cover }: Scores): Scores {
-    const score = own.map((value, at) => {
-      const passage = this.passages[at];
-      if (!value || !passage) return 0;
-      const beside = (other: number) => (this.passages[other]?.heading === passage.heading ? (own[other] ?? 0) : 0);
-      const alone = passage.summary || isEntry(passage);
-      const context = alone ? USUAL_NEIGHBOUR * value : Math.max(beside(at - 1), beside(at + 1));
-      return (value + CONTEXT * context) * (cover[at] ?? 0) ** COMPLETENESS * (isEntry(passage) ? ENTRY : 1);
-    });
+    const { passages } = this;
+    const score = new Float32Array(own.length);
+    const beside = (at: number, heading: string) => (own[at] && passages[at]?.heading === heading ? own[at] : 0);
+    for (let at = 0; at < own.length; at++) {
+      const [value, passage] = [own[at], passages[at]];
+      if (!value || !passage) continue;
+      const entry = isEntry(passage);
+      const context =
+        entry || passage.summary
+          ? USUAL_NEIGHBOUR * value
+          : Math.max(beside(at - 1, passage.heading), beside(at + 1, passage.heading));
+      score[at] = (value + CONTEXT * context) * (cover[at] ?? 0) ** COMPLETENESS * (entry ? ENTRY : 1);
+    }
     return { score, cover };
   }
 

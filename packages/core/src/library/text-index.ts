@@ -1,7 +1,8 @@
 import type { Steps } from '../steps';
-import { type Acronym, acronymsIn } from './acronyms';
+import { acronymsIn } from './acronyms';
 import { HEADING_SEPARATOR, ownHeading } from './passage';
 import { contentWords, stem } from './terms';
+import { addAcronym, type Wordings } from './wordings';
 
 export interface Searchable {
   text: string;
@@ -25,11 +26,12 @@ export interface TextIndex<Item extends Searchable = Searchable> {
   spellings: Map<string, number[]>;
   /** Words in each item's text. */
   lengths: number[];
-  acronyms: Acronym[];
+  /** Of the acronyms that it defines. */
+  wordings: Wordings;
 }
 
 export function* buildIndex<Item extends Searchable>(items: readonly Item[]): Steps<TextIndex<Item>> {
-  const index: TextIndex<Item> = { items, places: new Map(), spellings: new Map(), lengths: [], acronyms: [] };
+  const index: TextIndex<Item> = { items, places: new Map(), spellings: new Map(), lengths: [], wordings: new Map() };
 
   function placesOf(word: string): number[] {
     const root = stem(word);
@@ -52,7 +54,7 @@ export function* buildIndex<Item extends Searchable>(items: readonly Item[]): St
     add(ownHeading(heading), start, UPPER_HEADINGS - 8);
     add(heading.split(HEADING_SEPARATOR).slice(0, -1).join(' '), start + UPPER_HEADINGS, TEXT - UPPER_HEADINGS - 8);
     index.lengths.push(add(text, start + TEXT, SPAN - TEXT - 8));
-    index.acronyms.push(...acronymsIn(ownHeading(heading)), ...acronymsIn(text));
+    for (const acronym of [ownHeading(heading), text].flatMap(acronymsIn)) addAcronym(index.wordings, acronym);
   }
   return index;
 }

@@ -1,5 +1,5 @@
 import type { Run } from '@ca/core/library/excerpt';
-import { citation, ownHeading, type Passage } from '@ca/core/library/passage';
+import { citation, isEntry, ownHeading, type Passage } from '@ca/core/library/passage';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/go';
 import { Badge } from '../../ui/Badge';
@@ -18,7 +18,7 @@ interface Props {
 
 export function PassageRow({ passage, runs, onPress }: Props) {
   const go = useGo();
-  const isTerm = passage.text.startsWith(`${passage.para}:`);
+  const isTerm = isEntry(passage);
   return (
     <Touchable onPress={() => (onPress ? onPress() : go.to('passage', { id: passage.id }))} style={styles.row}>
       <Text variant="strong" numberOfLines={2}>
