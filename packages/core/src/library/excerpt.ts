@@ -25,9 +25,15 @@ export function excerpt(text: string, sought: ReadonlySet<string>): Run[] {
   let best = 0;
   for (const [at, match] of matches.entries()) if (match && variety(at) > variety(best)) best = at;
   const from = Math.max(0, Math.min(best - WORDS_BEFORE, words.length - WORDS_SHOWN));
-  const runs = words
-    .slice(from, from + WORDS_SHOWN)
-    .map((word, at) => ({ text: `${word} `, found: Boolean(matches[from + at]) }));
-  const gap = { text: '… ', found: false };
-  return [...(from > 0 ? [gap] : []), ...runs, ...(from + WORDS_SHOWN < words.length ? [gap] : [])];
+  const runs: Run[] = [];
+  function append(more: string, found = false) {
+    const last = runs.at(-1);
+    if (last?.found === found) last.text += more;
+    else runs.push({ text: more, found });
+  }
+  if (from > 0) append('… ');
+  for (const [at, word] of words.slice(from, from + WORDS_SHOWN).entries())
+    append(`${word} `, Boolean(matches[from + at]));
+  if (from + WORDS_SHOWN < words.length) append('…');
+  return runs;
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
 import { UserError } from '../errors';
 import { utf8 } from '../vault/sealing';
+import { excerpt } from './excerpt';
 import { readPdfPages } from './pdf';
 import { PRIMER } from './primer/primer';
 import { readPublication } from './reading';
@@ -73,6 +74,16 @@ test('nothing is returned when nothing fits, and a file added twice is held once
 
 test.each(['\n', '\r'])('a file of a million lines ending in %j is refused before it is split', async (end) => {
   await expect(readPublication(fileOf(end.repeat(1e6)), readPdfPages)).rejects.toThrow('more than 500,000 lines');
+});
+
+test('an excerpt is the stretch that holds the words sought, in any form', () => {
+  const text = `${'Other words. '.repeat(30)}Flooded wells are closed.`;
+  const runs = excerpt(text, new Set(['flood', 'well']));
+  expect(runs.slice(1)).toEqual([
+    { text: 'Flooded wells ', found: true },
+    { text: 'are closed. ', found: false },
+  ]);
+  expect(runs[0].text).toMatch(/^… Other/);
 });
 
 test('the primer has at least 120 entries, each its own and labelled as a summary', () => {
