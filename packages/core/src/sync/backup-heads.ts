@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import type { Ref } from '../records/fields';
-import { runAtOnce, type Steps, stretch } from '../steps';
+import { type Steps, stretch } from '../steps';
 import { entryTable } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -111,5 +111,3 @@ export function* restoreHeads(
   for (const record of purged) if (!tx.read(entryTable(record.kind), record.id)?.shared) tx.purgePrivate(record);
   return { restored, skipped };
 }
-
-export const mergeBackup = (tx: Transaction, file: unknown) => runAtOnce(restoreHeads(tx, file));

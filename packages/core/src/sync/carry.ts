@@ -2,10 +2,10 @@ import * as v from 'valibot';
 import { UserError } from '../errors';
 import type { Ref } from '../records/fields';
 import type { Role } from '../records/permissions';
-import { runAtOnce, type Steps, stretch } from '../steps';
+import { type Steps, stretch } from '../steps';
 import { entryTable, teamParts } from '../store/entry';
 import type { Store } from '../store/store';
-import { Transaction } from '../store/transaction';
+import type { Transaction } from '../store/transaction';
 import { admit, isName, type Offered, permittedAmong } from './admit';
 import { pack, packed, unpack } from './columns';
 import { allRecords } from './membership';
@@ -109,12 +109,6 @@ export function teamChanges(store: Store, file: unknown): Change[] {
   if (team.teamId !== parsed.output.teamId) throw new UserError('This file belongs to another team.');
   return readChanges(parsed.output.records);
 }
-
-export const previewImport = (store: Store, file: unknown, roster: Roster) =>
-  runAtOnce(planImport(new Transaction(store), teamChanges(store, file), roster)).summary;
-
-export const importHeads = (tx: Transaction, file: unknown, roster: Roster) =>
-  runAtOnce(mergeShared(tx, teamChanges(tx.store, file), roster));
 
 /** What this user may write becomes pending, so a lead carries everyone's work to the server. */
 export function* mergeShared(tx: Transaction, changes: readonly Change[], roster: Roster): Steps<ImportSummary> {

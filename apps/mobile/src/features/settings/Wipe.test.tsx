@@ -40,7 +40,8 @@ test('a locked phone opens no link, and a wiped one keeps no key, row, preferenc
   await tap('Use fingerprint or face');
   await see('Change PIN');
 
-  await tileSource.add('Delta.pmtiles', [MARKER]);
+  for (const copy of ['whole', 'unfinished']) await tileSource.append(copy, MARKER, 0);
+  await tileSource.finish('whole', 'Delta.pmtiles');
   await saveFile({ name: 'Annex K.pdf', mime: 'application/pdf', content: MARKER });
   for (const picker of ['DocumentPicker', 'ImagePicker', 'ImageManipulator']) {
     const copy = new File(Paths.cache, picker, 'copy');
