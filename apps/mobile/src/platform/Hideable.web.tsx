@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 /** Unlike `display: none`, this keeps the browser's layout of the content, so that showing it only has to paint. */
@@ -6,8 +6,11 @@ const SKIPPED = { contentVisibility: 'hidden', pointerEvents: 'none' } as ViewSt
 
 export function Hideable({ hidden, style, ...view }: ViewProps & { hidden: boolean }) {
   const ref = useRef<View>(null);
-  // Content that starts hidden has no layout to keep until something measures it.
-  useEffect(() => void (ref.current as unknown as Element).firstElementChild?.getBoundingClientRect(), []);
+  const [startedHidden] = useState(hidden);
+  useEffect(() => {
+    // Such content has no layout to keep until something measures it.
+    if (startedHidden) (ref.current as unknown as Element).firstElementChild?.getBoundingClientRect();
+  }, [startedHidden]);
   return (
     <View {...view} ref={ref} aria-hidden={hidden} style={[style, hidden && [StyleSheet.absoluteFill, SKIPPED]]} />
   );
