@@ -16,12 +16,17 @@ interface Props {
 export const Badge = memo(function Badge({ label, tone = 'neutral', icon, plain }: Props) {
   const tinted = useStyles(sheets)[tone];
   const ink = tone === 'neutral' ? 'muted' : tone;
+  const text = (
+    <Text variant="caption" ink={ink} style={!plain && !icon && tinted}>
+      {label}
+    </Text>
+  );
+  // Lists hold dozens of badges, so one without an icon is a single view.
+  if (!icon) return text;
   return (
     <Inline gap="xs" style={!plain && tinted}>
-      {icon && <Icon glyph={icon} ink={ink} size={14} />}
-      <Text variant="caption" ink={ink}>
-        {label}
-      </Text>
+      <Icon glyph={icon} ink={ink} size={14} />
+      {text}
     </Inline>
   );
 });
