@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { TextInput, type TextInputContentSizeChangeEvent, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, inputStyle } from './Field';
 import { Inline } from './Layout';
 import { useTheme } from './theme';
@@ -36,6 +36,12 @@ export function TextField({
   const own = useRef<TextInput>(null);
   useImperativeHandle(ref, () => own.current as TextInput);
   const [contentHeight, setContentHeight] = useState(0);
+  // react-native-web measures the text area again, with a forced layout, whenever this is a new function.
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a value set from outside must be measured too
+  const measure = useCallback(
+    (event: TextInputContentSizeChangeEvent) => setContentHeight(event.nativeEvent.contentSize.height),
+    [value],
+  );
   const area = lines && {
     minHeight: Math.max(lines * LINE_HEIGHT + PADDING, value ? Math.min(contentHeight, TALLEST) : 0),
     maxHeight: Math.max(lines * LINE_HEIGHT + PADDING, TALLEST),
@@ -54,7 +60,7 @@ export function TextField({
           spellCheck={false}
           placeholderTextColor={theme.muted}
           multiline={Boolean(lines)}
-          onContentSizeChange={lines ? (event) => setContentHeight(event.nativeEvent.contentSize.height) : undefined}
+          onContentSizeChange={lines ? measure : undefined}
           // Far above any field's own limit, whose error the user still sees.
           maxLength={lines ? 1_000_000 : 10_000}
           {...input}

@@ -1,7 +1,10 @@
 // biome-ignore-all lint/suspicious/noArrayIndexKey: parsed text has no identity and never moves
 import { isPassage, type Passage, parseBody } from '@ca/core/documents/body';
 import type { Table } from '@ca/core/documents/model';
+import { count } from '@ca/core/text';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -10,12 +13,23 @@ import { space, themedStyles, useStyles } from '../../ui/theme';
 /** A column's width is counted in characters. */
 const POINTS_A_CHARACTER = 7.5;
 
+const LINES_AT_FIRST = 15;
+
 /** A section's text for reading, with its lists and tables set out as they will print. */
 export function Body({ text }: { text: string }) {
+  const [shown, setShown] = useState(LINES_AT_FIRST);
+  const lines = text.split('\n');
   return (
     <Card>
-      {parseBody(text).map((part, index) =>
+      {parseBody(lines.slice(0, shown).join('\n')).map((part, index) =>
         isPassage(part) ? <PassageView key={index} {...part} /> : <TableView key={index} {...part} />,
+      )}
+      {lines.length > shown && (
+        <Button
+          kind="quiet"
+          label={`Show more (${count(lines.length - shown, 'line')})`}
+          onPress={() => setShown(shown * 3)}
+        />
       )}
     </Card>
   );
