@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@ca/core/clock';
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import pg from 'pg';
 import { type Bus, type BusEvent, localBus, type OnError } from './bus';
-import { connectionOptions } from './db/postgres';
-import type { Db } from './db/tables';
+import { connectionOptions, postgresDialect } from './db/postgres';
+import type { Db, Tables } from './db/tables';
 
 const CHANNEL = 'ca_planner';
 
@@ -18,8 +18,10 @@ export async function notifyNodes(db: Db, events: BusEvent[], sender?: string): 
  * Events are sent after their commit, since a transaction that notifies holds a database-wide lock while it waits for
  * the disk. One can therefore be lost with its node, which `watchTeam` makes up for.
  */
-export async function postgresBus(db: Db, url: string, onError: OnError): Promise<Bus> {
+export async function postgresBus(url: string, onError: OnError): Promise<Bus> {
   const bus = localBus();
+  // A connection of its own, or events would queue behind the requests that wait for the node's pool.
+  const db = new Kysely<Tables>({ dialect: postgresDialect(url) });
   const self = randomUUID();
   const unsent: BusEvent[] = [];
   let sending = Promise.resolve();
@@ -65,7 +67,7 @@ export async function postgresBus(db: Db, url: string, onError: OnError): Promis
     async close() {
       closed = true;
       clearTimeout(retry);
-      await Promise.all([sending, client.end()]);
+      await Promise.all([sending.then(() => db.destroy()), client.end()]);
     },
   };
 }

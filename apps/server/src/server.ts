@@ -97,7 +97,7 @@ export async function startServer(options: ServerOptions) {
   const db = await openDatabase(options);
   const onError = (err: unknown) => app.log.error({ err }, 'event bus failed');
   const bus = databaseUrl
-    ? await (await import('./postgres-bus')).postgresBus(db, databaseUrl, onError)
+    ? await (await import('./postgres-bus')).postgresBus(databaseUrl, onError)
     : await sqliteBus(db, onError);
   const api: Api = { app, db, bus, clock, tokens: await accessTokens(db, clock), transact: groupCommits(db) };
 
