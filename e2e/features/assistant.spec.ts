@@ -61,7 +61,8 @@ test('signing in keeps the draft; a reply is checked, loads nothing, and can be 
 
 test('a photo loses its position, and what cannot be attached says why', async ({ newDevice, server }) => {
   server.answers.push(says('The bridge is closed [1].'));
-  const app = await assistantDevice(newDevice, server);
+  // A service worker that takes over midway can carry requests past the route below.
+  const app = await assistantDevice(newDevice, server, { serviceWorkers: 'block' });
   const file = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
   await attachFiles(app, file('notes.docx', Buffer.from('PK')));
   await expect(app.text('notes.docx is not a PDF or a picture')).toBeVisible();
