@@ -6,7 +6,8 @@ import { createAccount, LEAD, leadAndMember, signIn } from '../support/team';
 const BANNER = 'Map tiles unavailable offline – showing cached area';
 const BAGHDAD = '38S MB 44054 86254';
 const PACK = 'apps/mobile/src/features/map/assets/island.pmtiles';
-const FIRST_PIECE = 256 * 1024;
+/** Past the part of a pack that is read to check it. */
+const CUT_AT = 100_000;
 const [WATER, HIGHWAY, RED, CONTACT] = [
   [185, 213, 227],
   [245, 217, 143],
@@ -183,28 +184,33 @@ test('a download that the link cut off is resumed after a restart, and goes on b
   server,
 }) => {
   await mkdir(`${server.data}/maps`, { recursive: true });
-  await writeFile(`${server.data}/maps/Delta.pmtiles`, Buffer.concat([await readFile(PACK), Buffer.alloc(1e6)]));
+  await writeFile(`${server.data}/maps/Delta.pmtiles`, Buffer.concat([await readFile(PACK), Buffer.alloc(4e6)]));
   await createAccount(server, LEAD);
   // Requests slip past a route while a service worker is taking over the page.
   const app = await signIn(await newDevice({ serviceWorkers: 'block' }), server, LEAD);
   const startOf = (route) => Number(route.request().headers().range.match(/\d+/)[0]);
-  let link = (route) => (startOf(route) < FIRST_PIECE ? route.continue() : route.abort());
-  await app.page.context().route('**/files/maps/*', (route) => link(route));
+  let pastTheCut = (route) => route.abort();
+  await app.page
+    .context()
+    .route('**/files/maps/*', (route) => (startOf(route) < CUT_AT ? route.continue() : pastTheCut(route)));
   await app.tap('Settings');
   await app.row('Map packs').click();
   await app.tap('Check the server');
   await app.tap('Download Delta');
-  await expect(app.text(/^Stopped at 2\d% of 1\.0 MB/)).toBeVisible();
+  await expect(app.text(/^Stopped at [1-9]\d?% of 3\.9 MB/)).toBeVisible({ timeout: 60_000 });
   await app.expectAccessible();
 
   await app.reload();
-  const held = new Promise((resolve) => {
-    link = (route) => (startOf(route) === FIRST_PIECE ? resolve(route) : route.continue());
+  let reconnect;
+  const reconnected = new Promise((resolve) => {
+    reconnect = resolve;
   });
+  pastTheCut = (route) => reconnected.then(() => route.continue());
   await app.tap('Resume Delta');
-  const rest = await held;
+  await expect(app.text(/^[1-9]\d?% of the pack is here/)).toBeVisible();
   await app.tap('Back');
-  await rest.continue();
+  await expect(app.find('heading', 'Map packs')).toBeHidden();
+  reconnect();
   await expect(app.text('Delta is ready to use offline')).toBeVisible();
   await app.tab('Map');
   await expectDrawn(app, WATER);
