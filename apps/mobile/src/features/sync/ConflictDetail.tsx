@@ -28,7 +28,7 @@ import { Inline, Stack } from '../../ui/Layout';
 import { usePrompts } from '../../ui/Prompts';
 import { Text } from '../../ui/Text';
 import { LinkRow } from '../records';
-import { describeValue, fieldLabel, REASONS } from './describe';
+import { describeValue, fieldLabel, paragraphName, REASONS } from './describe';
 import { useConflicts, useNameOf } from './state';
 
 export function ConflictDetail({ which }: { which: string }) {
@@ -124,7 +124,11 @@ function Comparison({ conflict }: { conflict: Listed }) {
       )}
       {fields.length === 0 && <Text ink="muted">The record now says the same as this version.</Text>}
       {fields.map(({ field, kept, current: now }) => (
-        <Section key={field} title={fieldLabel(field)} action={restoreField(field, kept)}>
+        <Section
+          key={field}
+          title={(field === 'body' && paragraphName(store, conflict)) || fieldLabel(field)}
+          action={restoreField(field, kept)}
+        >
           <Card>
             <Side label={REASONS[conflict.reason].label} field={field} value={kept} version={conflict.version} />
             {current && <Side label="Current" field={field} value={now} version={current} />}

@@ -1,5 +1,6 @@
+import { paragraphsOf } from '@ca/core/documents/annex/paragraphs';
 import { expect, test } from 'vitest';
-import { describeValue, fieldLabel } from './describe';
+import { describeValue, fieldLabel, paragraphName } from './describe';
 
 const store = { find: () => undefined };
 
@@ -15,4 +16,13 @@ test.each([
   ['contactIds', ['gone'], /^Contacts: Not on this device$/],
 ])('a conflict shows %s in the user’s words', (field, value, words) => {
   expect(`${fieldLabel(field)}: ${describeValue(store, String, field, value)}`).toMatch(words);
+});
+
+test('a conflict in a document names its paragraph', () => {
+  const nameIn = (doc, part) => paragraphName({ get: () => doc }, { kind: 'document', id: 'k', part });
+  const annex = { annex: { format: 'fm' }, sections: {} };
+  const { key } = paragraphsOf(annex).find(({ name }) => name === '1f(2) Structures');
+  expect(nameIn(annex, `sections.${key}`)).toBe('1f(2) Structures');
+  expect(nameIn({ sections: { a: { heading: 'Summary' } } }, 'sections.a')).toBe('Summary');
+  expect(nameIn(annex, 'main')).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import { formatDate, formatDateTime } from '@ca/core/dates';
+import { findParagraph } from '@ca/core/documents/annex/paragraphs';
 import { ANNEX_FORMATS, DOCUMENT_STATUSES, SIGNERS } from '@ca/core/documents/records';
 import { formatMgrs } from '@ca/core/geo/mgrs';
 import { OVERLAY_COLOURS } from '@ca/core/map/legend';
@@ -30,6 +31,14 @@ export function conflictTitle(store: Store, conflict: Listed): string {
   if (record) return titleOf(record);
   const fields = recordWith(store, conflict);
   return fields ? type.title(fields) : type.noun;
+}
+
+/** The paragraph's name, when the conflict is in one paragraph of a document. */
+export function paragraphName(store: Store, { kind, id, part }: Listed): string | undefined {
+  const [field, key] = part.split(/\.(.*)/);
+  const doc = kind === 'document' && field === 'sections' ? store.get(kind, id) : undefined;
+  if (!doc || !key) return undefined;
+  return doc.annex ? findParagraph(doc, key)?.name : doc.sections[key]?.heading || undefined;
 }
 
 const LABELS: Record<string, string> = {
