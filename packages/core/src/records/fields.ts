@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 import { toDate } from '../dates';
+import { grouped } from '../text';
 
 export const LINE_LIMIT = 300;
 export const PROSE_LIMIT = 100_000;
@@ -11,7 +12,7 @@ function text(limit: number) {
     v.string(),
     // PostgreSQL refuses a NUL and SQLite cuts the text off there.
     v.transform((typed) => typed.replaceAll('\0', '').trim()),
-    v.maxLength(limit, `Use at most ${limit.toLocaleString('en-US')} characters`),
+    v.maxLength(limit, `Use at most ${grouped(limit)} characters`),
   );
 }
 
@@ -24,7 +25,7 @@ export const required = (whenEmpty: string, limit = LINE_LIMIT) => v.pipe(text(l
 export const maybe = <S extends v.GenericSchema>(schema: S) => v.optional(v.nullable(schema), null);
 
 export const listOf = <S extends v.GenericSchema>(item: S, limit = LIST_LIMIT) =>
-  v.optional(v.pipe(v.array(item), v.maxLength(limit, `Use at most ${limit.toLocaleString('en-US')}`)), () => []);
+  v.optional(v.pipe(v.array(item), v.maxLength(limit, `Use at most ${grouped(limit)}`)), () => []);
 
 /** One of the keys of a table of labels. */
 export const oneOf = <Key extends string>(labels: Record<Key, unknown>, message?: string) =>
