@@ -1,11 +1,11 @@
 import '../../platform/runtime';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { Linking } from 'react-native';
 import * as Keychain from 'react-native-keychain';
-import { see, tap, type } from '../../../test/phone';
+import { SLOW, see, tap, type } from '../../../test/phone';
 import { saveFile } from '../../platform/files';
 import { tileSource } from '../../platform/map-packs';
 import * as preferences from '../../platform/preferences';
@@ -35,6 +35,7 @@ test('a locked phone opens no link, and a wiped one keeps no key, row, preferenc
   await tap('Continue');
   await tap('Settings');
   await tap('Lock now');
+  await see('Locked');
   for (let time = 0; time < 3; time++) await followLink('caplanner://settings/wipe');
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Locked']);
   await tap('Use fingerprint or face');
@@ -52,6 +53,8 @@ test('a locked phone opens no link, and a wiped one keeps no key, row, preferenc
   const held = () => [Keychain.secrets.size + SecureStore.secrets.size, rows().length, kept.size, usersFiles().length];
   expect(held()).not.toContain(0);
 
+  // The navigator starts to listen just after it is drawn.
+  await waitFor(() => expect(linkListeners.size).toBeGreaterThan(0), SLOW);
   await followLink('caplanner://settings/wipe');
   await type('PIN', '4821');
   await type('Type WIPE to confirm', 'WIPE');
