@@ -8,14 +8,15 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/Layout';
-import { List } from '../../ui/List';
 import { Spinner } from '../../ui/Progress';
+import { ResultList } from '../../ui/ResultList';
 import { Text } from '../../ui/Text';
 import { SearchField } from '../../ui/TextField';
 import { PassageRow } from './PassageRow';
 import { useOpenLibrary } from './shelf';
 
 const RESULTS = 12;
+const NO_PASSAGES: readonly Passage[] = [];
 
 const topicOf = ({ heading }: Passage) => `Primer: ${heading.split(HEADING_SEPARATOR)[0]}`;
 
@@ -33,7 +34,7 @@ export function LibraryScreen() {
     (passage: Passage) => <PassageRow passage={passage} runs={answer?.excerpt(passage.text)} />,
     [answer],
   );
-  const { waiting = 0, damaged = [], primer = [] } = library ?? {};
+  const { waiting = 0, damaged = [], primer = NO_PASSAGES } = library ?? {};
   const readAs = answer?.readAs.map(([word, meant]) => `${word} as “${meant}”`).join(', ');
   const toPublications = () => go.to('publications');
   const header = (
@@ -65,7 +66,8 @@ export function LibraryScreen() {
       error={error}
       actions={<Button kind="quiet" label="Publications" onPress={toPublications} />}
     >
-      <List
+      <ResultList
+        screenful={answer ? 5 : primer.length}
         header={header}
         items={answer?.passages ?? primer}
         headingOf={answer ? undefined : topicOf}

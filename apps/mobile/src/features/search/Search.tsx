@@ -2,14 +2,15 @@ import { summaryOf, typeOf } from '@ca/core/records/catalog';
 import { matchingLine } from '@ca/core/search/record-index';
 import { joinPresent } from '@ca/core/text';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/Layout';
-import { column, List } from '../../ui/List';
+import { column } from '../../ui/List';
 import { ProgressBar } from '../../ui/Progress';
+import { ResultList } from '../../ui/ResultList';
 import { SearchField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { RecordRow } from '../records';
@@ -34,22 +35,13 @@ export function Search() {
   );
 }
 
-/** A screenful is shown while the user types, and the rest when they pause. */
-const AT_ONCE = 8;
-
 const Results = memo(function Results({ query, state }: { query: string; state: ReturnType<typeof useIndex> }) {
   const results = useMemo(() => state.index.search(query), [state, query]);
-  const [settled, setSettled] = useState<typeof results>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(results), 500);
-    return () => clearTimeout(timer);
-  }, [results]);
   const nothing = query !== '' && state.done === 1;
   return (
-    <List
-      items={settled === results ? results : results.slice(0, AT_ONCE)}
-      // By place, so that a keystroke changes the rows' text instead of rebuilding them.
-      keyOf={(_, place) => String(place)}
+    <ResultList
+      items={results}
+      screenful={8}
       render={(record) => {
         // A promise's own line says whether it is only a request.
         const noun = record.kind !== 'promise' && typeOf(record.kind).noun;
