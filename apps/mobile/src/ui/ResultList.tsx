@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { List, type ListProps } from './List';
 
-const PAUSE = 500;
+const PAUSE = 800;
 
 const byPlace = (_: unknown, place: number) => String(place);
 

@@ -22,16 +22,25 @@ export function SearchButton() {
 }
 
 export function Search() {
+  return (
+    <Screen fill title="Search">
+      <QueryAndResults />
+    </Screen>
+  );
+}
+
+/** Apart from the screen, so that a keystroke does not redraw that. */
+function QueryAndResults() {
   const [query, setQuery] = useState('');
   const state = useIndex();
   return (
-    <Screen fill title="Search">
+    <>
       <Stack gap="s" style={[column, { paddingHorizontal: space.l, paddingVertical: space.xs }]}>
         <SearchField label="Search all records" autoFocus value={query} onChange={setQuery} />
         {state.done < 1 && <ProgressBar label="Reading the records" fraction={state.done} />}
       </Stack>
       <Results query={useDeferredValue(/^\w$/.test(query.trim()) ? '' : query.trim())} state={state} />
-    </Screen>
+    </>
   );
 }
 
