@@ -1,10 +1,13 @@
+import { join } from 'node:path';
 import { outboxOf } from '@ca/core/sync/outbox';
 import { conflictTable } from '@ca/core/sync/tables';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { EVENTUALLY, shareContacts, spawnNode, syncThrough } from '../test/nodes';
 import { newStorage, refusalOf, testServer, watch } from '../test/server';
+import { backUp, restore } from './admin/backup';
 import { openDatabase } from './db/database';
+import { CHANNEL_SETTING, setting } from './db/settings';
 import { MESSAGE_BYTES } from './sync/live';
 
 /** Both start at once on an empty database. */
@@ -59,6 +62,18 @@ test('a database that cannot hold every script is refused at start', async () =>
   await sql`create database latin template template0 encoding 'LATIN1'`.execute(api.db);
   const databaseUrl = new URL('latin', storage.databaseUrl).href;
   await expect(openDatabase({ ...storage, databaseUrl })).rejects.toThrow('its encoding is LATIN1');
+});
+
+test('each database has a secret channel of its own, which a restore from another leaves as it is', async () => {
+  const [source, target] = [await testServer(), await testServer()];
+  const channelOf = ({ api }) => setting(api.db, CHANNEL_SETTING, () => 'none');
+  const before = await channelOf(target);
+  expect(before).toMatch(/^ca_[\da-f]{32}$/);
+  expect(await channelOf(source)).not.toBe(before);
+  const file = join(source.storage.data, 'backup.sqlite');
+  await backUp(source.api.db, file);
+  await restore(target.api.db, file, join(target.storage.data, 'undo.sqlite'));
+  expect(await channelOf(target)).toBe(before);
 });
 
 test('the largest notice, with every character quoted, reaches the other node', async () => {

@@ -5,6 +5,7 @@ import { UserError } from '@ca/core/errors';
 import { Kysely, sql } from 'kysely';
 import { isPostgres } from '../db/dialect';
 import { migrate } from '../db/migrations';
+import { CHANNEL_SETTING } from '../db/settings';
 import { sqliteDialect } from '../db/sqlite';
 import type { Db, Tables } from '../db/tables';
 import { keepWithdrawals, readAccess } from './withdrawals';
@@ -90,9 +91,13 @@ export async function restore(db: Db, path: string, undoPath: string): Promise<v
         const names = sql.join(tables.map((table) => sql.table(table)));
         if (isPostgres(trx)) await sql`lock table ${names} in exclusive mode`.execute(trx);
         const latest = await readAccess(trx);
+        const channel = await trx.selectFrom('settings').selectAll().where('name', '=', CHANNEL_SETTING).execute();
         for (const table of tables.toReversed()) await trx.deleteFrom(table).execute();
         await copyTables(tables, backup, trx);
         await keepWithdrawals(trx, latest);
+        // Running nodes go on listening where they were.
+        await trx.deleteFrom('settings').where('name', '=', CHANNEL_SETTING).execute();
+        for (const row of channel) await trx.insertInto('settings').values(row).execute();
       });
     });
   });

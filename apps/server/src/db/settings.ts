@@ -1,5 +1,8 @@
 import type { Db } from './tables';
 
+/** Where PostgreSQL nodes hear each other. */
+export const CHANNEL_SETTING = 'channel';
+
 /** Reads a setting that all nodes share. The first to ask creates it. */
 export async function setting(db: Db, name: string, create: () => string): Promise<string> {
   await db
