@@ -1,5 +1,6 @@
 import { expect, LAPTOP, test } from '../support/app';
 import { visit } from '../support/screens';
+import { writesSettled } from '../support/storage';
 
 test('on a laptop, a paragraph shows a changed source, is filled again, and keeps a draft through a reload', async ({
   app,
@@ -24,7 +25,7 @@ test('on a laptop, a paragraph shows a changed source, is filled again, and keep
   await expect(app.button('Review')).toBeHidden();
 
   await app.fill({ 'Paragraph text': 'Half a thought' });
-  await app.page.waitForTimeout(1000);
+  await writesSettled(app.page);
   await app.reload();
   await expect(app.field('Paragraph text')).toHaveValue('Half a thought');
   await app.row('Check and mark final').click();
