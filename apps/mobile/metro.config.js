@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Checkouts share one cache, and a compiled web view holds the absolute path of the one that made it.
+config.cacheVersion = __dirname;
+
 config.resolver.assetExts.push('pmtiles');
 
 const COMMON_JS = new Set([
