@@ -101,7 +101,7 @@ async function expectKept(reader, records, files) {
   for (const { target, stored, size, putFile } of files) {
     expect(await putFile(target, { offset: 0, size, bytes: new Uint8Array() })).toBeGreaterThanOrEqual(stored);
     if (stored < size) continue;
-    expect(digest((await reader.remote.getFile(target, 0, size)).bytes)).toBe(digest(photoOf(target.id)));
+    expect(digest(await reader.remote.getFile(target))).toBe(digest(photoOf(target.id)));
   }
 }
 
