@@ -26,6 +26,12 @@ test('a second import adds nothing, even after an edit, and namesakes stay apart
   expect((await bring(store, PEOPLE, 'contact')).reasons).toEqual([HAVE, HAVE, HAVE]);
 });
 
+test('names in another script are not taken for each other', async () => {
+  const { store } = await newDevice();
+  const names = ['李明', '晎昏'].flatMap((name) => ['', 'a', 'ab', 'abc'].map((start) => start + name));
+  expect((await bring(store, `Name\n${names.join('\n')}`, 'contact')).reasons).toEqual(names.map(() => null));
+});
+
 test.each(Object.keys(WRITERS))('the app’s own %s export adds nothing', async (format) => {
   const { store } = await newDevice();
   const coords = [

@@ -23,8 +23,11 @@ function validate(kind: TargetKind, input: unknown) {
 }
 
 /** Two 32-bit hashes, since one alone would confuse some pair among 100,000 items. */
-const fingerprintOf = (text: string) =>
-  `${murmur(text, 1).result().toString(36)}-${murmur(text, 2).result().toString(36)}`;
+function fingerprintOf(text: string): string {
+  // The library takes a character for a byte, and would mix a wider one into its neighbour whatever the seed.
+  const ascii = text.replace(/[^ -~]+/g, encodeURIComponent);
+  return `${murmur(ascii, 1).result().toString(36)}-${murmur(ascii, 2).result().toString(36)}`;
+}
 
 function fingerprintsIn(store: Store, kind: TargetKind): Set<string> {
   const made = [...store.rows(importTable).values()].flatMap((batch) => (batch.kind === kind ? batch.records : []));
