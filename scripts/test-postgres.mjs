@@ -3,10 +3,8 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { startPostgres } from './postgres.mjs';
 
-/** It injects its faults into the SQLite binding. */
-const SQLITE_ONLY = 'write-faults.test.ts';
 const serverTests = readdirSync('apps/server/src', { recursive: true })
-  .filter((file) => file.endsWith('.test.ts') && file !== SQLITE_ONLY)
+  .filter((file) => file.endsWith('.test.ts'))
   .map((file) => `apps/server/src/${file}`);
 
 const env = { ...process.env, CA_PLANNER_TEST_POSTGRES: (await startPostgres()).url };

@@ -4,6 +4,7 @@ import { DAY } from '@ca/core/clock';
 import { Uploader } from '@ca/core/sync/files';
 import { atEachWrite } from '@ca/core/testing/faults';
 import { addVisit } from '@ca/core/testing/parcels';
+import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { newStorage, PASSWORD, testServer } from '../test/server';
 import { byHand } from '../test/syncing';
@@ -11,7 +12,12 @@ import { backUp, restore } from './admin/backup';
 import { administer } from './admin/context';
 import { purgeTrash } from './sync/purge';
 
-const disk = vi.hoisted(() => ({ fault: undefined }));
+const disk = vi.hoisted(() => ({
+  fault: undefined,
+  before(sql) {
+    if (/^(insert|update|delete|create|alter|commit)/i.test(sql)) this.fault?.beforeWrite();
+  },
+}));
 
 // The real SQLite, with the fault before each statement that writes or commits.
 vi.mock('@photostructure/sqlite', async (original) => {
@@ -19,11 +25,10 @@ vi.mock('@photostructure/sqlite', async (original) => {
   class DatabaseSync extends sqlite.DatabaseSync {
     prepare(sql) {
       const statement = super.prepare(sql);
-      const writes = /^(insert|update|delete|create|alter|commit)/i.test(sql);
       const method =
         (_, name) =>
         (...parameters) => {
-          if (writes && (name === 'run' || name === 'all')) disk.fault?.beforeWrite();
+          if (name === 'run' || name === 'all') disk.before(sql);
           return statement[name](...parameters);
         };
       return new Proxy({}, { get: method });
@@ -31,6 +36,13 @@ vi.mock('@photostructure/sqlite', async (original) => {
   }
   return { ...sqlite, DatabaseSync };
 });
+
+// And the real PostgreSQL, under `npm run test:postgres`.
+const { query } = pg.Client.prototype;
+pg.Client.prototype.query = function (statement, ...rest) {
+  disk.before(statement.text ?? statement);
+  return query.call(this, statement, ...rest);
+};
 
 /** Every row, but the counts of guesses, which a failed attempt is meant to raise. */
 async function rowsOf(db) {

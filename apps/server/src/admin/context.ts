@@ -17,7 +17,11 @@ export async function administer<Result>(
   const db = await openDatabase(storage);
   try {
     const result = await work({ db, bus: localBus(), clock: systemClock });
-    if (storage.databaseUrl) await (await import('../postgres-bus')).notifyNodes(db, [{ type: 'anything' }]);
+    if (storage.databaseUrl) {
+      const { notifyNodes } = await import('../postgres-bus');
+      // The work is done, so it must not be reported as failed. Nodes check each socket's access again by themselves.
+      await notifyNodes(db, [{ type: 'anything' }]).catch(() => {});
+    }
     return result;
   } finally {
     await db.destroy();
