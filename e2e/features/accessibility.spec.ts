@@ -66,6 +66,13 @@ async function seriousFaults(page, options) {
 
 const INK = { light: 'rgb(27, 31, 26)', dark: 'rgb(233, 236, 227)' };
 const SHARES = 3;
+const PHONE = { width: 390, height: 844 };
+const LOOKS = [
+  { name: 'phone by day', viewport: PHONE, colorScheme: 'light' },
+  // Only colours differ by night.
+  { name: 'phone by night', viewport: PHONE, colorScheme: 'dark', rules: { runOnly: ['color-contrast'] } },
+  { name: 'laptop by night', viewport: { width: 1280, height: 800 }, colorScheme: 'dark' },
+];
 
 for (let share = 0; share < SHARES; share++) {
   test(`axe finds nothing serious on any screen, day or night (${share + 1} of ${SHARES})`, async ({
@@ -84,15 +91,14 @@ for (let share = 0; share < SHARES; share++) {
     for (const address of ALL.filter((_, index) => index % SHARES === share)) {
       await test.step(address, async () => {
         await visit(app, address);
-        for (const colorScheme of ['light', 'dark']) {
+        for (const { name, viewport, colorScheme, rules } of LOOKS) {
+          await page.setViewportSize(viewport);
           await page.emulateMedia({ colorScheme });
           await expect(title).toHaveCSS('color', INK[colorScheme]);
           await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0, {
             timeout: 60_000,
           });
-          // Only colours differ by night.
-          const faults = await seriousFaults(page, colorScheme === 'dark' ? { runOnly: ['color-contrast'] } : {});
-          found.push(...faults.map((fault) => `${address}, ${colorScheme}: ${fault}`));
+          found.push(...(await seriousFaults(page, rules)).map((fault) => `${address}, ${name}: ${fault}`));
         }
         // Or the check would pass on a stale address, or on a record's "not here" page.
         expect(new URL(page.url()).pathname).toBe(`/${address.split('?')[0]}`);

@@ -1,55 +1,14 @@
 import '../platform/runtime';
-import { systemClock } from '@ca/core/clock';
 import { FONT } from '@ca/core/map/base-style';
 import { isKind } from '@ca/core/records/catalog';
-import { loadSample } from '@ca/core/sample/load';
-import { newDevice } from '@ca/core/testing/device';
 import * as MapLibre from '@maplibre/maplibre-react-native';
-import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { SLOW } from '../../test/phone';
-import { FeaturesContext } from '../navigation/features';
-import { HOME, PANES, tabOf } from '../navigation/panes';
-import { DeviceContext } from '../state/device';
-import { features } from './features';
+import { ALL_PANES, complaintsOn, device, homeAt } from '../../test/unlocked';
 import { screens } from './screens';
-import { Unlocked } from './Unlocked';
 
-let device;
-beforeAll(async () => {
-  device = await newDevice({ clock: systemClock });
-  await device.store.transact(loadSample);
-});
-
-/** A browser shows text wherever it is. A phone drops any that is not inside a `Text`. */
-const strayText = () =>
-  screen.UNSAFE_root.findAll(({ type }) => type === 'View').flatMap(({ children }) =>
-    children.filter((child) => typeof child === 'string'),
-  );
-
-/** Mounts the unlocked app on these routes, and returns what React and the app complained of. */
-async function complaintsOn(routes, andThen) {
-  const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderAsync(
-    <FeaturesContext value={features}>
-      <DeviceContext value={{ vault: device.vault, themeChoice: 'system' }}>
-        <Unlocked store={device.store} initialState={{ index: routes.length - 1, routes }} onStateChange={() => {}} />
-      </DeviceContext>
-    </FeaturesContext>,
-  );
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
-  expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
-  await andThen?.();
-  expect(strayText()).toEqual([]);
-  await screen.unmountAsync();
-  const complaints = errors.mock.calls.map((call) => call.join(' ').slice(0, 600));
-  errors.mockRestore();
-  return complaints;
-}
-
-const homeAt = (pane) => ({ name: HOME, state: { routes: [{ name: tabOf(pane), params: { pane } }] } });
-
-test.each(Object.values(PANES).flatMap(Object.keys))('the %s pane mounts', async (pane) => {
+test.each(ALL_PANES)('the %s pane mounts', async (pane) => {
   expect(await complaintsOn([homeAt(pane)])).toEqual([]);
 });
 
