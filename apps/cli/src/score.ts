@@ -1,6 +1,6 @@
 import { STANDARDS, TEST_NAMES } from '@ca/core/fitness/events';
 import type { RosterOptions } from '@ca/core/fitness/roster';
-import { count } from '@ca/core/text';
+import { count, oneLine } from '@ca/core/text';
 import { type Command, Option } from 'commander';
 import { readInput } from './input';
 
@@ -13,6 +13,7 @@ export function addScore(program: Command): void {
       new Option('--test <test>', 'by default acft, or aft when only the throw is missing').choices(TEST_NAMES),
     )
     .addOption(new Option('--standard <standard>', 'of the AFT').choices(Object.keys(STANDARDS)).default('general'))
+    .option('--sheet <name>', 'which sheet of a workbook')
     .action(score);
 }
 
@@ -21,11 +22,11 @@ async function score(file: string, options: RosterOptions): Promise<void> {
   const { OFFICIAL_TABLES } = await import('@ca/core/fitness/official');
   const { scoreRoster } = await import('@ca/core/fitness/roster');
   const { writeCsv } = await import('@ca/core/interchange/table/write');
-  const { table, rows, lacking } = await scoreRoster(bytes, OFFICIAL_TABLES, options);
+  const { table, rows, remarks } = await scoreRoster(bytes, OFFICIAL_TABLES, options);
   process.stdout.write(writeCsv(rows));
   const standard = table.test === 'aft' ? `, ${options.standard} standard` : '';
   console.error(
-    `Scored ${count(rows.slice(1).filter((row) => row.at(-1)).length, 'row')} by the ${table.version}${standard}.`,
+    `Scored ${count(rows.slice(1).filter((row) => typeof row.at(-2) === 'number').length, 'row')} by the ${table.version}${standard}.`,
   );
-  if (lacking.length > 0) console.error(`No column was found for ${lacking.join(', ')}.`);
+  for (const remark of remarks) console.error(oneLine(remark));
 }

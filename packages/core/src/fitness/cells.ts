@@ -11,7 +11,7 @@ const OTHER_NAMES: Record<EventName, string[]> = {
   mdl: names(
     'dead lift, max deadlift, maximum deadlift, 3RM deadlift, 3 rep max deadlift, 3 repetition maximum deadlift, three repetition maximum deadlift, DL',
   ),
-  spt: names('standing power throw, throw, ball throw'),
+  spt: names('standing power throw, throw, ball throw, med ball, medicine ball'),
   hrp: names('hand release push-ups, hand release push-up, push-up, HRPU, HR push-ups, PU'),
   sdc: names('sprint drag and carry'),
   plk: [],
@@ -63,9 +63,20 @@ export function readRaw(event: EventName, text: string): number | null {
   return checked(rawSchema(event), value, text);
 }
 
+/** Faster than anyone has run two miles, or done any event that stands in for that. */
+const IMPOSSIBLE_SECONDS = 7 * 60;
+
 function readTime(event: EventName, text: string): number {
   const clock = /^(\d{0,3}):([0-5]\d)(?::([0-5]\d))?(?:[.,]0+)?\s*([ap]m)?$/i.exec(text);
   if (!clock) return readSeconds(event, text);
+  const seconds = readClock(event, text, clock);
+  if (!isAerobic(event) || seconds === 0 || seconds >= IMPOSSIBLE_SECONDS) return seconds;
+  throw new UserError(
+    `${quoted(text)} is too fast to be true. A spreadsheet may show 24:05 as 0:05; write it in seconds.`,
+  );
+}
+
+function readClock(event: EventName, text: string, clock: string[]): number {
   const [, first = '', second = '', third, half] = clock;
   const lead = half ? (Number(first) % 12) + (/p/i.test(half) ? 12 : 0) : Number(first);
   const asMinutes = lead * 60 + Number(second);

@@ -10,9 +10,9 @@ import { scoreRoster } from './roster';
 import { readScoringTable, tableAsCsv, tableAsJson } from './table-file';
 
 const bytes = (text) => new TextEncoder().encode(text);
-function workbook(rows) {
+function workbook(...sheets) {
   const book = utils.book_new();
-  utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'Sheet1');
+  for (const rows of sheets) utils.book_append_sheet(book, utils.aoa_to_sheet(rows));
   return new Uint8Array(write(book, { type: 'array', bookType: 'xlsx' }));
 }
 
@@ -46,6 +46,8 @@ test.each([
   ['run2mi', '16:75'],
   ['run2mi', '0.011458'],
   ['run2mi', '61:00'],
+  ['run2mi', '0:05'],
+  ['run2mi', '12:05:00 AM'],
   ['plk', '0:45:00'],
   ['plk', '2.00'],
   ['mdl', '136 kg'],
@@ -147,8 +149,51 @@ describe('a roster', () => {
         ['A', 20, 'M', 330, 6, 10, time(148 * 60, 'h:mm'), time(220, 'mm:ss'), time(1320 * 60, '[h]:mm:ss')],
       ]),
     ],
+    ['longer headings', 'name,age,sex,Best MDL,SPT distance,HRP reps,SDC (min),plk,run\nA,20,M,330,6,10,2:28,220,1320'],
     ['old scores', `${HEADER},mdl_points,total,result\nA,20,M,330,6,10,148,220,1320,1,2,fail`],
   ])('is read with %s', async (_, file) => expect((await score(file))[1].slice(9)).toEqual(SCORES));
+
+  test.each(['h:mm', 'h:mm:ss AM/PM', 'mm:ss'])('keeps the minutes that a cell formatted %s hides', async (format) => {
+    const typed = (seconds) => time(seconds * 60, format);
+    const rows = await score(
+      workbook([HEADER.split(','), ['A', 20, 'M', 330, 6, 10, typed(148), typed(220), typed(1445)]]),
+    );
+    expect(rows[1].slice(9)).toEqual((await score(`${HEADER}\nA,20,M,330,6,10,148,220,1445`))[1].slice(9));
+  });
+
+  test('may have a header of two rows, and attempts beside the best', async () => {
+    const rows = await score('Name,Age,Sex,MDL,,SPT,,\n,,,Raw,Pts,1st,2nd,Best\nA,20,M,330,1,3,6,6');
+    expect(rows[1].slice(8, 10)).toEqual(SCORES.slice(0, 2));
+  });
+
+  test.each([
+    ['MDL (1st),MDL (2nd)\n20,M,130,250', 'are the same event'],
+    ['mdl,mdl\n20,M,130,250', 'are the same event'],
+    ['Plank min,Plank sec\n20,M,3,20', 'are the same event'],
+    ['MDL (score)\n20,M,81', 'must hold the result, in lb'],
+    ['Plank (min)\n20,M,3', 'in m:ss or seconds'],
+    ['mdl,Toss,hrp,sdc,plk,run\n20,M,330,3,10,148,220,1320', 'If “Toss” is the power throw'],
+  ])('is refused where its columns are ambiguous: %j', (rest, cause) =>
+    expect(score(`age,sex,${rest}`)).rejects.toThrow(cause),
+  );
+
+  test('names the sheets that it did not read, and reads one by name', async () => {
+    const file = workbook(
+      ...[330, 140].map((mdl) => [
+        ['age', 'sex', 'mdl'],
+        [20, 'M', mdl],
+      ]),
+    );
+    expect((await scoreRoster(file, OFFICIAL_TABLES)).remarks.at(-1)).toContain('“Sheet2” was not read');
+    expect((await score(file, { sheet: 'sheet2' }))[1][2]).toBe('140');
+  });
+
+  test('takes the order of day and month from its other dates, if they agree', async () => {
+    const born = (tested) => score(`DOB,Test date,sex,mdl\n3/7/2005,${tested},M,300`);
+    const [younger, older] = (await score('age,sex,mdl\n21,M,300\n22,M,300')).slice(1).map((row) => row[3]);
+    expect([(await born('17/5/2027'))[1][4], (await born('5/17/2027'))[1][4]]).toEqual([younger, older]);
+    await expect(born('17/5/2027,M,300\n1/1/2005,5/17/2027')).rejects.toThrow('its day or its month first');
+  });
 
   test('without the throw is an AFT, and may have an alternate event', async () => {
     const rows = await score('age,sex,mdl,hrp,sdc,plk,run2mi,walk\n20,M,330,60,80,220,,30:00');

@@ -1,98 +1,32 @@
 import { UserError } from '../errors';
-import { readDay } from '../interchange/table/dates';
-import type { Column } from '../interchange/table/header';
+import { orderOf, readDay } from '../interchange/table/dates';
 import { readNumber } from '../interchange/table/numbers';
-import { at, readTable, type Table, textAt, whyNotData } from '../interchange/table/read';
+import { at, readTable, textAt, whyNotData } from '../interchange/table/read';
 import type { Row } from '../interchange/table/sheets';
 import type { Cell } from '../interchange/table/write';
 import { count, oneLine } from '../text';
-import { checked, LACKING_COLONS, lackColons, namesOf, plain, readRaw, readSex } from './cells';
+import { checked, plain, readRaw, readSex } from './cells';
+import { age, type EventName, eventsOf, isAerobic, isAlternate, type Standard, type TestName } from './events';
 import {
-  age,
-  EVENT_NAMES,
-  EVENTS,
-  type EventName,
-  eventsOf,
-  isAerobic,
-  isAlternate,
-  type Standard,
-  type TestName,
-} from './events';
+  COLUMNS,
+  cellsUnder,
+  checkAgeColumns,
+  eventColumns,
+  type Key,
+  likelyTest,
+  type Roster,
+} from './roster-columns';
 import { type Attempt, columnOf, scoreAttempt } from './scoring';
 import { type Scales, type ScoringTable, scalesFor } from './table';
 
-type Key = 'age' | 'born' | 'tested' | 'sex' | EventName;
-type Roster = Table<Key>;
-
-const SUFFIXES = [
-  'raw',
-  'time',
-  'result',
-  'lb',
-  'lbs',
-  'weight',
-  'm',
-  'meters',
-  'metres',
-  'reps',
-  's',
-  'sec',
-  'seconds',
-];
-
-function eventColumn(event: EventName): Column {
-  // A column headed "Row" numbers the rows.
-  const names = namesOf(event).filter((name) => name !== 'row');
-  return {
-    names: [
-      ...names.map((name) => `${name} raw`),
-      ...names,
-      ...names.flatMap((name) => SUFFIXES.map((suffix) => `${name} ${suffix}`)),
-    ],
-  };
-}
-
-const COLUMNS: Record<Key, Column> = {
-  age: { names: ['age', 'age years', 'age at test', 'age on test date'] },
-  born: { names: ['date of birth', 'DOB', 'birth date', 'birthday', 'born'] },
-  tested: { names: ['test date', 'date of test', 'date tested', 'ACFT date', 'AFT date', 'date', 'DTG'] },
-  sex: { names: ['sex', 'gender', 'sex category', 'M/F'], required: true },
-  ...(Object.fromEntries(EVENT_NAMES.map((event) => [event, eventColumn(event)])) as Record<EventName, Column>),
-};
-
-/** Brackets that say a column holds something other than the result in the table's unit. */
-const OTHER_UNIT = /[([]\s*(kgs?|kilo\w*|ft|feet|cm|yds?|yards|points|pts)\s*[)\]]/i;
 const PROBLEMS_SHOWN = 20;
 
-function checkAgeColumns({ columns }: Roster): void {
-  if ('age' in columns || ('born' in columns && 'tested' in columns)) return;
-  throw new UserError('This file has no column headed “age”. Add one, or both “date of birth” and “test date”.');
-}
-
-function eventColumns(roster: Roster): EventName[] {
-  const events = EVENT_NAMES.filter((event) => event in roster.columns);
-  if (events.length === 0)
-    throw new UserError(`This file has no event column. Head them ${eventsOf('acft').join(', ')}.`);
-  for (const event of events) {
-    const heading = roster.headings[roster.columns[event] as number] ?? '';
-    const { unit } = EVENTS[event];
-    if (OTHER_UNIT.test(heading)) throw new UserError(`The column “${heading}” must hold the result, in ${unit}.`);
-  }
-  const timed = events.filter((event) => EVENTS[event].unit === 's');
-  const times = roster.rows.flatMap(({ cells }) => timed.map((event) => cells[roster.columns[event] as number] ?? ''));
-  // Round figures avoid 60 to 99 by chance more often than timed ones do.
-  if (lackColons(times) && times.some((time) => /[1-46-9]$/.test(time))) throw new UserError(LACKING_COLONS);
-  return events;
-}
-
-/** A roster with every event but the throw is an AFT's. */
-function likelyTest(events: readonly EventName[], standard: Standard): TestName {
-  const withoutThrow =
-    !events.includes('spt') && eventsOf('aft').every((event) => isAerobic(event) || events.includes(event));
-  return standard === 'combat' || withoutThrow ? 'aft' : 'acft';
-}
-
-function readPerson(roster: Roster, row: Row, events: readonly EventName[]): Omit<Attempt, 'test' | 'standard'> {
+function readPerson(
+  roster: Roster,
+  row: Row,
+  events: readonly EventName[],
+  order: ReturnType<typeof orderOf>,
+): Omit<Attempt, 'test' | 'standard'> {
   const read = <Value>(key: Key, parse: (text: string) => Value) =>
     at(`Row ${row.number}, ${roster.headings[roster.columns[key] as number]}`, () => parse(textAt(roster, row, key)));
   const raw: Attempt['raw'] = {};
@@ -101,9 +35,9 @@ function readPerson(roster: Roster, row: Row, events: readonly EventName[]): Omi
   if (aerobic.length > 1)
     throw new UserError(`Row ${row.number}: Keep one aerobic event, not ${aerobic.join(' and ')}.`);
   function ageFromDates(): number {
-    const tested = read('tested', readDay);
+    const tested = read('tested', (text) => readDay(text, order));
     return read('born', (text) => {
-      const born = readDay(text, Number.parseInt(tested, 10));
+      const born = readDay(text, order, Number.parseInt(tested, 10));
       const beforeBirthday = tested.slice(4) < born.slice(4);
       return checked(age, Number.parseInt(tested, 10) - Number.parseInt(born, 10) - Number(beforeBirthday), text);
     });
@@ -122,6 +56,7 @@ function readPerson(roster: Roster, row: Row, events: readonly EventName[]): Omi
 export interface RosterOptions {
   test?: TestName;
   standard?: Standard;
+  sheet?: string;
 }
 
 /** The roster's rows with their scores after them. If any row cannot be read, all such rows are listed and none is scored. */
@@ -132,10 +67,10 @@ export async function scoreRoster(
 ) {
   const { standard = 'general' } = options;
   if (options.test === 'acft' && standard === 'combat') throw new UserError('Only the AFT has a combat standard.');
-  const roster = await readTable(bytes, COLUMNS);
+  const roster = await readTable(bytes, COLUMNS, options.sheet);
   checkAgeColumns(roster);
   const given = eventColumns(roster);
-  const table = tables[options.test ?? likelyTest(given, standard)];
+  const table = tables[options.test ?? likelyTest(roster, given, standard)];
   const events = [...eventsOf(table.test), ...given.filter(isAlternate)];
   const added = [...events.map((event) => `${event}_points`), 'total', 'result'];
   // A roster that was scored before gets new scores in place of the old.
@@ -143,6 +78,7 @@ export async function scoreRoster(
     ? new Set([...added, 'spt_points'].map(plain))
     : undefined;
   const kept = roster.headings.flatMap((heading, index) => (stale?.has(plain(heading)) ? [] : index));
+  const dateOrder = orderOf([...cellsUnder(roster, 'born'), ...cellsUnder(roster, 'tested')]);
   const scales = new Map<string, Scales>();
 
   function scoresOf(row: Row): Cell[] {
@@ -151,7 +87,7 @@ export async function scoreRoster(
     if (given.every((event) => !row.cells[roster.columns[event] as number])) {
       return [...events.map(() => null), null, 'incomplete'];
     }
-    const attempt = { ...readPerson(roster, row, events), test: table.test, standard };
+    const attempt = { ...readPerson(roster, row, events, dateOrder), test: table.test, standard };
     const group = attempt.age + columnOf(attempt);
     if (!scales.has(group)) scales.set(group, scalesFor(table, attempt.age, columnOf(attempt)));
     const score = scoreAttempt(table, attempt, scales.get(group));
@@ -173,5 +109,7 @@ export async function scoreRoster(
     const heading = `Nothing was scored, because ${count(problems.length, 'row')} could not be read.`;
     throw new UserError([heading, ...problems.slice(0, PROBLEMS_SHOWN)].join('\n'));
   }
-  return { table, rows, lacking: eventsOf(table.test).filter((event) => !given.includes(event)) };
+  const lacking = eventsOf(table.test).filter((event) => !given.includes(event));
+  const remarks = lacking.length > 0 ? [`No column was found for ${lacking.join(', ')}.`] : [];
+  return { table, rows, remarks: [...remarks, ...roster.remarks] };
 }

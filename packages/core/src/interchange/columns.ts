@@ -47,17 +47,26 @@ export const COLUMNS = {
     'place, location, village, town, city, address, district, lieu, localité, ville, lugar, المكان',
     '#loc+name #adm4 #adm3 #adm2 #adm1',
   ),
-  lat: column('Latitude', 'latitude, lat, GPS latitude, lat dd, y, latitud, خط العرض', '#geo+lat'),
-  lon: column(
-    'Longitude',
-    'longitude, lon, long, lng, GPS longitude, lon dd, long dd, x, longitud, خط الطول',
-    '#geo+lon',
-  ),
-  grid: column(
-    'Grid or coordinates',
-    'MGRS, grid, MGRS grid, grid reference, grid ref, coordinates, coords, GPS, GPS coordinates, lat lon, lat long, coordonnées, coordenadas',
-    '#geo+mgrs #geo+coord',
-  ),
+  lat: {
+    ...column('Latitude', 'latitude, lat, GPS latitude, lat dd, y, point y, latitud, خط العرض', '#geo+lat'),
+    pattern: /^(?!.*\b(lon|lng|min|sec|dir|hem|ref)).*\blat(itude)?\b/,
+  },
+  lon: {
+    ...column(
+      'Longitude',
+      'longitude, lon, long, lng, GPS longitude, lon dd, long dd, x, point x, longitud, خط الطول',
+      '#geo+lon',
+    ),
+    pattern: /^(?!.*\b(lat|min|sec|dir|hem|ref))(.*\b(lon|lng|longitude)\b|long (dd|deg|[ew]\b))/,
+  },
+  grid: {
+    ...column(
+      'Grid or coordinates',
+      'MGRS, grid, MGRS grid, grid reference, grid ref, coordinates, coords, GPS, GPS coordinates, lat lon, lat long, coordonnées, coordenadas',
+      '#geo+mgrs #geo+coord',
+    ),
+    pattern: /\bmgrs\b|digit grid|\blat\w* (lon|lng)|\b(lon|lng)\w* lat/,
+  },
   wkt: column('Shape (WKT)', 'WKT, geometry, the geom'),
   notes: column(
     'Notes',

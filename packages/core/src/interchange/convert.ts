@@ -4,6 +4,7 @@ import { count, joinPresent } from '../text';
 import type { Item } from './item';
 import type { Format } from './outputs';
 import { itemsOf, readSource, type Source } from './read';
+import { chooseSheet } from './table/read';
 import { WRITERS } from './write';
 
 interface Options {
@@ -14,23 +15,20 @@ interface Options {
   sheet?: string;
 }
 
-function chooseSheet(source: Source, name?: string): Source {
-  if (!source.table) return source;
-  const table = name
-    ? source.sheets.find(({ sheet }) => sheet.name.toLowerCase() === name.toLowerCase())
-    : source.table;
-  if (!table) throw new UserError(`This file has no sheet named “${name}”.`);
+function oneSheet(source: Source, name?: string): { source: Source; unread: string[] } {
+  if (!source.table) return { source, unread: [] };
+  const { table, remarks } = chooseSheet(source.sheets, name);
   if (Object.keys(table.columns).length === 0 && table.tags.length === 0) {
     throw new UserError('This file is not a map file or vCard, and has no header row with name, lat and lon, or mgrs.');
   }
-  return { ...source, table };
+  return { source: { ...source, table }, unread: remarks };
 }
 
 const about = (item: Item) => joinPresent([item.where, item.name && `(${item.name.slice(0, 60)})`], ' ');
 
 /** Any file that the app imports, in any format that it exports, and a line for each thing left behind. */
 export async function convert(bytes: Uint8Array, { to, title, now, swap, sheet }: Options) {
-  const source = chooseSheet(await readSource(bytes), sheet);
+  const { source, unread } = oneSheet(await readSource(bytes), sheet);
   const items = runAtOnce(itemsOf(source, swap));
   const problemOf = (item: Item) => item.problem ?? (to === 'atak' && !item.geometry ? 'It has no position.' : '');
   const kept = items.filter((item) => !problemOf(item));
@@ -40,8 +38,8 @@ export async function convert(bytes: Uint8Array, { to, title, now, swap, sheet }
   for (const item of to === 'atak' ? kept : []) {
     if (item.geometry?.holes.length) remarks.push(`${about(item)} lost its holes, which ATAK shapes cannot have.`);
   }
-  for (const { sheet: other } of source.table && !sheet ? source.sheets.slice(1) : []) {
-    remarks.push(`Sheet “${other.name}” was not read. Choose it with --sheet.`);
+  if (to !== 'csv' && source.table && kept.length > 0 && !kept.some((item) => item.geometry)) {
+    remarks.push('No row has a position. If the file has them, head their columns lat and lon, or mgrs.');
   }
-  return { output: runAtOnce(WRITERS[to](kept, title, now)), remarks };
+  return { output: runAtOnce(WRITERS[to](kept, title, now)), remarks: [...remarks, ...unread] };
 }

@@ -36,8 +36,12 @@ test.each([
 test('the refusal quotes the whole word', () =>
   expect(readSource(saved(sheet('Lech Wałęsa'), 'windows-1250'))).rejects.toThrow('Row 3 reads “Wa³êsa”'));
 
-test('Japanese in Shift JIS is refused', () =>
-  expect(readSource(Buffer.from(sheet('\x83\x7d\x83\x8a'), 'latin1'))).rejects.toThrow('old code page'));
+test.each([
+  ['Shift JIS', '\x83\x7d\x83\x8a'],
+  ['MS-DOS', 'S\x82gou'],
+])('a name from %s is refused', (_, bytes) =>
+  expect(readSource(Buffer.from(sheet(bytes), 'latin1'))).rejects.toThrow('old code page'),
+);
 
 test.each([
   [readDeck, 'Water\tВода'],

@@ -16,8 +16,8 @@ const GARBLED = new RegExp(
     'ø[áí]|[ìù][a-z]|iæ(?![a-z])|õ(?!e)',
     // Turkish and Baltic letters, which only Icelandic and Faroese could mean as they stand.
     '[ðþýÐÞÝ]',
-    // Japanese, and a Macintosh's accents, such as JosŽ.
-    '[ƒ‡ˆ˜\\x81\\x8d\\x8f\\x90\\x9d]|[a-z][ŽŸŒ]',
+    // Japanese, and the accents of MS-DOS and a Macintosh, such as Jos‚ or JosŽ.
+    '[ƒ‡ˆ˜\\x81\\x8d\\x8f\\x90\\x9d]|[A-Za-z]‚|[a-z][ŽŸŒŠ¤¢]',
   ].join('|'),
 );
 

@@ -1,62 +1,18 @@
 import { UserError } from '../../errors';
-import { distance } from '../../geo/measure';
 import { toMgrs } from '../../geo/mgrs';
-import { parsePosition, readPosition } from '../../geo/position';
-import type { Position } from '../../records/fields';
 import type { Steps } from '../../steps';
 import { joinPresent } from '../../text';
 import type { ColumnKey } from '../columns';
-import { decimal, type Geometry, type Item, orSkip, pointAt, samePlace, valueText } from '../item';
+import { type Item, orSkip, valueText } from '../item';
 import { checkCount, LIMITS } from '../limits';
 import { type Table, textAt, whyNotData } from '../table/read';
 import type { Row } from '../table/sheets';
 import { headingAt } from '../table/table';
 import { type Cell, writeCsv } from '../table/write';
-import { readWkt, toWkt } from './wkt';
+import { geometryReader } from './row-geometry';
+import { toWkt } from './wkt';
 
 type Cells = (key: ColumnKey) => string;
-
-const NOTHING = /^(n\/?a|none|null|nan|unknown|tbd|[-–—?]+)$/i;
-/** Beyond the corner-to-centre distance of the coarsest grid in use, a kilometre square. */
-const AGREEMENT_METRES = 1500;
-
-function fromAngles(lat: string, lon: string, swap: boolean): Position | null {
-  if (!lat || !lon)
-    throw new UserError(lat ? 'It has a latitude but no longitude.' : 'It has a longitude but no latitude.');
-  // No angle reaches a thousand, so a comma can only be a decimal mark.
-  const [north, east] = (swap ? [lon, lat] : [lat, lon]).map((angle) => angle.replace(',', '.'));
-  const plain: Position = [decimal(east), decimal(north)];
-  if (!plain.some(Number.isNaN)) return samePlace(plain, [0, 0]) ? null : plain;
-  if ([lat, lon].some((angle) => /^\(|[-−]$/.test(angle))) {
-    throw new UserError('An angle is in brackets or ends in a minus. Put a minus before south and west.');
-  }
-  const { position } = readPosition(`${north}; ${east}`);
-  if (!position)
-    throw new UserError(`“${lat.slice(0, 40)}” and “${lon.slice(0, 40)}” are not a latitude and longitude.`);
-  return position;
-}
-
-/** Sheets put coordinates under "Location" and "Position" too. */
-const hiddenPosition = (text: string) => (/\d[.°] ?\d|\d{5}/.test(text) && readPosition(text).position ? text : '');
-
-function geometryOf(cell: Cells, swap: boolean): Geometry | null {
-  const [lat = '', lon = '', grid, wkt] = (['lat', 'lon', 'grid', 'wkt'] as const).map((key) =>
-    cell(key).replace(NOTHING, ''),
-  );
-  const angles = lat || lon ? fromAngles(lat, lon, swap) : null;
-  if (angles) {
-    const second = grid && readPosition(grid).position;
-    if (second && distance(angles, second) > AGREEMENT_METRES) {
-      throw new UserError('Its grid and its latitude and longitude are different places.');
-    }
-    return pointAt(angles);
-  }
-  const typed = grid || (!wkt && (hiddenPosition(cell('place')) || hiddenPosition(cell('role'))));
-  if (!typed) return wkt ? readWkt(wkt) : null;
-  // Letters fix the order, so only two bare numbers can have been swapped.
-  const pair = swap && /^([+-]?[\d.]+)[ ,;]+([+-]?[\d.]+)$/.exec(typed);
-  return pointAt(parsePosition(pair ? `${pair[2]}, ${pair[1]}` : typed));
-}
 
 const listed = (text: string, between: RegExp) =>
   joinPresent(
@@ -70,7 +26,7 @@ function nameOf(cell: Cells): string {
   return joinPresent([!name.includes(given) && given, name, !name.includes(family) && family], ' ');
 }
 
-function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
+function readRow(table: Table<ColumnKey>, row: Row, geometryOf: ReturnType<typeof geometryReader>): Item {
   const cell: Cells = (key) => textAt(table, row, key);
   const aside = whyNotData(table, row);
   if (aside) throw new UserError(aside);
@@ -78,12 +34,13 @@ function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
   if (/\d[.,]\d+E\+\d/i.test(phone)) {
     throw new UserError(`A spreadsheet cut its phone number to ${phone.slice(0, 40)}. Format that column as text.`);
   }
-  const placed = Object.values(table.columns);
+  const { geometry, used } = geometryOf(row);
+  const placed = [...Object.values(table.columns), ...used];
   return {
     where: `Row ${row.number}`,
     name: nameOf(cell),
     person: Boolean(cell('givenName') || cell('familyName') || phone || cell('email') || cell('role')),
-    geometry: geometryOf(cell, swap),
+    geometry,
     details: {
       type: cell('type'),
       role: cell('role'),
@@ -102,9 +59,10 @@ function readRow(table: Table<ColumnKey>, row: Row, swap: boolean): Item {
 
 export function* readRows(table: Table<ColumnKey>, swap: boolean): Steps<Item[]> {
   const items: Item[] = [];
+  const geometryOf = geometryReader(table, swap);
   for (const row of table.rows) {
     const name = nameOf((key) => row.cells[table.columns[key] ?? -1] ?? '');
-    yield items.push(orSkip(`Row ${row.number}`, name, () => readRow(table, row, swap))) / table.rows.length;
+    yield items.push(orSkip(`Row ${row.number}`, name, () => readRow(table, row, geometryOf))) / table.rows.length;
   }
   return items;
 }

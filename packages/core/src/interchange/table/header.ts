@@ -5,6 +5,8 @@ export interface Column {
   names: readonly string[];
   /** HXL tags such as `#geo+lat`, which win over headings. */
   tags?: readonly string[];
+  /** For a longer heading, when none of the names is there. It is tried on the heading's words, spaced singly. */
+  pattern?: RegExp;
   required?: boolean;
 }
 
@@ -14,6 +16,7 @@ export type Mapping<Key extends string> = Partial<Record<Key, number>>;
 
 const LONGEST_HEADING = 200;
 const plain = (heading: string) => (heading.length > LONGEST_HEADING ? '' : words(heading).join(''));
+export const spaced = (heading: string) => words(heading.slice(0, LONGEST_HEADING)).join(' ');
 const unbracketed = (heading: string) => plain(heading.slice(0, LONGEST_HEADING).replace(/[([].*/s, ''));
 
 const isTag = (cell: string) => cell.length < LONGEST_HEADING && /^#[a-z]\w*(\s*\+\s*[a-z]\w*)*$/i.test(cell);
@@ -30,11 +33,15 @@ function hasTag(cell: string, wanted: string): boolean {
   return tagParts(wanted).every((part) => parts.includes(part)) && parts.includes('code') === wanted.includes('+code');
 }
 
-/** Gives each column its own place: by tag, then by whole heading, then by heading less its brackets. */
+/** Gives each column its own place: by tag, then by whole heading, then by heading less its brackets, then by pattern. */
 export function mapColumns<Key extends string>(columns: Columns<Key>, headings: string[], tags: string[] = []) {
   const mapping: Mapping<Key> = {};
   const taken = new Set<number>();
-  function pass(cells: string[], wantedBy: (column: Column) => readonly string[], fits: typeof hasTag) {
+  function pass<Wanted>(
+    cells: string[],
+    wantedBy: (column: Column) => readonly Wanted[],
+    fits: (cell: string, wanted: Wanted) => boolean,
+  ) {
     for (const key of Object.keys(columns) as Key[]) {
       for (const wanted of wantedBy(columns[key])) {
         if (mapping[key] !== undefined) break;
@@ -48,6 +55,11 @@ export function mapColumns<Key extends string>(columns: Columns<Key>, headings: 
   pass(tags, (column) => column.tags ?? [], hasTag);
   const names = (column: Column) => column.names.map(plain);
   for (const simplify of [plain, unbracketed]) pass(headings.map(simplify), names, (cell, name) => cell === name);
+  pass(
+    headings.map(spaced),
+    ({ pattern }) => (pattern ? [pattern] : []),
+    (cell, pattern) => pattern.test(cell),
+  );
   return mapping;
 }
 

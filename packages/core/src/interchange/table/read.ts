@@ -2,6 +2,7 @@ import { UserError } from '../../errors';
 import { checkCount, LIMITS } from '../limits';
 import { type Columns, isTagRow, mapColumns, recogniser } from './header';
 import { HEADER_ROWS, type Row, readSheets, type Sheet, usualWidth } from './sheets';
+import { joinHeadings } from './subheadings';
 import type { Table } from './table';
 
 export type { Table };
@@ -17,6 +18,28 @@ function findHeader(top: Row[], columns: Columns<string>): number {
   return best >= 1 ? scores.indexOf(best) : top.findIndex((row) => filled(row) >= width);
 }
 
+/** The headings, and the place of the header's last row. */
+function headerAt(top: Row[], at: number, columns: Columns<string>): [cells: string[], last: number] {
+  const cellsAt = (index: number) => top[index]?.cells ?? [];
+  for (const upper of [at, at - 1]) {
+    const joined = joinHeadings(cellsAt(upper), cellsAt(upper + 1), recogniser(columns));
+    if (joined) return [joined, upper + 1];
+  }
+  return [cellsAt(at), at];
+}
+
+/** Exports that were printed or pasted together repeat their header. Under one in another order, every value would be wrong. */
+function withoutRepeats(rows: Row[], header: string[]): Row[] {
+  const small = header.map((cell) => cell.toLowerCase());
+  const known = new Set(small.filter(Boolean));
+  return rows.filter((row) => {
+    const named = row.cells.filter((cell) => known.has(cell.toLowerCase())).length;
+    if (named < 2 || named <= filled(row) / 2) return true;
+    if (row.cells.every((cell, index) => !cell || cell.toLowerCase() === small[index])) return false;
+    throw new UserError(`Row ${row.number} starts a table with other columns. Give it a file or a sheet of its own.`);
+  });
+}
+
 export function tableOf<Key extends string>(sheet: Sheet, columns: Columns<Key>): Table<Key> {
   const top = sheet.rows.slice(0, HEADER_ROWS);
   const named = findHeader(top, columns);
@@ -25,13 +48,14 @@ export function tableOf<Key extends string>(sheet: Sheet, columns: Columns<Key>)
     ({ cells }, index) => isTagRow(cells) && (index <= named || cells.filter(Boolean).length > 1),
   );
   const tags = top[tagged]?.cells ?? [];
-  const cells = top[tagged < 0 ? named : tagged - 1]?.cells ?? [];
+  const [cells, last] = tagged < 0 ? headerAt(top, named, columns) : [top[tagged - 1]?.cells ?? [], tagged];
   const headings = Array.from({ length: Math.max(cells.length, tags.length) }, (_, index) => cells[index] ?? '');
-  // Exports that were printed or pasted together repeat their header.
-  const repeats = (row: Row) => cells.length > 1 && cells.every((cell, index) => cell === row.cells[index]);
-  const rows = sheet.rows.slice((tagged < 0 ? named : tagged) + 1).filter((row) => !repeats(row));
+  const mapping = mapColumns(columns, headings, tags);
+  const below = sheet.rows.slice(last + 1);
+  // With no known heading, the first row may itself be data.
+  const rows = Object.keys(mapping).length > 0 ? withoutRepeats(below, cells) : below;
   checkCount(rows.length * headings.length, 'cells', LIMITS.pieces);
-  return { sheet, headings, tags, columns: mapColumns(columns, headings, tags), rows };
+  return { sheet, headings, tags, columns: mapping, rows };
 }
 
 /** A table for each sheet that has rows, the one with the most known columns first. */
@@ -43,12 +67,19 @@ export function tablesOf<Key extends string>(sheets: Sheet[], columns: Columns<K
     .sort((a, b) => known(b) - known(a));
 }
 
+/** For a command: the sheet that was named or else the first, and a remark on each other that nobody has ruled out. */
+export function chooseSheet<Key extends string>(tables: Table<Key>[], name?: string) {
+  const table = name ? tables.find(({ sheet }) => sheet.name.toLowerCase() === name.toLowerCase()) : tables[0];
+  if (!table) throw new UserError(name ? `This file has no sheet named “${name}”.` : 'This file is empty.');
+  const unread = name ? [] : tables.slice(1);
+  return { table, remarks: unread.map(({ sheet }) => `Sheet “${sheet.name}” was not read. Choose it with --sheet.`) };
+}
+
 /** Reads CSV, TSV or a workbook, and finds the given columns under any title rows. */
-export async function readTable<Key extends string>(bytes: Uint8Array, columns: Columns<Key>): Promise<Table<Key>> {
-  const [table] = tablesOf(await readSheets(bytes, recogniser(columns)), columns);
-  if (!table) throw new UserError('This file is empty.');
+export async function readTable<Key extends string>(bytes: Uint8Array, columns: Columns<Key>, sheet?: string) {
+  const { table, remarks } = chooseSheet(tablesOf(await readSheets(bytes, recogniser(columns)), columns), sheet);
   const missing = (Object.keys(columns) as Key[]).filter((key) => columns[key].required && !(key in table.columns));
-  if (missing.length === 0) return table;
+  if (missing.length === 0) return { ...table, remarks };
   const names = missing.map((key) => `“${columns[key].names[0]}”`).join(', ');
   throw new UserError(`This file has no column headed ${names}. Add or rename it in the header row.`);
 }

@@ -64,6 +64,13 @@ function withoutEmptyEnd(text: string): string {
   return text.slice(0, text.indexOf('\n', end) + 1 || undefined);
 }
 
+/** A typed cell such as `"Doc" Smith` starts with a quote but is not quoted. */
+function quoteNicknames(text: string, separator: string): string {
+  const edge = `\\n\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const typed = new RegExp(`(?<![^${edge}])"[^"${edge}]+" *[^" ${edge}][^"${edge}]*(?![^${edge}])`, 'g');
+  return text.replace(typed, (cell) => `"${cell.replaceAll('"', '""')}"`);
+}
+
 /** For text that came through `decode`. */
 export function readDelimited(whole: string, recognise: Recognise = () => 0): Sheet {
   if (whole.includes('\0')) throw new UserError('This file is not a table. Save it as CSV or XLSX.');
@@ -77,7 +84,7 @@ export function readDelimited(whole: string, recognise: Recognise = () => 0): Sh
   // People who type a space after each separator put it before an opening quote too, where Papa Parse allows none.
   const spaced = `${separator} "`;
   const tight = text.includes(`${separator}"`) ? text : text.replaceAll(spaced, `${separator}"`);
-  Papa.parse<string[]>(tight, {
+  Papa.parse<string[]>(quoteNicknames(tight, separator), {
     delimiter: separator,
     newline: '\n',
     step({ data, errors }) {

@@ -1,7 +1,7 @@
-import { type CellObject, read, SSF, type WorkBook } from '@e965/xlsx';
+import { type CellObject, type Range, read, SSF, type WorkBook } from '@e965/xlsx';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { UserError } from '../../errors';
-import { checkCount, countSigns, LIMITS, tally } from '../limits';
+import { checkCount, countSigns, LIMITS, type Tally, tally } from '../limits';
 import { isZip, unzip } from '../zip';
 
 function numberText(value: number, format: string, date1904: boolean): string {
@@ -9,6 +9,9 @@ function numberText(value: number, format: string, date1904: boolean): string {
   if (SSF.is_date(format) && /[dy]/i.test(codes)) {
     return SSF.format(Number.isInteger(value) ? 'yyyy-mm-dd' : 'yyyy-mm-dd hh:mm:ss', value, { date1904 });
   }
+  // A typed 24:05 is hours to a spreadsheet, and h:mm would show it as 0:05. Past a month it is a date's time of day.
+  const overflows = value >= (/h/i.test(codes) ? 1 : 1 / 24) && value < 31;
+  if (SSF.is_date(format) && (overflows || /\[h/i.test(codes))) return SSF.format('[h]:mm:ss', value);
   // Times, percentages and padded digits mean what they show. Other formats only round, which would move a position.
   if (SSF.is_date(format) || /%|^[^.#]*00/.test(codes)) return SSF.format(format, value);
   return String(Number(value.toPrecision(15)));
@@ -18,6 +21,19 @@ function cellText(cell: CellObject | undefined, date1904: boolean): string {
   if (cell?.v === undefined) return '';
   if (cell.t === 'e') return '#ERROR';
   return cell.t === 'n' ? numberText(cell.v as number, String(cell.z ?? 'General'), date1904) : String(cell.v);
+}
+
+/** A cell that is merged down several rows, such as a district beside its villages, belongs to each. */
+function fillDown(grid: string[][], { s: start, e: end }: Range, addCells: Tally): void {
+  const text = grid[start.r]?.[start.c];
+  if (!text || start.c !== end.c) return;
+  const rows = grid.slice(start.r + 1, end.r + 1);
+  addCells(rows.length * (start.c + 1));
+  for (const row of rows) {
+    if (!row?.some(Boolean)) continue;
+    while (row.length < start.c) row.push('');
+    row[start.c] = text;
+  }
 }
 
 function gridsOf(book: WorkBook) {
@@ -30,6 +46,7 @@ function gridsOf(book: WorkBook) {
       addCells(row.length);
       return Array.from(row, (cell) => cellText(cell, date1904));
     });
+    for (const merged of book.Sheets[name]?.['!merges'] ?? []) fillDown(grid, merged, addCells);
     return { name, grid };
   });
 }
