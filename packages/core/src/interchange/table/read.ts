@@ -19,13 +19,13 @@ function findHeader(top: Row[], columns: Columns<string>): number {
 }
 
 /** The headings, and the place of the header's last row. */
-function headerAt(top: Row[], at: number, columns: Columns<string>): [cells: string[], last: number] {
+function headerAt(top: Row[], found: number, columns: Columns<string>): [cells: string[], last: number] {
   const cellsAt = (index: number) => top[index]?.cells ?? [];
-  for (const upper of [at, at - 1]) {
+  for (const upper of [found, found - 1]) {
     const joined = joinHeadings(cellsAt(upper), cellsAt(upper + 1), recogniser(columns));
     if (joined) return [joined, upper + 1];
   }
-  return [cellsAt(at), at];
+  return [cellsAt(found), found];
 }
 
 /** Exports that were printed or pasted together repeat their header. Under one in another order, every value would be wrong. */
@@ -63,7 +63,7 @@ export function tablesOf<Key extends string>(sheets: Sheet[], columns: Columns<K
   const known = (table: Table<Key>) => (table.rows.length > 0 ? Object.keys(table.columns).length : -1);
   return sheets
     .filter((sheet) => sheet.rows.length > 0)
-    .map((sheet) => tableOf(sheet, columns))
+    .map((sheet) => (sheet.name ? at(`Sheet “${sheet.name}”`, () => tableOf(sheet, columns)) : tableOf(sheet, columns)))
     .sort((a, b) => known(b) - known(a));
 }
 
