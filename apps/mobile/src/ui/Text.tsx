@@ -1,3 +1,4 @@
+import { forDisplay } from '@ca/core/direction';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { font } from './fonts';
 import { themedStyles, useStyles } from './theme';
@@ -28,10 +29,14 @@ interface Props extends TextProps {
   figures?: boolean;
 }
 
-export function Text({ variant = 'body', ink = 'text', centred, grow, figures, style, ...rest }: Props) {
+export function Text({ variant = 'body', ink = 'text', centred, grow, figures, style, children, ...rest }: Props) {
   const colour = useStyles(inks)[ink];
   const options = [centred && styles.centred, grow && styles.grow, figures && styles.figures];
-  return <NativeText {...rest} style={[styles.base, typeScale[variant], colour, options, style]} />;
+  return (
+    <NativeText {...rest} style={[styles.base, typeScale[variant], colour, options, style]}>
+      {typeof children === 'string' ? forDisplay(children) : children}
+    </NativeText>
+  );
 }
 
 const styles = StyleSheet.create({

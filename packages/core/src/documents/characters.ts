@@ -1,6 +1,3 @@
-/** The blocks of the scripts written from right to left, as the inside of a character class. */
-export const RIGHT_TO_LEFT = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC';
-
 /** Pasted text brings other line breaks, and control characters that neither XML nor a page can hold. */
 export const printable = (text: string) =>
   text

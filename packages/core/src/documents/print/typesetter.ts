@@ -1,11 +1,11 @@
 import bidiFactory from 'bidi-js';
-import { printable, RIGHT_TO_LEFT } from '../characters';
+import { hasRightToLeft, keepOrder, runsRightToLeft } from '../../direction';
+import { printable } from '../characters';
 import type { Align, Span } from '../model';
 import type { Fonts, Shaped } from './fonts';
 import { COLOURS, type Face, filledBox, type Mark, type TextMark } from './page';
 
 const BOX = '□';
-const NEEDS_BIDI = new RegExp(`[${RIGHT_TO_LEFT}]`);
 const COMBINING = /\p{M}/u;
 /** Direction marks, soft hyphens and variation selectors have no ink. */
 const INVISIBLE = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\p{Variation_Selector}/u;
@@ -72,19 +72,27 @@ export class Typesetter {
   lines(spans: Span[], frame: Frame): Mark[][] {
     const placed: Mark[][] = [];
     for (const hardLine of splitAtBreaks(spans)) {
-      const text = hardLine.map((span) => span.text).join('');
-      const embedding = NEEDS_BIDI.test(text) ? this.bidi.getEmbeddingLevels(text) : undefined;
-      const align = frame.align ?? (embedding?.paragraphs[0]?.level ? 'right' : 'left');
+      const { ordered, levels, rightToLeft } = this.directed(hardLine);
+      const align = frame.align ?? (rightToLeft ? 'right' : 'left');
       const indent = frame.indent ?? 0;
-      const pieces = this.pieces(hardLine, embedding?.levels);
+      const pieces = this.pieces(ordered, levels);
       for (const [index, line] of this.wrap(pieces, frame.width / frame.size, indent / frame.size).entries()) {
         const start = index === 0 ? indent : 0;
         const spare = frame.width - start - widthOf(line) * frame.size;
         const x = frame.left + start + { left: 0, centre: spare / 2, right: spare }[align];
-        placed.push(place(embedding ? visualOrder(line) : line, x, frame.size));
+        placed.push(place(levels ? visualOrder(line) : line, x, frame.size));
       }
     }
     return placed;
+  }
+
+  private directed(spans: Span[]): { ordered: Span[]; levels?: Uint8Array; rightToLeft?: boolean } {
+    const textOf = (line: Span[]) => line.map((span) => span.text).join('');
+    if (!hasRightToLeft(textOf(spans))) return { ordered: spans };
+    const rightToLeft = runsRightToLeft(textOf(spans));
+    const ordered = spans.map((span) => ({ ...span, text: keepOrder(span.text, rightToLeft) }));
+    const { levels } = this.bidi.getEmbeddingLevels(textOf(ordered), rightToLeft ? 'rtl' : 'ltr');
+    return { ordered, levels, rightToLeft };
   }
 
   private pieces(spans: Span[], levels?: Uint8Array): Piece[] {

@@ -1,5 +1,6 @@
 import { type IParagraphOptions, Paragraph, TextRun } from 'docx';
-import { printable, RIGHT_TO_LEFT } from '../characters';
+import { runsRightToLeft, STRETCH } from '../../direction';
+import { printable } from '../characters';
 import type { Align, Span } from '../model';
 
 /** Word measures in twentieths of a point, type in half points and pictures in pixels. */
@@ -7,10 +8,6 @@ export const twips = (points: number) => Math.round(points * 20);
 export const pixels = (points: number) => points / 0.75;
 
 const ALIGNMENTS = { left: 'left', centre: 'center', right: 'right' } as const;
-
-/** From one right-to-left letter to the last before a left-to-right one. */
-const RIGHT_TO_LEFT_STRETCH = new RegExp(`([${RIGHT_TO_LEFT}](?:[^\\p{L}]*[${RIGHT_TO_LEFT}])*)`, 'u');
-const STARTS_RIGHT_TO_LEFT = new RegExp(`^[^\\p{L}]*[${RIGHT_TO_LEFT}]`, 'u');
 
 /** Word does not work out direction by itself: it orders words and punctuation by the flag on each run. */
 function runsOf({ text, bold, underline }: Span, size?: number): TextRun[] {
@@ -20,7 +17,7 @@ function runsOf({ text, bold, underline }: Span, size?: number): TextRun[] {
     .flatMap((line, index) => [
       ...(index > 0 ? [new TextRun({ break: 1 })] : []),
       ...line
-        .split(RIGHT_TO_LEFT_STRETCH)
+        .split(STRETCH)
         .flatMap((part, at) =>
           part ? new TextRun({ ...style, text: part, rightToLeft: at % 2 === 1 || undefined }) : [],
         ),
@@ -35,7 +32,7 @@ interface Options extends IParagraphOptions {
 export function wordParagraph(spans: Span[], { align, size, ...options }: Options = {}): Paragraph {
   return new Paragraph({
     children: spans.flatMap((span) => runsOf(span, size)),
-    bidirectional: STARTS_RIGHT_TO_LEFT.test(spans[0]?.text ?? '') || undefined,
+    bidirectional: runsRightToLeft(spans.map(({ text }) => text).join('')) || undefined,
     alignment: align && ALIGNMENTS[align],
     ...options,
   });
