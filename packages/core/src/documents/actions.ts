@@ -5,8 +5,9 @@ import { LINE_LIMIT } from '../records/fields';
 import type { Store } from '../store/store';
 import type { CreateOptions, Transaction } from '../store/transaction';
 import { annexTitle, findParagraph } from './annex/paragraphs';
+import { cite } from './quoting';
 import { type AnnexDetails, annexDetails, type Section } from './records';
-import { distinctSources, joinTexts, sectionOf, sourceOf } from './sections';
+import { distinctSources, joinTexts, sectionOf } from './sections';
 
 export interface NewSection {
   heading?: string;
@@ -22,7 +23,7 @@ export function createDocument(
 ): string {
   const keyed = sections.map(({ heading, body, sources = [] }, order) => [
     `s${order}`,
-    { heading, body, order, sources: distinctSources(sources.map(sourceOf)) },
+    { heading, body, order, sources: cite(tx.store, sources) },
   ]);
   const fitted = title.trim().slice(0, LINE_LIMIT);
   return tx.create('document', { form, title: fitted, sections: Object.fromEntries(keyed) }, options);
@@ -75,7 +76,7 @@ export function appendToAnnex(tx: Transaction, { documentId, section, text, sour
   changeSection(tx, id, section, (now) => ({
     body: joinTexts([now.body, text.trim()]),
     // The older citation stays, since the older text still rests on it.
-    sources: distinctSources([...sources.map(sourceOf), ...now.sources]),
+    sources: distinctSources([...cite(tx.store, sources), ...now.sources]),
     filled: false,
   }));
   return id;

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
 import { setStatus } from '../documents/actions';
 import { modelOf } from '../documents/build';
+import { countPrivateSources } from '../documents/quoting';
 import { withStatus } from '../promises/actions';
 import { loadSample } from '../sample/load';
 import { keepPhoto } from '../sites/photos';
@@ -118,4 +119,61 @@ test('only a lead transfers records, and private ones stay', async () => {
       .map(({ ownerId }) => ownerId)
       .sort(),
   ).toEqual([me, 'successor', 'successor'].sort());
+});
+
+async function sharedWorkWithPrivateNames() {
+  const { store } = await newDevice();
+  const at = '2027-01-04T12:00:00Z';
+  await store.transact((tx) => {
+    for (const id of ['met', 'owed', 'there']) tx.create('contact', { name: `Secret ${id}` }, { id });
+    tx.create('site', { name: 'Secret well' }, { id: 'well' });
+    tx.create('mission', { supportedUnit: 'Unit' }, { id: 'mission', shared: true });
+    tx.create('objective', { text: 'Secret aim', missionId: 'mission', order: 0 }, { id: 'aim' });
+    const meeting = { startAt: at, status: 'conducted', contactIds: ['met'], objectiveIds: ['aim'] };
+    tx.create('engagement', meeting, { id: 'meeting', shared: true });
+    const pledge = { text: 'Fuel', side: 'ours', status: 'promised', contactId: 'owed', engagementId: 'meeting' };
+    tx.create('promise', { ...pledge, madeOn: '2027-01-04' }, { shared: true });
+    const visit = { siteId: 'well', template: 'general', visitedAt: at, contactIds: ['there'] };
+    tx.create('assessment', visit, { id: 'visit', shared: true });
+  });
+  return store;
+}
+
+test.each([
+  ['SITREP', (store) => sitrep(scopeOf(store, false), { from: '2027-01-04', to: '2027-01-04' }), 3],
+  ['engagement report', (store) => engagementReport(store, store.get('engagement', 'meeting')), 3],
+  ['assessment report', (store) => assessmentReport(store, store.get('assessment', 'visit')), 2],
+  ['continuity book', (store) => continuityBook(scopeOf(store, false)), 5],
+])('each private record that the %s names counts before sharing, even once deleted', async (_, write, named) => {
+  const store = await sharedWorkWithPrivateNames();
+  const id = await saveReport(store, write(store));
+  const report = store.get('document', id);
+  const names = JSON.stringify(report.sections)
+    .toLowerCase()
+    .match(/secret \w+/g);
+  expect([new Set(names).size, countPrivateSources(store, [report])]).toEqual([named, named]);
+  await store.transact((tx) => {
+    tx.trash('contact', 'met');
+    tx.purge('contact', 'there');
+  });
+  expect(countPrivateSources(store, [report])).toBe(named);
+});
+
+test('a SITREP’s issues leave out a site that a later visit found working', async () => {
+  const store = await sharedWorkWithPrivateNames();
+  await store.transact((tx) => {
+    for (const [day, condition] of [
+      [5, 'red'],
+      [6, 'green'],
+    ]) {
+      tx.create('assessment', {
+        siteId: 'well',
+        template: 'general',
+        visitedAt: `2027-01-0${day}T12:00:00Z`,
+        condition,
+      });
+    }
+  });
+  const issuesTo = (to) => section(sitrep(scopeOf(store, false), { from: '2027-01-04', to }), 'Issues');
+  expect([issuesTo('2027-01-05'), issuesTo('2027-01-06')]).toEqual([expect.stringContaining('failing'), '']);
 });

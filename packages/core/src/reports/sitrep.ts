@@ -28,6 +28,9 @@ export function sitrep({ store, all }: Scope, { from, to }: Period): Report {
   const pledges = all('promise');
   const days = from === to ? formatDate(to) : `${formatDate(from)} to ${formatDate(to)}`;
   const promised = (promise: (typeof pledges)[number]) => promiseLine(store, promise);
+  const isLatest = (visit: (typeof visits)[number]) =>
+    visit ===
+    store.linkedTo('assessment', visit.siteId).find(({ condition, visitedAt }) => condition && within(visitedAt));
   const moved = pledges.filter(({ madeOn, settledOn }) => within(madeOn) || within(settledOn));
   const heading = [
     mission?.team && `From: ${mission.team}`,
@@ -89,7 +92,7 @@ export function sitrep({ store, all }: Scope, { from, to }: Period): Report {
           (task) => `${task.status === 'blocked' ? 'Blocked' : 'Overdue'} task: ${taskLine(task)}`,
         ),
         ...each(
-          visits.filter(({ condition }) => condition === 'red' || condition === 'black'),
+          visits.filter((visit) => (visit.condition === 'red' || visit.condition === 'black') && isLatest(visit)),
           (visit) => visitLine(store, visit),
         ),
       ]),

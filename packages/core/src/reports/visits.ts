@@ -7,22 +7,19 @@ import { isRequest } from '../records/promise';
 import { assessmentLines, previousVisit, waterSupply } from '../sites/reading';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
-import { each, listing, nameOf, namesOf, promiseLine, type Report, tabled, taskLine, visitLine } from './writing';
+import { each, listing, namesOf, present, promiseLine, type Report, tabled, taskLine, visitLine } from './writing';
 
 const when = (store: Store, instant: string) =>
   `When: ${formatDateTime(instant)} local (${dateTimeGroup(instant, currentMission(store)?.zone)})`;
 
 export function engagementReport(store: Store, meeting: Stored<'engagement'>): Report {
   const { id, place, position, interpreter, attendees } = meeting;
-  const people = meeting.contactIds
-    .flatMap((contactId) => store.get('contact', contactId) ?? [])
-    .filter(({ deleted }) => !deleted);
+  const people = present(store, 'contact', meeting.contactIds);
   const pledges = store.linkedTo('promise', id);
   const asked = pledges.filter(isRequest);
   const where = placeName(place, position);
-  const supports = meeting.objectiveIds
-    .map((objectiveId) => nameOf(store, 'objective', objectiveId))
-    .map((text) => text && `Supports: ${text}`);
+  const objectives = present(store, 'objective', meeting.objectiveIds);
+  const supports = objectives.map((objective) => `Supports: ${titleOf(objective as Stored)}`);
   const facts = [
     ENGAGEMENT_NAMES[meeting.type],
     when(store, meeting.startAt),
@@ -40,7 +37,7 @@ export function engagementReport(store: Store, meeting: Stored<'engagement'>): R
         '1. Met with',
         each(people, (person) => personText({ ...person, place: '', position: null })),
       ),
-      { heading: '2. Objectives', body: joinPresent([meeting.objectives, ...supports], '\n') },
+      { heading: '2. Objectives', body: joinPresent([meeting.objectives, ...supports], '\n'), sources: objectives },
       { heading: '3. Discussion', body: meeting.notes },
       { heading: '4. Outcome', body: meeting.outcome },
       listing('5. Findings', [
@@ -80,7 +77,10 @@ export function assessmentReport(store: Store, visit: Stored<'assessment'>): Rep
   return {
     title: joinPresent([titleOf(visit), site?.name, formatDate(visit.visitedAt)], ', '),
     sections: [
-      { body: joinPresent(facts, '\n'), sources: site ? [visit, site] : [visit] },
+      {
+        body: joinPresent(facts, '\n'),
+        sources: [visit, ...(site ? [site] : []), ...present(store, 'contact', visit.contactIds)],
+      },
       tabled('1. Answers', [columns, ...rows], previous && [previous]),
       { heading: '2. Notes', body: visit.notes },
       listing('3. Findings', each(store.linkedTo('finding', visit.id), findingText)),

@@ -48,17 +48,14 @@ export function tabled(heading: string, rows: string[][], sources: readonly Stor
   return { heading, body: rows.length > 1 ? body : '', sources: sources.slice(0, SOURCE_LIMIT) };
 }
 
-/** A deleted or unshared record's name is left out. */
-export function nameOf(store: Store, kind: Kind, id: string | null): string {
-  const record = store.get(kind, id ?? '');
-  return record && !record.deleted ? titleOf(record) : '';
-}
+/** A deleted or unshared record is left out. */
+export const present = <K extends Kind>(store: Store, kind: K, ids: readonly string[]) =>
+  ids.flatMap((id) => store.get(kind, id) ?? []).filter(({ deleted }) => !deleted);
 
-export const namesOf = (store: Store, ids: string[]) =>
-  joinPresent(
-    ids.map((id) => nameOf(store, 'contact', id)),
-    ', ',
-  );
+export const namesOf = (store: Store, ids: readonly string[]) =>
+  present(store, 'contact', ids)
+    .map(({ name }) => name)
+    .join(', ');
 
 export function meetingLine(store: Store, meeting: Stored<'engagement'>, held = true): string {
   const who = namesOf(store, meeting.contactIds);
@@ -73,7 +70,7 @@ export function meetingLine(store: Store, meeting: Stored<'engagement'>, held = 
 }
 
 export const promiseLine = (store: Store, promise: Stored<'promise'>) =>
-  `${promise.text} (${joinPresent([summaryOf(promise), nameOf(store, 'contact', promise.contactId)], '; ').replace(' · ', ', ')})`;
+  `${promise.text} (${joinPresent([summaryOf(promise), namesOf(store, [promise.contactId ?? ''])], '; ').replace(' · ', ', ')})`;
 
 export const taskLine = (task: Stored<'task'>) =>
   `${task.title} (${joinPresent([summaryOf(task), task.unit], '; ').replace(' · ', ', ')})`;

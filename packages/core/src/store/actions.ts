@@ -1,5 +1,5 @@
 import { DAY } from '../clock';
-import { type Input, KINDS, type Kind, linksOf, type Stored } from '../records/catalog';
+import { type Input, KINDS, type Kind, type Stored } from '../records/catalog';
 import type { Ref } from '../records/fields';
 import type { Parts } from './entry';
 import type { Store } from './store';
@@ -35,8 +35,6 @@ export function privateAmong(store: Store, links: readonly Ref[]): Stored[] {
   const linked = new Set(links.flatMap((link) => store.find(link) ?? []));
   return [...linked].filter((record) => !record.shared && !record.sample && !record.deleted);
 }
-
-export const privateLinksOf = (store: Store, record: Stored) => privateAmong(store, linksOf(record));
 
 /** Everything in the trash, the latest to be deleted first. */
 export function trashed(store: Store): Stored[] {

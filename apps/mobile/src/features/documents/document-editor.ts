@@ -6,7 +6,8 @@ import type * as v from 'valibot';
 import { useGo } from '../../navigation/go';
 import { useDraftForm } from '../../state/draft-form';
 import { useRecord, useStore } from '../../state/store';
-import { type Doc, useAskBeforeSharing } from './hooks';
+import { useAskToQuote } from '../records';
+import type { Doc } from './hooks';
 
 interface Options<Values> {
   id?: string;
@@ -26,7 +27,7 @@ export function useDocumentEditor<Values extends { shared: boolean }>({
 }: Options<Values>) {
   const store = useStore();
   const go = useGo();
-  const mayShare = useAskBeforeSharing();
+  const mayQuote = useAskToQuote();
   const record = useRecord('document', id);
   const form = useDraftForm<Values>({
     key: draftKey('document', id, id ? '' : noun),
@@ -37,7 +38,7 @@ export function useDocumentEditor<Values extends { shared: boolean }>({
 
   const save = () =>
     form.submit(async (values) => {
-      if (!(await mayShare(record, values.shared))) return;
+      if (record && values.shared && !(await mayQuote([record]))) return;
       const opened = record && { id: record.id, base: form.opened.base, shared: form.opened.values.shared };
       const savedId = await form.commit((tx) => options.save(tx, values, opened));
       if (record) go.back();

@@ -1,3 +1,4 @@
+import { countPrivateSources } from '@ca/core/documents/quoting';
 import { type Stored, titleOf } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
 import { privateAmong } from '@ca/core/store/actions';
@@ -19,19 +20,39 @@ const NAMED = 5;
 const namesOf = (records: Stored[]) =>
   records.slice(0, NAMED).map(titleOf).join('; ') + (records.length > NAMED ? '; and others' : '');
 
-/** Before sharing a record with these links: resolves to the private records to share too, or null on Cancel. */
+/** Before sharing these records: a document among them holds copies of its sources' text, though they stay private. */
+export function useAskToQuote() {
+  const store = useStore();
+  const { ask } = usePrompts();
+  return async (sharing: readonly Stored[]): Promise<boolean> => {
+    const quoted = countPrivateSources(store, sharing);
+    if (quoted === 0) return true;
+    const answer = await ask({
+      title: 'Share text from private records?',
+      text: `${sharing.length > 1 ? 'A' : 'This'} document was written from ${count(quoted, 'private record')}. Your team will be able to read that text.`,
+      answers: { share: 'Share the document' },
+    });
+    return answer !== null;
+  };
+}
+
+/** Before sharing a record, or those `chosen`, with these links: resolves to the private records to share too, or null on Cancel. */
 export function useAskToShare() {
   const store = useStore();
   const { ask } = usePrompts();
-  return async (links: readonly Ref[]): Promise<Stored[] | null> => {
-    const cited = privateAmong(store, links);
-    if (cited.length === 0) return [];
+  const mayQuote = useAskToQuote();
+  async function askAbout(cited: Stored[]) {
     const answer = await ask({
       title: `Share ${count(cited.length, 'linked record')} too?`,
       text: `Teammates see “Not shared” in place of a private record. Still private: ${namesOf(cited)}`,
       answers: { share: 'Share them too', keep: 'Keep them private' },
     });
     return answer && (answer === 'share' ? cited : []);
+  }
+  return async (links: readonly Ref[], chosen: readonly Stored[] = []): Promise<Stored[] | null> => {
+    const cited = privateAmong(store, links);
+    const following = cited.length > 0 ? await askAbout(cited) : [];
+    return following && (await mayQuote([...chosen, ...following])) ? following : null;
   };
 }
 

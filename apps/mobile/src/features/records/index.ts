@@ -4,5 +4,5 @@ export { Editor, useRecordEditor } from './Editor';
 export { iconOf } from './icons';
 export { LinkChip, LinkField, LinksField, RecordPicker, useMatches } from './RecordPicker';
 export { LinkedSection, LinkRow, LinksSection, linkTitle, RecordRow, RecordsSection, useLinkTitles } from './RecordRow';
-export { ShareSwitch, useAskToShare } from './Sharing';
+export { ShareSwitch, useAskToQuote, useAskToShare } from './Sharing';
 export { SyncBadge } from './SyncBadge';

@@ -47,7 +47,10 @@ export function ShareRecords() {
   }
   const share = () =>
     run(async () => {
-      const linked = await askToShare(chosen.flatMap(linksOf).filter((link) => !keys.has(keyOf(link))));
+      const linked = await askToShare(
+        chosen.flatMap(linksOf).filter((link) => !keys.has(keyOf(link))),
+        chosen,
+      );
       if (!linked) return;
       await store.transact((tx) => shareRecords(tx, [...chosen, ...linked]));
       go.back();
