@@ -100,4 +100,10 @@ test('one field of an overwritten version is restored, and the other person’s 
   await member.row('Overwritten').click();
   await member.tap('Restore only Role');
   await expect(lead.row('Amina Yusuf')).toContainText('Teacher, Delta School');
+
+  await expect(member.button('Restore')).toBeHidden();
+  await member.tap('Keep the rest as it is');
+  await expect(member.text('Settled')).toBeVisible();
+  await expect(member.row('Overwritten')).toBeHidden();
+  await expect(lead.row('Amina Yusuf')).toContainText('Teacher, Delta School');
 });

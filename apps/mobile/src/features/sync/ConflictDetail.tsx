@@ -15,7 +15,7 @@ import {
 import type { Version } from '@ca/core/sync/version';
 import { joinPresent } from '@ca/core/text';
 import GitCompare from 'lucide-react-native/icons/git-compare';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useCommit } from '../../state/action';
@@ -47,7 +47,7 @@ export function ConflictDetail({ which }: { which: string }) {
 
 function Side({ label, field, value, version }: { label: string; field: string; value: unknown; version: Version }) {
   const nameOf = useNameOf();
-  const text = describeValue(useStore(), nameOf, field, value);
+  const text = describeValue(useStore(), nameOf, field, field === 'deleted' ? Boolean(value) : value);
   return (
     <Stack gap="xs">
       <Text variant="caption" ink="muted">
@@ -69,7 +69,9 @@ function Comparison({ conflict }: { conflict: Listed }) {
     KINDS,
     useCallback(() => differences(store, conflict), [store, conflict]),
   );
-  const current = currentOf(store, conflict);
+  /** What stood when the user began to restore single fields. The other fields are still its author's. */
+  const [mergedInto, setMergedInto] = useState<Version>();
+  const current = mergedInto ?? currentOf(store, conflict);
   const expiry = expiryOf(conflict);
 
   async function settle(action: (tx: Transaction, key: string) => unknown, text: string) {
@@ -83,18 +85,23 @@ function Comparison({ conflict }: { conflict: Listed }) {
       await settle(dismissConflict, 'Dismissed');
   }
   const restorable = mayRestore(store, conflict);
+  async function restoreOnly(field: string, kept: unknown) {
+    if (!(await commit((tx) => tx.update(conflict.kind, conflict.id, { [field]: kept })))) return;
+    setMergedInto(current);
+    toast({ text: `${fieldLabel(field)} restored` });
+  }
   // Two people often changed different fields, and restoring the whole version would undo the other's change.
   const restoreField = (field: string, kept: unknown) =>
     restorable &&
     conflict.part === 'main' &&
-    fields.length > 1 &&
+    (fields.length > 1 || mergedInto) &&
     field !== 'deleted' &&
     kept !== undefined && (
       <Button
         kind="quiet"
         label="Restore only this"
         name={`Restore only ${fieldLabel(field)}`}
-        onPress={() => commit((tx) => tx.update(conflict.kind, conflict.id, { [field]: kept }))}
+        onPress={() => restoreOnly(field, kept)}
       />
     );
   const main = restorable
@@ -108,10 +115,14 @@ function Comparison({ conflict }: { conflict: Listed }) {
     <Screen
       title="Conflict"
       footer={
-        <Inline>
-          <Button grow={!main} label="Dismiss" onPress={dismiss} />
-          {main && <Button grow kind="primary" {...main} />}
-        </Inline>
+        mergedInto ? (
+          <Button kind="primary" label="Keep the rest as it is" onPress={() => settle(dismissConflict, 'Settled')} />
+        ) : (
+          <Inline>
+            <Button grow={!main} label="Dismiss" onPress={dismiss} />
+            {main && <Button grow kind="primary" {...main} />}
+          </Inline>
+        )
       }
     >
       <Banner
