@@ -38,6 +38,52 @@ test('a private contact reads Not shared to a teammate, and a private finding en
   await expect(finding.first()).toBeVisible();
 });
 
+test('a report that names a private contact is shared only if asked, alone or with others', async ({
+  newDevice,
+  server,
+}) => {
+  const { member: app } = await leadAndMember(newDevice, server);
+  await app.tap('New engagement');
+  await app.fill({ Contacts: 'Nadia Orlu', Objectives: 'Agree on fuel' });
+  await app.choose('Conducted');
+  await app.save();
+  await app.row('Agree on fuel').click();
+  await app.tap('Edit');
+  await app.find('switch', 'Share with team').click();
+  await app.tap('Save');
+  await app.tap('Keep them private');
+  await app.tap('Back');
+
+  await app.tab('Plan', 'Documents');
+  await app.tap('New document');
+  await app.row('built from records').click();
+  await app.tap('Build report');
+  await app.tap('Edit');
+  await app.find('switch', 'Share with team').click();
+  await app.tap('Save');
+  await expect(app.text('written from 1 private record')).toBeVisible();
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await app.tap('Back');
+
+  await app.tap('Synced');
+  await app.row('Share several records').click();
+  await app.page.getByRole('checkbox', { name: /SITREP/ }).click();
+  await app.tap('Share 1 record');
+  await app.tap('Keep them private');
+  await expect(app.text('written from 1 private record')).toBeVisible();
+});
+
+test('the browser’s Back closes a question about the screen that it leaves', async ({ app }) => {
+  await app.logEngagement({ Objectives: 'Agree on fuel' });
+  await app.row('Agree on fuel').click();
+  await app.tap('Delete');
+  await expect(app.button('Move to trash')).toBeVisible();
+  await app.page.goBack();
+  await expect(app.button('Move to trash')).toBeHidden();
+  await expect(app.row('Agree on fuel')).toBeVisible();
+});
+
 test('someone who has been removed is still named on their records', async ({ newDevice, server }) => {
   const { lead, member } = await leadAndMember(newDevice, server);
   await member.tap('New engagement');

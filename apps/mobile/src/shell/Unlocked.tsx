@@ -5,6 +5,7 @@ import { useSlot } from '../navigation/features';
 import { StoreContext } from '../state/store';
 import { PromptsProvider } from '../ui/Prompts';
 import { useTheme } from '../ui/theme';
+import { CancelOnLeaving } from './CancelOnLeaving';
 import { linking } from './linking';
 import { Navigator } from './Navigator';
 
@@ -30,7 +31,10 @@ export function Unlocked({ store, initialState, onStateChange }: Props) {
   return (
     <StoreContext value={store}>
       <NavigationContainer {...{ theme, linking, documentTitle, initialState, onStateChange }}>
-        <PromptsProvider>{app}</PromptsProvider>
+        <PromptsProvider>
+          {app}
+          <CancelOnLeaving />
+        </PromptsProvider>
       </NavigationContainer>
     </StoreContext>
   );

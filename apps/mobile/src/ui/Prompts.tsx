@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, useContext, useMemo, useState } from 'react';
+import { createContext, type PropsWithChildren, useContext, useMemo, useRef, useState } from 'react';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -16,9 +16,11 @@ interface Prompts {
   /** Resolves to the chosen answer, or null on Cancel. */
   ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null>;
   toast(toast: Toast): void;
+  /** Closes any open question, as its Cancel does. */
+  cancel(): void;
 }
 
-type OpenQuestion = Question<string> & { resolve(answer: string | null): void };
+type OpenQuestion = Question<string>;
 
 const PromptsContext = createContext<Prompts | null>(null);
 
@@ -28,19 +30,26 @@ export const usePrompts = () => useContext(PromptsContext) as Prompts;
 export function PromptsProvider({ children }: PropsWithChildren) {
   const [question, setQuestion] = useState<OpenQuestion>();
   const [toast, setToast] = useState<Toast>();
+  const resolve = useRef<(answer: string | null) => void>(undefined);
+  const [answer] = useState(() => (chosen: string | null) => {
+    if (!resolve.current) return;
+    setQuestion(undefined);
+    resolve.current(chosen);
+    resolve.current = undefined;
+  });
   const prompts = useMemo(
     () =>
       ({
-        ask: (asked) => new Promise<string | null>((resolve) => setQuestion({ ...asked, resolve })),
+        ask: (asked) =>
+          new Promise<string | null>((answered) => {
+            resolve.current = answered;
+            setQuestion(asked);
+          }),
         toast: setToast,
+        cancel: () => answer(null),
       }) as Prompts,
-    [],
+    [answer],
   );
-
-  function answer(chosen: string | null) {
-    setQuestion(undefined);
-    question?.resolve(chosen);
-  }
 
   return (
     <PromptsContext value={prompts}>
