@@ -8,7 +8,7 @@ export function Stats({ figures }: { figures: [figure: number | string, caption:
     <Card>
       <Inline top gap="m" style={{ justifyContent: 'space-between' }}>
         {figures.map(([figure, caption]) => (
-          <Stack key={caption} gap="none" accessible style={{ flexShrink: 1 }}>
+          <Stack key={caption} gap="none" accessible style={{ flexShrink: caption.includes(' ') ? 1 : 0 }}>
             <Text variant="heading" figures>
               {figure}
             </Text>

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Coverage, STALE_DAYS, VARIABLES } from '@ca/core/frameworks/coverage';
+import { CATEGORIES, type Coverage, MATRIX, STALE_DAYS, VARIABLES } from '@ca/core/frameworks/coverage';
 import { ASCOPE, type Cell, cellName, PMESII } from '@ca/core/records/finding';
 import { count, joinPresent } from '@ca/core/text';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -56,9 +56,11 @@ export function Matrix({ coverage, onOpen }: { coverage(cell: Cell): Coverage; o
           </Inline>
         </Line>
       ))}
-      <View style={styles.legend}>
-        <Badge plain tone="warning" icon={ClockAlert} label={`Nothing newer than ${STALE_DAYS} days`} />
-      </View>
+      {MATRIX.some((cell) => coverage(cell).stale) && (
+        <View style={styles.legend}>
+          <Badge plain tone="warning" icon={ClockAlert} label={`Cells with nothing newer than ${STALE_DAYS} days`} />
+        </View>
+      )}
     </View>
   );
 }

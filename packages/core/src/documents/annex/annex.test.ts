@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { newDevice } from '../../../test/device';
 import { loadSample } from '../../sample/load';
 import { conflictTable } from '../../sync/tables';
+import { taskFromText } from '../../tasks/actions';
 import { appendToAnnex, createAnnex, setStatus } from '../actions';
 import { modelOf } from '../build';
 import { acceptSources, baseFor, saveDetails, saveParagraph } from '../editing';
@@ -144,4 +145,12 @@ test('a final annex refuses changes and drops its DRAFT notice', async () => {
   await store.transact((tx) => setStatus(tx, 'new', 'final'));
   await expect(type('enemy', 'Late.')).rejects.toThrow('final');
   expect(text()).not.toContain('DRAFT');
+});
+
+test('a task made from a long line of notes is said once, in full', async () => {
+  const { store, fill, body } = await desk('new');
+  const line = `Check the fuel depot ${'and the road '.repeat(10)}on Monday`;
+  await store.transact((tx) => tx.create('task', { ...taskFromText(line), rank: 'a0' }));
+  await fill('replace');
+  expect(body('tasks').match(/Check the fuel depot.*/g)).toEqual([`${line}.`]);
 });

@@ -83,7 +83,8 @@ function taskText(task: Stored<'task'>, material: Material): string {
   const where = engagement && placeName(engagement.place, engagement.position);
   const purpose = objectivesOf(task, material).join('; ');
   return sentences(
-    task.title,
+    // A long line of notes is whole in the description, and cut short in the title.
+    !task.description.startsWith(task.title.replace(/…$/, '')) && task.title,
     task.description,
     task.dueOn && `Complete no later than ${formatDate(task.dueOn)}`,
     // Where the task came up, which need not be where it is to be done.
