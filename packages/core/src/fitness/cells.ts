@@ -63,20 +63,9 @@ export function readRaw(event: EventName, text: string): number | null {
   return checked(rawSchema(event), value, text);
 }
 
-/** Faster than anyone has run two miles, or done any event that stands in for that. */
-const IMPOSSIBLE_SECONDS = 7 * 60;
-
 function readTime(event: EventName, text: string): number {
   const clock = /^(\d{0,3}):([0-5]\d)(?::([0-5]\d))?(?:[.,]0+)?\s*([ap]m)?$/i.exec(text);
   if (!clock) return readSeconds(event, text);
-  const seconds = readClock(event, text, clock);
-  if (!isAerobic(event) || seconds === 0 || seconds >= IMPOSSIBLE_SECONDS) return seconds;
-  throw new UserError(
-    `${quoted(text)} is too fast to be true. A spreadsheet may show 24:05 as 0:05; write it in seconds.`,
-  );
-}
-
-function readClock(event: EventName, text: string, clock: string[]): number {
   const [, first = '', second = '', third, half] = clock;
   const lead = half ? (Number(first) % 12) + (/p/i.test(half) ? 12 : 0) : Number(first);
   const asMinutes = lead * 60 + Number(second);

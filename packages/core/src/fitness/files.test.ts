@@ -46,8 +46,6 @@ test.each([
   ['run2mi', '16:75'],
   ['run2mi', '0.011458'],
   ['run2mi', '61:00'],
-  ['run2mi', '0:05'],
-  ['run2mi', '12:05:00 AM'],
   ['plk', '0:45:00'],
   ['plk', '2.00'],
   ['mdl', '136 kg'],
@@ -160,6 +158,10 @@ describe('a roster', () => {
     );
     expect(rows[1].slice(9)).toEqual((await score(`${HEADER}\nA,20,M,330,6,10,148,220,1445`))[1].slice(9));
   });
+
+  test.each(['0:05', '12:05:00 AM'])('is refused where a spreadsheet has cut a slow run to %s', (run) =>
+    expect(score(`age,sex,run2mi\n20,M,${run}`)).rejects.toThrow('too fast to be true'),
+  );
 
   test('may have a header of two rows, and attempts beside the best', async () => {
     const rows = await score('Name,Age,Sex,MDL,,SPT,,\n,,,Raw,Pts,1st,2nd,Best\nA,20,M,330,1,3,6,6');

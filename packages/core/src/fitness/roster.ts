@@ -5,7 +5,7 @@ import { at, readTable, textAt, whyNotData } from '../interchange/table/read';
 import type { Row } from '../interchange/table/sheets';
 import type { Cell } from '../interchange/table/write';
 import { count, oneLine } from '../text';
-import { checked, plain, readRaw, readSex } from './cells';
+import { checked, plain, quoted, readRaw, readSex } from './cells';
 import { age, type EventName, eventsOf, isAerobic, isAlternate, type Standard, type TestName } from './events';
 import {
   COLUMNS,
@@ -20,6 +20,16 @@ import { type Attempt, columnOf, scoreAttempt } from './scoring';
 import { type Scales, type ScoringTable, scalesFor } from './table';
 
 const PROBLEMS_SHOWN = 20;
+/** Faster than anyone has run two miles, or done any event that stands in for that. */
+const IMPOSSIBLE_SECONDS = 7 * 60;
+
+function readResult(event: EventName, text: string): number | null {
+  const raw = readRaw(event, text);
+  if (raw === null || !isAerobic(event) || !text.includes(':') || raw >= IMPOSSIBLE_SECONDS) return raw;
+  throw new UserError(
+    `${quoted(text)} is too fast to be true. A spreadsheet may show 24:05 as 0:05; write it in seconds.`,
+  );
+}
 
 function readPerson(
   roster: Roster,
@@ -30,7 +40,7 @@ function readPerson(
   const read = <Value>(key: Key, parse: (text: string) => Value) =>
     at(`Row ${row.number}, ${roster.headings[roster.columns[key] as number]}`, () => parse(textAt(roster, row, key)));
   const raw: Attempt['raw'] = {};
-  for (const event of events) raw[event] = read(event, (text) => readRaw(event, text));
+  for (const event of events) raw[event] = read(event, (text) => readResult(event, text));
   const aerobic = events.filter(isAerobic).filter((event) => raw[event] !== null);
   if (aerobic.length > 1)
     throw new UserError(`Row ${row.number}: Keep one aerobic event, not ${aerobic.join(' and ')}.`);
