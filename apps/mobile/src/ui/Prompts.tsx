@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, type PropsWithChildren, useCallback, useContext, useMemo, useRef, useState } from 'react';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -20,23 +20,21 @@ interface Prompts {
   cancel(): void;
 }
 
-type OpenQuestion = Question<string>;
-
 const PromptsContext = createContext<Prompts | null>(null);
 
 export const usePrompts = () => useContext(PromptsContext) as Prompts;
 
 /** Hosts questions and toasts. It sits inside the lock, so locking takes them off the screen too. */
 export function PromptsProvider({ children }: PropsWithChildren) {
-  const [question, setQuestion] = useState<OpenQuestion>();
+  const [question, setQuestion] = useState<Question<string>>();
   const [toast, setToast] = useState<Toast>();
   const resolve = useRef<(answer: string | null) => void>(undefined);
-  const [answer] = useState(() => (chosen: string | null) => {
+  const answer = useCallback((chosen: string | null) => {
     if (!resolve.current) return;
     setQuestion(undefined);
     resolve.current(chosen);
     resolve.current = undefined;
-  });
+  }, []);
   const prompts = useMemo(
     () =>
       ({
@@ -61,7 +59,7 @@ export function PromptsProvider({ children }: PropsWithChildren) {
   );
 }
 
-function QuestionSheet({ question, onAnswer }: { question: OpenQuestion; onAnswer(answer: string | null): void }) {
+function QuestionSheet({ question, onAnswer }: { question: Question<string>; onAnswer(answer: string | null): void }) {
   const main = question.destructive ? 'danger' : 'primary';
   const buttons = Object.entries(question.answers).map(([key, label], index) => (
     <Button key={key} kind={index === 0 ? main : 'secondary'} label={label} onPress={() => onAnswer(key)} />

@@ -5,6 +5,7 @@ import { ENGAGEMENT_NAMES, ENGAGEMENT_STATUSES } from '../records/engagement';
 import type { Position } from '../records/fields';
 import { ACCURACY, cellName, RELIABILITY } from '../records/finding';
 import { TASK_LEVELS, TASK_STATUSES } from '../records/task';
+import { present } from '../store/actions';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
 import { LIMITS, type Source } from './protocol';
@@ -19,7 +20,7 @@ const where = ({ place, position }: { place: string; position: Position | null }
   joinPresent([place, position && toMgrs(position)], ', ');
 
 function contactsOf(store: Store, ids: readonly string[]): string {
-  const contacts = ids.flatMap((id) => store.get('contact', id) ?? []).filter((contact) => !contact.deleted);
+  const contacts = present(store, 'contact', ids);
   return contacts.map(({ name, role, organisation }) => joinPresent([name, role, organisation], ', ')).join('; ');
 }
 

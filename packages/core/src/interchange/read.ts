@@ -14,7 +14,7 @@ import { checkGeometry, type Item, LONG_TEXT, orSkip, skip, valueText } from './
 import { checkLegible } from './legible';
 import { checkCount, checkFileSize, LIMITS, OverLimit, tally } from './limits';
 import { recogniser } from './table/header';
-import { type Table, tablesOf } from './table/read';
+import { chooseSheet, type Table, tablesOf } from './table/read';
 import { readSheets } from './table/sheets';
 import { type Allowance, isZip, listZip, newAllowance, unzip } from './zip';
 
@@ -111,8 +111,7 @@ export async function readSource(bytes: Uint8Array, watch?: Watch): Promise<Sour
     return { items };
   }
   const sheets = tablesOf(await readSheets(bytes, recogniser(COLUMNS)), COLUMNS);
-  if (!sheets[0]) throw new UserError('This file is empty.');
-  return { table: sheets[0], sheets };
+  return { table: chooseSheet(sheets).table, sheets };
 }
 
 /** Each item either has a `problem` or is fit to save and write. */

@@ -5,9 +5,10 @@ import { type Stored, titleOf } from '../records/catalog';
 import { ENGAGEMENT_NAMES, ENGAGEMENT_STATUSES } from '../records/engagement';
 import { isRequest } from '../records/promise';
 import { assessmentLines, previousVisit, waterSupply } from '../sites/reading';
+import { present } from '../store/actions';
 import type { Store } from '../store/store';
 import { joinPresent } from '../text';
-import { each, listing, namesOf, present, promiseLine, type Report, tabled, taskLine, visitLine } from './writing';
+import { each, listing, namesOf, promiseLine, type Report, tabled, taskLine, visitLine } from './writing';
 
 const when = (store: Store, instant: string) =>
   `When: ${formatDateTime(instant)} local (${dateTimeGroup(instant, currentMission(store)?.zone)})`;

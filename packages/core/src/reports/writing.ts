@@ -6,6 +6,7 @@ import { gistOf } from '../engagements/brief-document';
 import { type Kind, type Stored, summaryOf, titleOf } from '../records/catalog';
 import { ENGAGEMENT_NAMES } from '../records/engagement';
 import { conditionText, waterSupply } from '../sites/reading';
+import { present } from '../store/actions';
 import type { Store } from '../store/store';
 import { count, firstLine, joinPresent } from '../text';
 
@@ -47,10 +48,6 @@ export function tabled(heading: string, rows: string[][], sources: readonly Stor
   const body = rows.map((row) => `| ${row.map((cell) => oneLine(cell).replaceAll('|', '/')).join(' | ')} |`).join('\n');
   return { heading, body: rows.length > 1 ? body : '', sources: sources.slice(0, SOURCE_LIMIT) };
 }
-
-/** A deleted or unshared record is left out. */
-export const present = <K extends Kind>(store: Store, kind: K, ids: readonly string[]) =>
-  ids.flatMap((id) => store.get(kind, id) ?? []).filter(({ deleted }) => !deleted);
 
 export const namesOf = (store: Store, ids: readonly string[]) =>
   present(store, 'contact', ids)

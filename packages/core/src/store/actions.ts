@@ -30,6 +30,10 @@ export function shareRecords(tx: Transaction, records: readonly Stored[]): void 
   for (const { kind, id } of records) tx.setShared(kind, id, true);
 }
 
+/** A deleted or unshared record is left out. */
+export const present = <K extends Kind>(store: Store, kind: K, ids: readonly string[]) =>
+  ids.flatMap((id) => store.get(kind, id) ?? []).filter(({ deleted }) => !deleted);
+
 /** Those of the linked records that teammates could not open. */
 export function privateAmong(store: Store, links: readonly Ref[]): Stored[] {
   const linked = new Set(links.flatMap((link) => store.find(link) ?? []));

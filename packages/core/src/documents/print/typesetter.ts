@@ -88,8 +88,9 @@ export class Typesetter {
 
   private directed(spans: Span[]): { ordered: Span[]; levels?: Uint8Array; rightToLeft?: boolean } {
     const textOf = (line: Span[]) => line.map((span) => span.text).join('');
-    if (!hasRightToLeft(textOf(spans))) return { ordered: spans };
-    const rightToLeft = runsRightToLeft(textOf(spans));
+    const text = textOf(spans);
+    if (!hasRightToLeft(text)) return { ordered: spans };
+    const rightToLeft = runsRightToLeft(text);
     const ordered = spans.map((span) => ({ ...span, text: keepOrder(span.text, rightToLeft) }));
     const { levels } = this.bidi.getEmbeddingLevels(textOf(ordered), rightToLeft ? 'rtl' : 'ltr');
     return { ordered, levels, rightToLeft };

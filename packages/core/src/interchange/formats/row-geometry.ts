@@ -36,8 +36,8 @@ const hidesPosition = (text: string) => /\d[.°] ?\d|\d{5}/.test(text) && readPo
 const LONGITUDE_FIRST = /\b(lon|lng)\w* (and )?lat|\bx y\b/;
 
 /** Devices write 0, 0 when they have no fix. */
-const unlessNull = (geometry: Geometry | null) =>
-  geometry?.shape === 'point' && samePlace(geometry.coords[0] as Position, [0, 0]) ? null : geometry;
+const unlessZero = (geometry: Geometry) =>
+  geometry.shape === 'point' && samePlace(geometry.coords[0] as Position, [0, 0]) ? null : geometry;
 
 /** Gives a row's point or shape, and the unmatched columns that went into it. */
 export function geometryReader(table: Table<ColumnKey>, swap: boolean) {
@@ -54,7 +54,7 @@ export function geometryReader(table: Table<ColumnKey>, swap: boolean) {
   function read(row: Row, [lat = '', lon = '']: string[]): Geometry | null {
     const cell = (key: ColumnKey) => textAt(table, row, key).replace(NOTHING, '');
     const [grid, wkt] = [cell('grid'), cell('wkt')];
-    const point = lat || lon ? unlessNull(pointAt(fromAngles(lat, lon, swap))) : null;
+    const point = lat || lon ? unlessZero(pointAt(fromAngles(lat, lon, swap))) : null;
     if (point) {
       const second = grid && readPosition(inOrder(grid, 'grid')).position;
       if (second && distance(point.coords[0] as Position, second) > AGREEMENT_METRES) {
@@ -65,8 +65,8 @@ export function geometryReader(table: Table<ColumnKey>, swap: boolean) {
     const key = grid
       ? 'grid'
       : !wkt && (['place', 'role'] as const).find((each) => hidesPosition(inOrder(cell(each), each)));
-    if (key) return unlessNull(pointAt(parsePosition(inOrder(cell(key), key))));
-    return wkt ? unlessNull(readWkt(wkt)) : null;
+    if (key) return unlessZero(pointAt(parsePosition(inOrder(cell(key), key))));
+    return wkt ? unlessZero(readWkt(wkt)) : null;
   }
 
   return (row: Row) => {

@@ -1,7 +1,7 @@
 import { UserError } from '../../errors';
 import { checkCount, LIMITS } from '../limits';
 import { type Columns, isTagRow, mapColumns, recogniser } from './header';
-import { HEADER_ROWS, type Row, readSheets, type Sheet, usualWidth } from './sheets';
+import { HEADER_ROWS, type Recognise, type Row, readSheets, type Sheet, usualWidth } from './sheets';
 import { joinHeadings } from './subheadings';
 import type { Table } from './table';
 
@@ -10,8 +10,7 @@ export type { Table };
 const filled = (row: Row) => row.cells.filter(Boolean).length;
 
 /** The row with the most known headings. Failing that, the first one that is as full as the rest. */
-function findHeader(top: Row[], columns: Columns<string>): number {
-  const recognise = recogniser(columns);
+function findHeader(top: Row[], recognise: Recognise): number {
   const { width } = usualWidth(top.map(filled));
   const scores = top.map((row) => recognise(row.cells) + (filled(row) >= Math.min(width, 2) ? 0.5 : 0));
   const best = Math.max(...scores);
@@ -19,10 +18,10 @@ function findHeader(top: Row[], columns: Columns<string>): number {
 }
 
 /** The headings, and the place of the header's last row. */
-function headerAt(top: Row[], found: number, columns: Columns<string>): [cells: string[], last: number] {
+function headerAt(top: Row[], found: number, recognise: Recognise): [cells: string[], last: number] {
   const cellsAt = (index: number) => top[index]?.cells ?? [];
   for (const upper of [found, found - 1]) {
-    const joined = joinHeadings(cellsAt(upper), cellsAt(upper + 1), recogniser(columns));
+    const joined = joinHeadings(cellsAt(upper), cellsAt(upper + 1), recognise);
     if (joined) return [joined, upper + 1];
   }
   return [cellsAt(found), found];
@@ -42,13 +41,14 @@ function withoutRepeats(rows: Row[], header: string[]): Row[] {
 
 export function tableOf<Key extends string>(sheet: Sheet, columns: Columns<Key>): Table<Key> {
   const top = sheet.rows.slice(0, HEADER_ROWS);
-  const named = findHeader(top, columns);
+  const recognise = recogniser(columns);
+  const named = findHeader(top, recognise);
   // A lone tag-like cell far from the header, such as #water in a note, is data.
   const tagged = top.findIndex(
     ({ cells }, index) => isTagRow(cells) && (index <= named || cells.filter(Boolean).length > 1),
   );
   const tags = top[tagged]?.cells ?? [];
-  const [cells, last] = tagged < 0 ? headerAt(top, named, columns) : [top[tagged - 1]?.cells ?? [], tagged];
+  const [cells, last] = tagged < 0 ? headerAt(top, named, recognise) : [top[tagged - 1]?.cells ?? [], tagged];
   const headings = Array.from({ length: Math.max(cells.length, tags.length) }, (_, index) => cells[index] ?? '');
   const mapping = mapColumns(columns, headings, tags);
   const below = sheet.rows.slice(last + 1);
@@ -67,7 +67,7 @@ export function tablesOf<Key extends string>(sheets: Sheet[], columns: Columns<K
     .sort((a, b) => known(b) - known(a));
 }
 
-/** For a command: the sheet that was named or else the first, and a remark on each other that nobody has ruled out. */
+/** The sheet that was named or else the first, and a remark on each other that nobody has ruled out. */
 export function chooseSheet<Key extends string>(tables: Table<Key>[], name?: string) {
   const table = name ? tables.find(({ sheet }) => sheet.name.toLowerCase() === name.toLowerCase()) : tables[0];
   if (!table) throw new UserError(name ? `This file has no sheet named “${name}”.` : 'This file is empty.');
