@@ -61,3 +61,9 @@ test('in Word, the user’s text stays text and Arabic runs right to left', asyn
   expect(xml).toMatch(/<w:rtl\/><\/w:rPr><w:t[^>]*>محمد</);
   expect(xml).not.toContain('\u0007');
 });
+
+test('in Word, a mark keeps a grid from joining the Arabic word before it', async () => {
+  const model = modelOf(paragraph('Seen near محمد 38S MB 44000 86200'), paragraph('وصل النازحون 42S WD 15815 20729'));
+  const xml = strFromU8(unzipSync(await writeWord(model))['word/document.xml']);
+  for (const marked of ['\u200E 38S MB 44000 86200', '\u200E42S WD 15815 20729']) expect(xml).toContain(marked);
+});

@@ -1,5 +1,5 @@
 import { type IParagraphOptions, Paragraph, TextRun } from 'docx';
-import { runsRightToLeft, STRETCH } from '../../direction';
+import { keepOrder, runsRightToLeft, STRETCH } from '../../direction';
 import { printable } from '../characters';
 import type { Align, Span } from '../model';
 
@@ -10,13 +10,13 @@ export const pixels = (points: number) => points / 0.75;
 const ALIGNMENTS = { left: 'left', centre: 'center', right: 'right' } as const;
 
 /** Word does not work out direction by itself: it orders words and punctuation by the flag on each run. */
-function runsOf({ text, bold, underline }: Span, size?: number): TextRun[] {
+function runsOf({ text, bold, underline }: Span, rightToLeft: boolean, size?: number): TextRun[] {
   const style = { bold, underline: underline ? {} : undefined, size: size && size * 2 };
   return printable(text)
     .split('\n')
     .flatMap((line, index) => [
       ...(index > 0 ? [new TextRun({ break: 1 })] : []),
-      ...line
+      ...keepOrder(line, rightToLeft)
         .split(STRETCH)
         .flatMap((part, at) =>
           part ? new TextRun({ ...style, text: part, rightToLeft: at % 2 === 1 || undefined }) : [],
@@ -30,9 +30,10 @@ interface Options extends IParagraphOptions {
 }
 
 export function wordParagraph(spans: Span[], { align, size, ...options }: Options = {}): Paragraph {
+  const rightToLeft = runsRightToLeft(spans.map(({ text }) => text).join(''));
   return new Paragraph({
-    children: spans.flatMap((span) => runsOf(span, size)),
-    bidirectional: runsRightToLeft(spans.map(({ text }) => text).join('')) || undefined,
+    children: spans.flatMap((span) => runsOf(span, rightToLeft, size)),
+    bidirectional: rightToLeft || undefined,
     alignment: align && ALIGNMENTS[align],
     ...options,
   });
