@@ -11,7 +11,6 @@ import { readRows } from './formats/rows';
 import { readVCards } from './formats/vcard';
 import { findAll, parseXml } from './formats/xml';
 import { checkGeometry, type Item, LONG_TEXT, orSkip, skip, valueText } from './item';
-import { checkLegible } from './legible';
 import { checkCount, checkFileSize, LIMITS, OverLimit, tally } from './limits';
 import { recogniser } from './table/header';
 import { chooseSheet, type Table, tablesOf } from './table/read';
@@ -39,18 +38,12 @@ function* readXml(text: string): Steps<Item[]> {
 }
 
 /** Goes by the content, since phones and mail rename files. Null for what can only be a table. */
-function* readFormat(text: string): Steps<Item[] | null> {
+function* readText(bytes: Uint8Array): Steps<Item[] | null> {
+  const text = decode(bytes);
   const start = text.trimStart();
   if (/^<[?!a-z]/i.test(start)) return yield* readXml(text);
   if (/^(\{|\[\s*\{)|"type": ?"FeatureCollection"/.test(start.slice(0, 1000))) return yield* readGeoJson(start);
   return /^[ \t]*BEGIN:VCARD/im.test(start.slice(0, 1000)) ? yield* readVCards(start) : null;
-}
-
-function* readText(bytes: Uint8Array): Steps<Item[] | null> {
-  const text = decode(bytes);
-  const items = yield* readFormat(text);
-  if (items) checkLegible(text, bytes);
-  return items;
 }
 
 function* readMember(bytes: Uint8Array, allowance: Allowance, depth: number): Steps<Item[]> {

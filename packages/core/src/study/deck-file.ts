@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { UserError } from '../errors';
 import { decode, linesOf } from '../interchange/decode';
-import { checkLegible } from '../interchange/legible';
 import { checkCount, checkFileSize, countSigns, OverLimit, tally } from '../interchange/limits';
 import { mapColumns, recogniser } from '../interchange/table/header';
 import { at, tableOf, textAt } from '../interchange/table/read';
@@ -133,7 +132,6 @@ export async function readDeck(bytes: Uint8Array): Promise<DeckFile> {
     return toCards(sheets.flatMap((sheet) => underHeader(sheet) ?? firstTwo(sheet.rows)));
   }
   const text = decode(bytes);
-  checkLegible(text, bytes);
   const lines = linesOf(text.trimEnd());
   countSigns(text, '\t,;', tally('separators', MOST_SEPARATORS));
   const anki = readAnki(lines);

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 import { UserError } from '../../errors';
 import { decode } from '../decode';
-import { checkLegible } from '../legible';
 import { checkCount, checkFileSize, countSigns, LIMITS, OverLimit, tally } from '../limits';
 import { isZip } from '../zip';
 
@@ -104,12 +103,7 @@ export const isWorkbook = (bytes: Uint8Array) =>
 /** Every visible sheet of a workbook, or the one of a text file. For a file that may have no header. */
 export async function readSheets(bytes: Uint8Array, recognise?: Recognise): Promise<Sheet[]> {
   checkFileSize(bytes.length);
-  if (!isWorkbook(bytes)) {
-    const text = decode(bytes);
-    const sheet = readDelimited(text, recognise);
-    checkLegible(text, bytes);
-    return [sheet];
-  }
+  if (!isWorkbook(bytes)) return [readDelimited(decode(bytes), recognise)];
   const { readWorkbook } = await import('./workbook');
   const addCharacters = tally('characters of text', LIMITS.characters);
   return readWorkbook(bytes).map(({ name, grid }) => {
