@@ -163,6 +163,22 @@ describe('a roster', () => {
     expect(score(`age,sex,run2mi\n20,M,${run}`)).rejects.toThrow('too fast to be true'),
   );
 
+  test.each([
+    ['one soldier', '20,M,239,215,1630'],
+    ['a fast team', '20,M,141,340,1352\n24,F,158,305,1447\n31,M,136,322,1318'],
+    ['runs alone', '20,M,,,1632\n24,F,,,1745\n31,M,,,1508'],
+  ])('is refused where its times lack their colons: %s', (_, rows) =>
+    expect(score(`age,sex,sdc,plk,run\n${rows}`)).rejects.toThrow(/without the colon.*add \(s\)/),
+  );
+
+  test.each([
+    ['its headings say so', 'sdc (s),plk (s),run (s)\n20,M,148,220,1630'],
+    ['a time could not be m:ss', 'sdc,plk,run\n20,M,148,220,1630\n20,M,148,90,1630'],
+    ['a run is of ordinary length', 'sdc,plk,run\n20,M,148,220,1630\n20,M,148,220,1012'],
+  ])('is read in seconds where %s', async (_, rest) =>
+    expect((await score(`age,sex,${rest}`))[1].slice(8, 11)).toEqual([60, 100, 0]),
+  );
+
   test('may have a header of two rows, and attempts beside the best', async () => {
     const rows = await score('Name,Age,Sex,MDL,,SPT,,\n,,,Raw,Pts,1st,2nd,Best\nA,20,M,330,1,3,6,6');
     expect(rows[1].slice(8, 10)).toEqual(SCORES.slice(0, 2));

@@ -32,6 +32,9 @@ export const COLUMNS: Record<Key, Column> = {
 /** Brackets that say a column holds something other than the result in the table's unit. */
 const OTHER_UNIT = /[([]\s*(kgs?|kilo\w*|ft|feet|cm|yds?|yards|points|pts|score)\s*[)\]]/i;
 const IN_MINUTES = /\bmin(ute)?s?\W*$/i;
+const IN_SECONDS = /(^|[\s_([])(s|secs?|seconds)\W*$/i;
+
+const headingOf = ({ headings, columns }: Roster, key: Key) => headings[columns[key] ?? -1] ?? '';
 
 export const cellsUnder = ({ rows, columns }: Roster, key: Key) =>
   rows.map(({ cells }) => cells[columns[key] ?? -1] ?? '');
@@ -45,7 +48,7 @@ const unmatched = ({ headings, columns }: Roster) =>
   [...headings.entries()].filter(([at, heading]) => heading && !Object.values(columns).includes(at));
 
 function checkEventColumn(roster: Roster, event: EventName): void {
-  const heading = roster.headings[roster.columns[event] as number] ?? '';
+  const heading = headingOf(roster, event);
   const bareMinutes = IN_MINUTES.test(heading) && cellsUnder(roster, event).some((cell) => /^[\d.,]+$/.test(cell));
   if (bareMinutes || OTHER_UNIT.test(heading)) {
     const { unit } = EVENTS[event];
@@ -59,14 +62,29 @@ function checkEventColumn(roster: Roster, event: EventName): void {
   }
 }
 
+/** Without its colon, any run reads as over 20 minutes. Few soldiers take 22, and over 25 fails at every age. */
+function timesEnoughToDoubt(runs: readonly number[]): number | undefined {
+  if (runs.some((run) => run < 20 * 60)) return undefined;
+  if (runs.some((run) => run > 25 * 60)) return 3;
+  return runs.some((run) => run > 22 * 60) ? 9 : undefined;
+}
+
+function checkColons(roster: Roster, events: readonly EventName[]): void {
+  const timed = events.filter((event) => EVENTS[event].unit === 's' && !IN_SECONDS.test(headingOf(roster, event)));
+  const bareUnder = (event: EventName) => cellsUnder(roster, event).filter((cell) => /^\d{2,4}$/.test(cell));
+  const times = timed.flatMap(bareUnder);
+  const runs = timed.includes('run2mi') ? bareUnder('run2mi').map(Number) : [];
+  // Round figures avoid 60 to 99 by chance more often than timed ones do.
+  if (lackColons(times, timesEnoughToDoubt(runs)) && times.some((time) => /[1-46-9]$/.test(time)))
+    throw new UserError(`${LACKING_COLONS} If they are seconds, add (s) to their headings.`);
+}
+
 export function eventColumns(roster: Roster): EventName[] {
   const events = EVENT_NAMES.filter((event) => event in roster.columns);
   if (events.length === 0)
     throw new UserError(`This file has no event column. Head them ${eventsOf('acft').join(', ')}.`);
   for (const event of events) checkEventColumn(roster, event);
-  const times = events.flatMap((event) => (EVENTS[event].unit === 's' ? cellsUnder(roster, event) : []));
-  // Round figures avoid 60 to 99 by chance more often than timed ones do.
-  if (lackColons(times) && times.some((time) => /[1-46-9]$/.test(time))) throw new UserError(LACKING_COLONS);
+  checkColons(roster, events);
   return events;
 }
 
