@@ -67,3 +67,16 @@ test('in Word, a mark keeps a grid from joining the Arabic word before it', asyn
   const xml = strFromU8(unzipSync(await writeWord(model))['word/document.xml']);
   for (const marked of ['\u200E 38S MB 44000 86200', '\u200E42S WD 15815 20729']) expect(xml).toContain(marked);
 });
+
+const MIXED = 'وصل النازحون إلى القرية صباح اليوم\nيحتاجون إلى الماء\n12 tents sent.';
+
+test.each([
+  ['a paragraph', paragraph(MIXED)],
+  ['a bullet', { type: 'bullets', items: [MIXED] }],
+  ['a cell', { type: 'table', columns: [{ title: '' }], rows: [[MIXED]] }],
+])('in Word, an English line among Arabic ones runs from the left in %s', async (_, block) => {
+  const paragraphs = strFromU8(unzipSync(await writeWord(modelOf(block)))['word/document.xml']).split('<w:p>');
+  const holding = (text) => paragraphs.find((xml) => xml.includes(text));
+  expect(holding('النازحون')).toMatch(/<w:bidi\/>.*الماء/);
+  expect(holding('12 tents sent.')).not.toMatch(/<w:bidi|<w:numPr/);
+});

@@ -1,7 +1,7 @@
 import bidiFactory from 'bidi-js';
 import { hasRightToLeft, keepOrder, runsRightToLeft } from '../../direction';
-import { printable } from '../characters';
 import type { Align, Span } from '../model';
+import { splitAtBreaks, textOf } from '../spans';
 import type { Fonts, Shaped } from './fonts';
 import { COLOURS, type Face, filledBox, type Mark, type TextMark } from './page';
 
@@ -36,17 +36,6 @@ export interface Frame {
 export const leadingOf = (size: number) => size * 1.25;
 
 const widthOf = (pieces: Piece[]) => pieces.reduce((sum, piece) => sum + piece.width, 0);
-
-function splitAtBreaks(spans: Span[]): Span[][] {
-  const lines: Span[][] = [[]];
-  for (const span of spans) {
-    for (const [index, text] of printable(span.text).split('\n').entries()) {
-      if (index > 0) lines.push([]);
-      lines.at(-1)?.push({ ...span, text });
-    }
-  }
-  return lines;
-}
 
 /** Rule L2 of the Unicode bidirectional algorithm. It applies to each line after wrapping, never before. */
 function visualOrder(pieces: Piece[], level = 0): Piece[] {
@@ -87,7 +76,6 @@ export class Typesetter {
   }
 
   private directed(spans: Span[]): { ordered: Span[]; levels?: Uint8Array; rightToLeft?: boolean } {
-    const textOf = (line: Span[]) => line.map((span) => span.text).join('');
     const text = textOf(spans);
     if (!hasRightToLeft(text)) return { ordered: spans };
     const rightToLeft = runsRightToLeft(text);

@@ -2,6 +2,7 @@ import { type IParagraphOptions, Paragraph, TextRun } from 'docx';
 import { keepOrder, runsRightToLeft, STRETCH } from '../../direction';
 import { printable } from '../characters';
 import type { Align, Span } from '../model';
+import { splitAtBreaks, textOf } from '../spans';
 
 /** Word measures in twentieths of a point, type in half points and pictures in pixels. */
 export const twips = (points: number) => Math.round(points * 20);
@@ -30,11 +31,35 @@ interface Options extends IParagraphOptions {
 }
 
 export function wordParagraph(spans: Span[], { align, size, ...options }: Options = {}): Paragraph {
-  const rightToLeft = runsRightToLeft(spans.map(({ text }) => text).join(''));
+  const rightToLeft = runsRightToLeft(textOf(spans));
   return new Paragraph({
     children: spans.flatMap((span) => runsOf(span, rightToLeft, size)),
     bidirectional: rightToLeft || undefined,
     alignment: align && ALIGNMENTS[align],
     ...options,
   });
+}
+
+/** The spans, cut at each line break where the direction changes. A blank line stays with the one before it. */
+function byDirection(spans: Span[]): Span[][] {
+  const groups: { rightToLeft: boolean; spans: Span[] }[] = [];
+  for (const line of splitAtBreaks(spans)) {
+    const text = textOf(line);
+    const rightToLeft = runsRightToLeft(text);
+    const last = groups.at(-1);
+    if (last && (last.rightToLeft === rightToLeft || !text.trim())) last.spans.push({ text: '\n' }, ...line);
+    else groups.push({ rightToLeft, spans: line });
+  }
+  return groups.map((group) => group.spans);
+}
+
+/** For text that may have several lines: a Word paragraph has one direction, so each change of it starts another. */
+export function wordLines(spans: Span[], options: Options): Paragraph[] {
+  return byDirection(spans).map((group, index, { length }) =>
+    wordParagraph(group, {
+      ...options,
+      ...(index > 0 && { bullet: undefined, indent: { left: options.indent?.left } }),
+      ...(index < length - 1 && { spacing: { after: 0 } }),
+    }),
+  );
 }

@@ -28,7 +28,7 @@ import {
   TEXT_WIDTH,
 } from '../print/page';
 import { sketchRun } from './sketch';
-import { pixels, twips, wordParagraph } from './text';
+import { pixels, twips, wordLines, wordParagraph } from './text';
 
 const TIGHT = { spacing: { after: 0 } };
 
@@ -44,7 +44,7 @@ function wordTable(table: ModelTable): Table {
         return new TableCell({
           width: { size: widths[column] ?? 0, type: 'dxa' },
           shading: isHeader ? { type: 'clear', fill: COLOURS.shade.slice(1) } : undefined,
-          children: [wordParagraph([{ text: cells[column] ?? '', bold }], options)],
+          children: wordLines([{ text: cells[column] ?? '', bold }], options),
         });
       }),
     });
@@ -73,12 +73,12 @@ function wordBlock(block: Block): (Paragraph | Table)[] {
     case 'paragraph': {
       const indent = { firstLine: twips((block.level ?? 0) * TAB), left: twips(block.signature ? TEXT_WIDTH / 2 : 0) };
       const { align, keepWithNext: keepNext, signature: keepLines } = block;
-      return [wordParagraph(spansOf(block), { align, indent, keepNext, keepLines, widowControl: true })];
+      return wordLines(spansOf(block), { align, indent, keepNext, keepLines, widowControl: true });
     }
     case 'bullets':
-      return block.items.map((text, index, { length }) => {
+      return block.items.flatMap((text, index, { length }) => {
         const spacing = { after: twips(index === length - 1 ? PARAGRAPH_GAP : BULLET_GAP) };
-        return wordParagraph([{ text }], {
+        return wordLines([{ text }], {
           bullet: { level: 0 },
           indent: { left: twips(TAB), hanging: twips(TAB) },
           spacing,
