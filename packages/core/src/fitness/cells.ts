@@ -91,12 +91,12 @@ function readSeconds(event: EventName, text: string): number {
 
 /**
  * Times typed without their colon, 239 for 2:39, never end in 60 to 99. Of true seconds four in ten do,
- * so twenty different values without one are no accident. With other signs, fewer are enough.
+ * so twenty different values without one are no accident.
  */
-export function lackColons(cells: readonly string[], enough = 20): boolean {
-  const bare = new Set(cells.filter((cell) => /^([6-9]\d|\d{3,4})$/.test(cell)).map(Number));
+export function lackColons(cells: readonly string[]): boolean {
+  const bare = new Set(cells.filter((cell) => /^\d{3,4}$/.test(cell)).map(Number));
   const hundreds = new Set([...bare].map((value) => Math.floor(value / 100)));
-  return bare.size >= enough && hundreds.size > 1 && [...bare].every((value) => value % 100 < 60);
+  return bare.size >= 20 && hundreds.size > 1 && [...bare].every((value) => value % 100 < 60);
 }
 
 export const LACKING_COLONS =

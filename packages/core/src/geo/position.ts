@@ -12,6 +12,9 @@ const LINKS = ['!3d', '[?&](?:q|query|ll|mlat)=', '^geo:', '@', String.raw`#map=
   (lead) => new RegExp(lead + PAIR, 'i'),
 );
 
+/** ODK and Kobo follow the two angles with an altitude and an accuracy. */
+const GEOPOINT = /^(-?\d+\.\d+) (-?\d+\.\d+) -?[\d.]+ [\d.]+$/;
+
 /** One spelling for each thing that keyboards, word processors and chat apps write in several ways. */
 function tidy(typed: string): string {
   const marked = typed
@@ -44,7 +47,7 @@ export function parsePosition(typed: string): Position {
     if (!pair) throw new UserError('This link holds no coordinates. Copy the coordinates themselves.');
     return fromDegrees(`${pair[1]}; ${pair[2]}`);
   }
-  const text = tidy(typed);
+  const text = tidy(typed).replace(GEOPOINT, '$1; $2');
   const looksLikeGrid = /^(\d+[ -]?[A-Z][ -]?[A-Z]|(?!LAT|LON|LNG)[A-Z] ?[A-Z]{1,2} ?\d|\d+ ?[A-Z] ?\d{6,} \d+$)/.test(
     text,
   );

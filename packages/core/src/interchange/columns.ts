@@ -6,13 +6,19 @@ const column = (label: string, names: string, tags = ''): Column & { label: stri
   tags: tags ? tags.split(' ') : [],
 });
 
+const NAMED = '\\b(person|leader|contact|point|site|facility|school|clinic)';
+
 /** What a sheet of people or places may hold, as English, French, Spanish and Arabic sheets and address books head it. */
 export const COLUMNS = {
-  name: column(
-    'Name',
-    'name, full name, contact name, display name, name and surname, site name, facility name, focal point, contact person, point of contact, POC, contact, label, site, facility, callsign, nom, nom complet, nom et prénom, nombre, nombre completo, الاسم',
-    '#contact+name #loc+name',
-  ),
+  name: {
+    ...column(
+      'Name',
+      'name, names, full name, full names, contact name, display name, name and surname, site name, facility name, focal point, contact person, point of contact, POC, contact, label, site, facility, callsign, nom, nom complet, nom et prénom, nombre, nombre completo, الاسم',
+      '#contact+name #loc+name',
+    ),
+    pattern: new RegExp(`^names? of .*${NAMED}$|${NAMED} name$`),
+    holds: { contact: /^(?![^@]*@)\P{L}*\p{L}/u },
+  },
   givenName: column('First name', 'first name, given name, forename, first, prénom'),
   familyName: column('Last name', 'last name, family name, surname, last, nom de famille, apellido, apellidos'),
   type: column('Type', 'type, site type, facility type, type of site, category, amenity, tipo, النوع', '#loc+type'),
@@ -26,21 +32,27 @@ export const COLUMNS = {
     'organisation, organization, organisation name, organization name, organization 1 name, org, agency, company, organización, المنظمة',
     '#org+name #org',
   ),
-  phone: column(
-    'Phone',
-    'phone, phones, phone number, phone no, telephone, telephone number, tel, contact number, phone 1, phone 1 value, business phone, teléfono, الهاتف',
-    '#contact+phone #contact+tel',
-  ),
+  phone: {
+    ...column(
+      'Phone',
+      'phone, phones, phone number, phone no, telephone, telephone number, tel, contact number, phone 1, phone 1 value, business phone, teléfono, الهاتف, contact',
+      '#contact+phone #contact+tel',
+    ),
+    holds: { contact: /^\+?[\d\s()/.,;-]{7,}$/ },
+  },
   otherPhone: column(
     'Second phone',
     'mobile, mobile phone, mobile number, cell, cell phone, phone 2, phone 2 value, WhatsApp, portable, móvil, celular',
     '#contact+phone',
   ),
-  email: column(
-    'Email',
-    'email, email address, email 1 value, mail, courriel, correo, correo electrónico',
-    '#contact+email',
-  ),
+  email: {
+    ...column(
+      'Email',
+      'email, email address, email 1 value, mail, courriel, correo, correo electrónico, contact',
+      '#contact+email',
+    ),
+    holds: { contact: /@/ },
+  },
   languages: column('Languages', 'languages, language, langues, langue, idiomas, idioma'),
   place: column(
     'Place',
@@ -57,12 +69,13 @@ export const COLUMNS = {
       'longitude, lon, long, lng, GPS longitude, lon dd, long dd, x, point x, longitud, خط الطول',
       '#geo+lon',
     ),
-    pattern: /^(?!.*\b(lat|min|sec|dir|hem|ref))(.*\b(lon|lng|longitude)\b|long (dd|deg|[ew]\b))/,
+    pattern:
+      /^(?!.*\b(lat|min|sec|dir|hem|ref))(.*\b(lon|lng|longitude)\b|(gps|geo|site|location|point) long$|long (dd|deg|[ew]\b))/,
   },
   grid: {
     ...column(
       'Grid or coordinates',
-      'MGRS, grid, MGRS grid, grid reference, grid ref, coordinates, coords, GPS, GPS coordinates, lat lon, lat long, coordonnées, coordenadas',
+      'MGRS, grid, MGRS grid, grid reference, grid ref, grid location, grid coordinate, grid coordinates, GPS location, geopoint, coordinates, coords, GPS, GPS coordinates, lat lon, lat long, coordonnées, coordenadas',
       '#geo+mgrs #geo+coord',
     ),
     pattern: /\bmgrs\b|digit grid|\blat\w* (lon|lng)|\b(lon|lng)\w* lat/,

@@ -7,8 +7,12 @@ const MINUTES_OR_SECONDS = /(^|\b(min(ute)?s?|sec(ond)?s?|(?<!\bn )[ms]))$/;
 const HEMISPHERE = /(^|\b(dir(ection)?|hem\w*|ref|n ?s|e ?w))$/;
 
 const AXES = {
-  lat: { named: /\b(lat|n ?s$)/, letter: /^(n|s|north|south)$/i, headed: /(?<!\b(n|m|north) )\b(s|south)$/ },
-  lon: { named: /\b(lon|lng|e ?w$)/, letter: /^(e|w|east|west)$/i, headed: /(?<!\b(e|east) )\b(w|west)$/ },
+  lat: { named: /\b(lat|n ?s$)/, letter: /^(n|s|north|south|sud|sur)$/i, headed: /(?<!\b(n|m|north) )\b(s|south)$/ },
+  lon: {
+    named: /\b(lon|lng|e ?w$)/,
+    letter: /^(e|w|east|west|o|ouest|oeste)$/i,
+    headed: /(?<!\b(e|east) )\b(w|west)$/,
+  },
 };
 
 /**

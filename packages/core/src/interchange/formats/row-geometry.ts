@@ -24,6 +24,7 @@ function fromAngles(lat: string, lon: string, swap: boolean): Position {
   if ([lat, lon].some((angle) => /^\(|[-−]$/.test(angle))) {
     throw new UserError('An angle is in brackets or ends in a minus. Put a minus before south and west.');
   }
+  if (/^o[\s\d]|[^a-z]o$/i.test(lon)) throw new UserError('O is west in French but east in German. Write W or E.');
   const { position } = readPosition(`${north}; ${east}`);
   if (!position)
     throw new UserError(`“${lat.slice(0, 40)}” and “${lon.slice(0, 40)}” are not a latitude and longitude.`);

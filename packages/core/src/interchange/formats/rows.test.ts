@@ -29,6 +29,10 @@ test.each([
   'name,Long/Lat\nA,-70.255 -12.5',
   'Name,Coordinates,\n,Lat,Lon\nA,-12.5,-70.255',
   'name,location-Latitude,location-Longitude\nA,-12.5,-70.255',
+  'Name,GPS Lat,GPS Long\nA,-12.5,-70.255',
+  'Health Facility Name,GPS\nA,-12.5 -70.255 1650.2 4.5',
+  'Name,Grid Location\nA,-12.5 -70.255',
+  'nom,lat,N/S,lon,E/W\nA,12.5,Sud,70.255,W',
   'NAME,POINT_X,POINT_Y\nA,-70.255,-12.5',
   workbook(
     [
@@ -80,3 +84,17 @@ test('converting to a map says when no position was found', async () => {
   const { remarks } = await convert(bytes('name,Easting,Northing\nA,1,2'), { to: 'geojson', title: 'T', now: 0 });
   expect(remarks).toEqual([expect.stringContaining('No row has a position')]);
 });
+
+test.each([
+  ['Names,Contact\nMary Ade,0803123456', { phone: '0803123456' }],
+  ['Name of focal person,Contact\nMary Ade,+234 803 123 456', { phone: '+234 803 123 456' }],
+  ['Name,Contact\nMary Ade,mary@example.org', { phone: '', email: 'mary@example.org' }],
+  ['Contact,Role\nMary Ade,Nurse', { phone: '' }],
+])('a column headed Contact is what its cells show: %j', async (file, details) =>
+  expect(await itemsIn(file)).toMatchObject([{ name: 'Mary Ade', details }]),
+);
+
+test.each(["Nom;Latitude;Longitude\nA;14°31'N;4°05'O", 'Nom;Lat;N/S;Lon;E/W\nA;14,5;N;4,1;O'])(
+  'a longitude marked O is skipped with its cause: %j',
+  async (file) => expect(JSON.stringify(await itemsIn(file))).toContain('Write W or E'),
+);

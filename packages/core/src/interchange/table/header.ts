@@ -7,6 +7,8 @@ export interface Column {
   tags?: readonly string[];
   /** For a longer heading, when none of the names is there. It is tried on the heading's words, spaced singly. */
   pattern?: RegExp;
+  /** For a name that sheets use for several things: what most of the cells under it must look like. */
+  holds?: Record<string, RegExp>;
   required?: boolean;
 }
 
@@ -34,18 +36,25 @@ function hasTag(cell: string, wanted: string): boolean {
 }
 
 /** Gives each column its own place: by tag, then by whole heading, then by heading less its brackets, then by pattern. */
-export function mapColumns<Key extends string>(columns: Columns<Key>, headings: string[], tags: string[] = []) {
+export function mapColumns<Key extends string>(
+  columns: Columns<Key>,
+  headings: string[],
+  tags: string[] = [],
+  sample: string[][] = [],
+) {
   const mapping: Mapping<Key> = {};
   const taken = new Set<number>();
   function pass<Wanted>(
     cells: string[],
     wantedBy: (column: Column) => readonly Wanted[],
-    fits: (cell: string, wanted: Wanted) => boolean,
+    fits: (cell: string, wanted: Wanted, column: Column, at: number) => boolean,
   ) {
     for (const key of Object.keys(columns) as Key[]) {
       for (const wanted of wantedBy(columns[key])) {
         if (mapping[key] !== undefined) break;
-        const at = cells.findIndex((cell, index) => cell && !taken.has(index) && fits(cell, wanted));
+        const at = cells.findIndex(
+          (cell, index) => cell && !taken.has(index) && fits(cell, wanted, columns[key], index),
+        );
         if (at < 0) continue;
         mapping[key] = at;
         taken.add(at);
@@ -54,7 +63,13 @@ export function mapColumns<Key extends string>(columns: Columns<Key>, headings: 
   }
   pass(tags, (column) => column.tags ?? [], hasTag);
   const names = (column: Column) => column.names.map(plain);
-  for (const simplify of [plain, unbracketed]) pass(headings.map(simplify), names, (cell, name) => cell === name);
+  function isNamed(cell: string, name: string, { holds }: Column, at: number): boolean {
+    const look = holds?.[name];
+    if (cell !== name || !look) return cell === name;
+    const values = sample.flatMap((row) => row[at] || []);
+    return values.filter((value) => look.test(value)).length >= values.length / 2;
+  }
+  for (const simplify of [plain, unbracketed]) pass(headings.map(simplify), names, isNamed);
   pass(
     headings.map(spaced),
     ({ pattern }) => (pattern ? [pattern] : []),

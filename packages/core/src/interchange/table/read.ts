@@ -50,8 +50,13 @@ export function tableOf<Key extends string>(sheet: Sheet, columns: Columns<Key>)
   const tags = top[tagged]?.cells ?? [];
   const [cells, last] = tagged < 0 ? headerAt(top, named, recognise) : [top[tagged - 1]?.cells ?? [], tagged];
   const headings = Array.from({ length: Math.max(cells.length, tags.length) }, (_, index) => cells[index] ?? '');
-  const mapping = mapColumns(columns, headings, tags);
   const below = sheet.rows.slice(last + 1);
+  const mapping = mapColumns(
+    columns,
+    headings,
+    tags,
+    below.slice(0, HEADER_ROWS).map((row) => row.cells),
+  );
   // With no known heading, the first row may itself be data.
   const rows = Object.keys(mapping).length > 0 ? withoutRepeats(below, cells) : below;
   checkCount(rows.length * headings.length, 'cells', LIMITS.pieces);
@@ -96,10 +101,19 @@ export function textAt<Key extends string>(table: Table<Key>, row: Row, key: Key
 const TOTAL = /^((grand )?totals?|average|avg):?$/i;
 const FILLER = /^([-–—=`]+\w{0,3}|[([][^\d]{1,20}[)\]])$/;
 
+const FOOT_ROWS = 8;
+
+const saysTotal = (row: Row) => TOTAL.test(row.cells.find(Boolean) ?? '');
+
+/** A fuel station may be called Total, so only more totals and one-cell notes may follow a true one. */
+function isAtFoot({ rows }: Table<string>, row: Row): boolean {
+  const at = rows.indexOf(row, -FOOT_ROWS);
+  return at >= 0 && rows.slice(at + 1).every((later) => saysTotal(later) || (filled(later) === 1 && filled(row) > 1));
+}
+
 /** Why a row under the header is not data, if it is not. */
 export function whyNotData(table: Table<string>, row: Row): string | undefined {
-  // Only the last, since a fuel station may be called Total.
-  if (row === table.rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? '')) return 'It is a row of totals.';
+  if (saysTotal(row) && isAtFoot(table, row)) return 'It is a row of totals.';
   return row.cells.every((text) => !text || FILLER.test(text)) ? 'It holds only units or dashes.' : undefined;
 }
 

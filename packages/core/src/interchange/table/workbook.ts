@@ -13,7 +13,7 @@ function numberText(value: number, format: string, date1904: boolean): string {
   const overflows = value >= (/h/i.test(codes) ? 1 : 1 / 24) && value < 31;
   if (SSF.is_date(format) && (overflows || /\[h/i.test(codes))) return SSF.format('[h]:mm:ss', value);
   // Times, percentages and padded digits mean what they show. Other formats only round, which would move a position.
-  if (SSF.is_date(format) || /%|^[^.#]*00/.test(codes)) return SSF.format(format, value);
+  if (SSF.is_date(format) || /[#0]["\\]:/.test(format) || /%|^[^.#]*00/.test(codes)) return SSF.format(format, value);
   return String(Number(value.toPrecision(15)));
 }
 
