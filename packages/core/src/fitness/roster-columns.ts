@@ -1,8 +1,17 @@
 import { UserError } from '../errors';
 import { type Column, spaced } from '../interchange/table/header';
 import type { Table } from '../interchange/table/read';
-import { LACKING_COLONS, lackColons, namesOf } from './cells';
-import { EVENT_NAMES, EVENTS, type EventName, eventsOf, isAerobic, type Standard, type TestName } from './events';
+import { namesOf } from './cells';
+import {
+  EVENT_NAMES,
+  EVENTS,
+  type EventName,
+  eventsOf,
+  isAerobic,
+  isAlternate,
+  type Standard,
+  type TestName,
+} from './events';
 
 export type Key = 'age' | 'born' | 'tested' | 'sex' | EventName;
 export type Roster = Table<Key>;
@@ -32,9 +41,8 @@ export const COLUMNS: Record<Key, Column> = {
 /** Brackets that say a column holds something other than the result in the table's unit. */
 const OTHER_UNIT = /[([]\s*(kgs?|kilo\w*|ft|feet|cm|yds?|yards|points|pts|score)\s*[)\]]/i;
 const IN_MINUTES = /\bmin(ute)?s?\W*$/i;
-const IN_SECONDS = /(^|[\s_([])(s|secs?|seconds)\W*$/i;
 
-const headingOf = ({ headings, columns }: Roster, key: Key) => headings[columns[key] ?? -1] ?? '';
+export const headingOf = ({ headings, columns }: Roster, key: Key) => headings[columns[key] ?? -1] ?? '';
 
 export const cellsUnder = ({ rows, columns }: Roster, key: Key) =>
   rows.map(({ cells }) => cells[columns[key] ?? -1] ?? '');
@@ -62,21 +70,19 @@ function checkEventColumn(roster: Roster, event: EventName): void {
   }
 }
 
-/** Without its colon, any run reads as over 20 minutes. Few soldiers take 22, and over 25 fails at every age. */
-function timesEnoughToDoubt(runs: readonly number[]): number | undefined {
-  if (runs.some((run) => run < 20 * 60)) return undefined;
-  if (runs.some((run) => run > 25 * 60)) return 3;
-  return runs.some((run) => run > 22 * 60) ? 9 : undefined;
-}
-
-function checkColons(roster: Roster, events: readonly EventName[]): void {
-  const timed = events.filter((event) => EVENTS[event].unit === 's' && !IN_SECONDS.test(headingOf(roster, event)));
-  const bareUnder = (event: EventName) => cellsUnder(roster, event).filter((cell) => /^\d{2,4}$/.test(cell));
-  const times = timed.flatMap(bareUnder);
-  const runs = timed.includes('run2mi') ? bareUnder('run2mi').map(Number) : [];
-  // Round figures avoid 60 to 99 by chance more often than timed ones do.
-  if (lackColons(times, timesEnoughToDoubt(runs)) && times.some((time) => /[1-46-9]$/.test(time)))
-    throw new UserError(`${LACKING_COLONS} If they are seconds, add (s) to their headings.`);
+/** With the event named in one column and its time in another, a row or a walk would be scored as a run. */
+function checkNamedAlternates(roster: Roster): void {
+  for (const [at, heading] of unmatched(roster)) {
+    if (!/\b(alt|aerobic|cardio|event)/.test(spaced(heading))) continue;
+    for (const { number, cells } of roster.rows) {
+      const said = spaced(cells[at] ?? '').split(' ');
+      const event = EVENT_NAMES.find((name) => isAlternate(name) && said.some((word) => word.startsWith(name)));
+      if (!event || cells[roster.columns[event] ?? -1]) continue;
+      throw new UserError(
+        `Row ${number}: “${heading}” names an alternate event. Put its time in a column headed “${EVENTS[event].label}”.`,
+      );
+    }
+  }
 }
 
 export function eventColumns(roster: Roster): EventName[] {
@@ -84,7 +90,7 @@ export function eventColumns(roster: Roster): EventName[] {
   if (events.length === 0)
     throw new UserError(`This file has no event column. Head them ${eventsOf('acft').join(', ')}.`);
   for (const event of events) checkEventColumn(roster, event);
-  checkColons(roster, events);
+  checkNamedAlternates(roster);
   return events;
 }
 

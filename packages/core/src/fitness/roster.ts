@@ -7,6 +7,7 @@ import type { Cell } from '../interchange/table/write';
 import { count, oneLine } from '../text';
 import { checked, plain, quoted, readRaw, readSex } from './cells';
 import { age, type EventName, eventsOf, isAerobic, isAlternate, type Standard, type TestName } from './events';
+import { checkColons } from './roster-colons';
 import {
   COLUMNS,
   cellsUnder,
@@ -80,6 +81,7 @@ export async function scoreRoster(
   const roster = await readTable(bytes, COLUMNS, options.sheet);
   checkAgeColumns(roster);
   const given = eventColumns(roster);
+  checkColons(roster, given);
   const table = tables[options.test ?? likelyTest(roster, given, standard)];
   const events = [...eventsOf(table.test), ...given.filter(isAlternate)];
   const added = [...events.map((event) => `${event}_points`), 'total', 'result'];
