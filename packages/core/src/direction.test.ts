@@ -26,6 +26,11 @@ test('an Arabic sentence runs from the right, with its figures and grids whole',
   expect(shown(`${NAME} 38S MB 44000 86200`)).toBe(`38S MB 44000 86200 ${backwards(NAME)}`);
 });
 
+test.each(['0770 123 4567', '0780-555-1212', '33.3152, 44.3661', '-12.5, -70.25', '3 Jan 2027', '1 meeting'])(
+  '%s keeps its order in an Arabic line',
+  (figures) => expect(shown(`${NAME} ${figures}`)).toBe(`${figures} ${backwards(NAME)}`),
+);
+
 test.each(['ltr', 'rtl'])('each of several lines keeps its own direction in a block that runs %s', (block) => {
   const lines = forDisplay(`${NAME} 12.\n7.5 litres a day.`).split('\n');
   const ordered = lines.map((line) => bidi.getReorderedString(line, bidi.getEmbeddingLevels(line, block)));

@@ -10,8 +10,8 @@ const ISOLATE = { leftToRight: '\u2066', rightToLeft: '\u2067', end: '\u2069' };
 /** From one right-to-left letter to the last before a left-to-right one, or before the dot between a row's fields. */
 export const STRETCH = new RegExp(`([${RIGHT_TO_LEFT}]+(?:[^\\p{L}·]{1,40}?[${RIGHT_TO_LEFT}]+)*)`, 'gu');
 
-/** A grid or a phone number, whose first figures would otherwise go with the word before them. */
-const CODE = /(?<![\w.])(?=\d+[A-Z]|\+\d)/g;
+/** Figures in groups, as in a grid, a phone number or a date, which would otherwise be set from the right. */
+const CODE = /(?<![\w.])(?:[+-]\d|\d[\d.]{0,20}(?:[A-Z]|[ ,-]{1,3}\w))[\w .,-]*/g;
 
 export const hasRightToLeft = (text: string) => ANY.test(text);
 
@@ -23,7 +23,7 @@ export function runsRightToLeft(line: string): boolean {
 
 /** Adds invisible marks, so that the figures beside a right-to-left word keep their order. */
 export function keepOrder(text: string, rightToLeft: boolean): string {
-  if (rightToLeft) return text.replace(CODE, LEFT_TO_RIGHT_MARK);
+  if (rightToLeft) return text.replace(CODE, `${LEFT_TO_RIGHT_MARK}$&`);
   return text.replace(STRETCH, (stretch, _, at) =>
     at + stretch.length < text.length ? stretch + LEFT_TO_RIGHT_MARK : stretch,
   );

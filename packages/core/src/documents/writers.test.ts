@@ -9,12 +9,13 @@ import { createPrinter } from './print/printer';
 import { writeWord } from './word/word';
 
 const font = (path) => readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${path}.ttf`));
-const printer = createPrinter({
+const FONTS = {
   regular: font('arimo/400Regular/Arimo_400Regular'),
   bold: font('arimo/700Bold/Arimo_700Bold'),
   arabic: font('ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular'),
   arabicBold: font('ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold'),
-});
+};
+const printer = createPrinter(FONTS);
 
 const modelOf = (...blocks) => ({ title: 'Test', marking: 'UNCLASSIFIED', parts: [{ blocks, pagePrefix: 'K-' }] });
 const read = async (model, ...options) =>
@@ -52,6 +53,19 @@ test('every page has its markings and number, a table repeats its header, and no
   expect(pages.join().match(/Row\d+/g)).toHaveLength(90);
   const rightEdges = [...(await read(model, '-bbox')).matchAll(/xMax="([\d.]+)"/g)].map(([, x]) => Number(x));
   expect(Math.max(...rightEdges)).toBeLessThanOrEqual(PAGE.margin + TEXT_WIDTH + 1);
+});
+
+test('Arabic letters join the same way whatever was printed before', async () => {
+  const glyphsOf = (using) =>
+    using
+      .layOut(modelOf(paragraph('على مصطفى')))
+      .pages[0].bands.flatMap(({ marks }) => marks)
+      .flatMap((mark) => mark.glyphs?.map(({ glyph }) => glyph.id) ?? []);
+  const used = createPrinter(FONTS);
+  await used.pdf(modelOf(paragraph('الجبوري')));
+  const fresh = glyphsOf(createPrinter(FONTS));
+  expect(fresh.length).toBeGreaterThan(4);
+  expect(glyphsOf(used)).toEqual(fresh);
 });
 
 test('in Word, the user’s text stays text and Arabic runs right to left', async () => {

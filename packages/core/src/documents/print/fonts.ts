@@ -1,4 +1,4 @@
-import { create, type Font } from '@cantoo/fontkit';
+import { create, type Font, type Glyph } from '@cantoo/fontkit';
 import type { Face, FontFiles, PlacedGlyph } from './page';
 
 export interface Shaped {
@@ -10,13 +10,15 @@ export interface Shaped {
 /** The embedded fonts: which one has a character, how wide it is, and how Arabic letters join. */
 export class Fonts {
   private readonly opened = new Map<Face, Font>();
+  /** Drawing a letter makes fontkit remember its parts as glyphs of no character, which it then will not join. */
+  private readonly undrawn = new Map<Face, Font>();
   private readonly advances = new Map<Face, Map<string, number | null>>();
 
   constructor(private readonly files: FontFiles) {}
 
-  open(face: Face): Font {
-    const font = this.opened.get(face) ?? (create(this.files[face]) as Font);
-    this.opened.set(face, font);
+  open(face: Face, among = this.opened): Font {
+    const font = among.get(face) ?? (create(this.files[face]) as Font);
+    among.set(face, font);
     return font;
   }
 
@@ -43,11 +45,22 @@ export class Fonts {
   /** The glyphs come in the order in which they stand on the page. */
   shape(face: Face, text: string, rightToLeft: boolean): Shaped {
     const font = this.open(face);
-    const run = font.layout(text, rightToLeft ? {} : { liga: false }, null, null, rightToLeft ? 'rtl' : 'ltr');
+    const run = this.open(face, this.undrawn).layout(
+      text,
+      rightToLeft ? {} : { liga: false },
+      null,
+      null,
+      rightToLeft ? 'rtl' : 'ltr',
+    );
     let pen = 0;
-    const glyphs = run.glyphs.map((glyph, index) => {
+    const glyphs = run.glyphs.map(({ id, codePoints }, index) => {
       const { xAdvance = 0, xOffset = 0, yOffset = 0 } = run.positions?.[index] ?? {};
-      const placed = { glyph, x: (pen + xOffset) / font.unitsPerEm, y: yOffset / font.unitsPerEm };
+      const placed = {
+        glyph: font.getGlyph(id) as Glyph,
+        codePoints,
+        x: (pen + xOffset) / font.unitsPerEm,
+        y: yOffset / font.unitsPerEm,
+      };
       pen += xAdvance;
       return placed;
     });

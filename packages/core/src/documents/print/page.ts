@@ -18,6 +18,7 @@ export type Point = [x: number, y: number];
 /** A glyph and its offset from the start of its run, in ems, with y upwards. */
 export interface PlacedGlyph {
   glyph: Glyph;
+  codePoints: number[];
   x: number;
   y: number;
 }

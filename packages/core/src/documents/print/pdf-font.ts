@@ -39,7 +39,7 @@ export class PdfFont {
     this.subset = font.createSubset();
   }
 
-  codeOf(glyph: Glyph, codePoints = glyph.codePoints): string {
+  codeOf(glyph: Glyph, codePoints: number[]): string {
     const code = this.subset.includeGlyph(glyph);
     this.glyphs.set(code, { glyph, codePoints });
     return hex(code);

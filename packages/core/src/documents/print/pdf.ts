@@ -13,7 +13,8 @@ const at = (x: number, y: number, top: number) => `${short(PAGE.margin + x)} ${s
 function drawText({ x, y, size, face, text, glyphs }: TextMark, top: number, font: PdfFont): string {
   const show = (dx: number, dy: number, codes: string) =>
     `1 0 0 1 ${at(x + dx * size, y - dy * size, top)} Tm <${codes}> Tj`;
-  const shown = glyphs?.map((g) => show(g.x, g.y, font.codeOf(g.glyph))).join(' ') ?? show(0, 0, font.encode(text));
+  const shown =
+    glyphs?.map((g) => show(g.x, g.y, font.codeOf(g.glyph, g.codePoints))).join(' ') ?? show(0, 0, font.encode(text));
   return `BT /${face} ${size} Tf ${shown} ET`;
 }
 
