@@ -101,6 +101,9 @@ test('one field of an overwritten version is restored, and the other person’s 
   await member.tap('Restore only Role');
   await expect(lead.row('Amina Yusuf')).toContainText('Teacher, Delta School');
 
+  await member.tap('Back');
+  await member.row('Overwritten').click();
+  await expect(member.button('Keep the rest as it is')).toBeVisible();
   await expect(member.button('Restore')).toBeHidden();
   await member.tap('Keep the rest as it is');
   await expect(member.text('Settled')).toBeVisible();

@@ -28,15 +28,32 @@ const entryOf = (store: Store, { kind, id }: Ref) => store.rows(entryTable(kind)
 /** The version that stands in the conflict's place. Undefined when the record is gone. */
 export const currentOf = (store: Store, conflict: Conflict) => winner(entryOf(store, conflict)?.parts[conflict.part]);
 
-/** The fields in which the two versions differ. */
-export function differences(store: Store, conflict: Conflict): { field: string; kept: unknown; current: unknown }[] {
-  const kept = conflict.version.body;
-  const current = currentOf(store, conflict)?.body ?? {};
-  const blank = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
-  return Object.keys({ ...changedFields(current, kept), ...changedFields(kept, current) })
-    .filter((field) => !(blank(kept[field]) && blank(current[field])))
-    .map((field) => ({ field, kept: kept[field], current: current[field] }));
+export interface Difference {
+  field: string;
+  /** The group that holds the field, such as an annex's heading or an assessment's answers. */
+  within?: string;
+  kept: unknown;
+  current: unknown;
 }
+
+export const isBlank = (value: unknown) => (Array.isArray(value) ? value.length === 0 : !value && value !== 0);
+
+/** A link is an object too, but half of one means nothing. */
+const isGroup = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value) && !('id' in value);
+
+function compare(keptFields: Fields, currentFields: Fields, within?: string): Difference[] {
+  const changed = { ...changedFields(currentFields, keptFields), ...changedFields(keptFields, currentFields) };
+  return Object.keys(changed).flatMap((field) => {
+    const [kept, current] = [keptFields[field], currentFields[field]];
+    if (!within && isGroup(kept) && isGroup(current)) return compare(kept, current, field);
+    return isBlank(kept) && isBlank(current) ? [] : { field, within, kept, current };
+  });
+}
+
+/** The fields in which the two versions differ. */
+export const differences = (store: Store, conflict: Conflict) =>
+  compare(conflict.version.body, currentOf(store, conflict)?.body ?? {});
 
 export function mayRestore(store: Store, conflict: Conflict): boolean {
   const entry = entryOf(store, conflict);
@@ -63,11 +80,25 @@ function take(tx: Transaction, key: string): Conflict & { kind: Kind } {
   return { ...conflict, kind: conflict.kind };
 }
 
-/** A new edit that puts the kept version back. */
-export function restoreConflict(tx: Transaction, key: string): void {
-  const { kind, id, part, version } = take(tx, key);
+/** A new edit that puts the kept version back. Returns the change that undoes it. */
+export function restoreConflict(tx: Transaction, key: string): (tx: Transaction) => void {
+  const conflict = take(tx, key);
+  const { kind, id, part, version } = conflict;
+  const replaced = currentOf(tx.store, conflict)?.body;
   const outOfTrash = part === 'main' && { deleted: false };
   tx.writeParts(kind, id, { [part]: { ...outOfTrash, ...version.body } });
+  return (later) => {
+    later.writeParts(kind, id, { [part]: { ...outOfTrash, ...replaced } });
+    later.put(conflictTable, key, conflict);
+  };
+}
+
+/** Takes one field of the kept version and leaves the rest as they stand. */
+export function restoreField(tx: Transaction, key: string, { field, within, kept }: Difference): void {
+  const conflict = take(tx, key);
+  const group = within && (currentOf(tx.store, conflict)?.body[within] as Fields);
+  tx.update(conflict.kind, conflict.id, within ? { [within]: { ...group, [field]: kept } } : { [field]: kept });
+  tx.put(conflictTable, key, { ...conflict, partlyRestored: true });
 }
 
 /** For text that cannot go back in its record. Returns the new private record. */

@@ -54,6 +54,8 @@ const conflict = v.object({
   reason: v.picklist(['lost', 'rejected', 'removed']),
   listedAt: v.number(),
   seenAt: v.optional(v.number()),
+  /** Some of its fields are back in the record, beside someone else's. */
+  partlyRestored: v.optional(v.boolean()),
 });
 
 /** Text that is no longer in its record. Keyed `kind/id/part/version`. */

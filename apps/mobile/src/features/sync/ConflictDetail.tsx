@@ -4,18 +4,21 @@ import type { Transaction } from '@ca/core/store/transaction';
 import {
   copyConflict,
   currentOf,
+  type Difference,
   differences,
   dismissConflict,
   expiryOf,
+  isBlank,
   type Listed,
   mayRestore,
   recordWith,
   restoreConflict,
+  restoreField,
 } from '@ca/core/sync/conflicts';
 import type { Version } from '@ca/core/sync/version';
 import { joinPresent } from '@ca/core/text';
 import GitCompare from 'lucide-react-native/icons/git-compare';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useCommit } from '../../state/action';
@@ -28,7 +31,7 @@ import { Inline, Stack } from '../../ui/Layout';
 import { usePrompts } from '../../ui/Prompts';
 import { Text } from '../../ui/Text';
 import { LinkRow } from '../records';
-import { describeValue, fieldLabel, paragraphName, REASONS } from './describe';
+import { describeValue, fieldLabel, paragraphName, REASONS, UNSHOWN } from './describe';
 import { useConflicts, useNameOf } from './state';
 
 export function ConflictDetail({ which }: { which: string }) {
@@ -45,13 +48,13 @@ export function ConflictDetail({ which }: { which: string }) {
   );
 }
 
-function Side({ label, field, value, version }: { label: string; field: string; value: unknown; version: Version }) {
+function Side({ label, field, value, version }: { label: string; field: string; value: unknown; version?: Version }) {
   const nameOf = useNameOf();
   const text = describeValue(useStore(), nameOf, field, field === 'deleted' ? Boolean(value) : value);
   return (
     <Stack gap="xs">
       <Text variant="caption" ink="muted">
-        {label} · {nameOf(version.author)} · {formatDateTime(version.at)}
+        {version ? `${label} · ${nameOf(version.author)} · ${formatDateTime(version.at)}` : label}
       </Text>
       <Text selectable ink={text ? 'text' : 'muted'}>
         {text || 'Empty'}
@@ -67,11 +70,10 @@ function Comparison({ conflict }: { conflict: Listed }) {
   const { ask, toast } = usePrompts();
   const fields = useQuery(
     KINDS,
-    useCallback(() => differences(store, conflict), [store, conflict]),
+    useCallback(() => differences(store, conflict).filter(({ field }) => !UNSHOWN.has(field)), [store, conflict]),
   );
-  /** What stood when the user began to restore single fields. The other fields are still its author's. */
-  const [mergedInto, setMergedInto] = useState<Version>();
-  const current = mergedInto ?? currentOf(store, conflict);
+  const { partlyRestored } = conflict;
+  const current = currentOf(store, conflict);
   const expiry = expiryOf(conflict);
 
   async function settle(action: (tx: Transaction, key: string) => unknown, text: string) {
@@ -85,27 +87,36 @@ function Comparison({ conflict }: { conflict: Listed }) {
       await settle(dismissConflict, 'Dismissed');
   }
   const restorable = mayRestore(store, conflict);
-  async function restoreOnly(field: string, kept: unknown) {
-    if (!(await commit((tx) => tx.update(conflict.kind, conflict.id, { [field]: kept })))) return;
-    setMergedInto(current);
-    toast({ text: `${fieldLabel(field)} restored` });
+  async function restore() {
+    let undo: (tx: Transaction) => void;
+    const restored = await commit((tx) => {
+      undo = restoreConflict(tx, conflict.key);
+    });
+    if (!restored) return;
+    go.back();
+    toast({ text: 'Restored', action: { label: 'Undo', onPress: () => commit(undo) } });
   }
+  async function restoreOnly(difference: Difference) {
+    if (await commit((tx) => restoreField(tx, conflict.key, difference)))
+      toast({ text: `${fieldLabel(difference.field)} restored` });
+  }
+  const keepRest = () => (fields.every(({ kept }) => isBlank(kept)) ? settle(dismissConflict, 'Settled') : dismiss());
   // Two people often changed different fields, and restoring the whole version would undo the other's change.
-  const restoreField = (field: string, kept: unknown) =>
+  const restoreButton = (difference: Difference) =>
     restorable &&
     conflict.part === 'main' &&
-    (fields.length > 1 || mergedInto) &&
-    field !== 'deleted' &&
-    kept !== undefined && (
+    (fields.length > 1 || partlyRestored) &&
+    difference.field !== 'deleted' &&
+    difference.kept !== undefined && (
       <Button
         kind="quiet"
         label="Restore only this"
-        name={`Restore only ${fieldLabel(field)}`}
-        onPress={() => restoreOnly(field, kept)}
+        name={`Restore only ${fieldLabel(difference.field)}`}
+        onPress={() => restoreOnly(difference)}
       />
     );
   const main = restorable
-    ? { label: 'Restore', onPress: () => settle(restoreConflict, 'Restored') }
+    ? { label: 'Restore', onPress: restore }
     : recordWith(store, conflict) && {
         label: 'Keep a private copy',
         onPress: () => settle(copyConflict, 'Saved as a private record'),
@@ -115,8 +126,8 @@ function Comparison({ conflict }: { conflict: Listed }) {
     <Screen
       title="Conflict"
       footer={
-        mergedInto ? (
-          <Button kind="primary" label="Keep the rest as it is" onPress={() => settle(dismissConflict, 'Settled')} />
+        partlyRestored ? (
+          <Button kind="primary" label="Keep the rest as it is" onPress={keepRest} />
         ) : (
           <Inline>
             <Button grow={!main} label="Dismiss" onPress={dismiss} />
@@ -134,18 +145,24 @@ function Comparison({ conflict }: { conflict: Listed }) {
         </Rows>
       )}
       {fields.length === 0 && <Text ink="muted">The record now says the same as this version.</Text>}
-      {fields.map(({ field, kept, current: now }) => (
-        <Section
-          key={field}
-          title={(field === 'body' && paragraphName(store, conflict)) || fieldLabel(field)}
-          action={restoreField(field, kept)}
-        >
-          <Card>
-            <Side label={REASONS[conflict.reason].label} field={field} value={kept} version={conflict.version} />
-            {current && <Side label="Current" field={field} value={now} version={current} />}
-          </Card>
-        </Section>
-      ))}
+      {fields.map((difference) => {
+        const { field, within, kept, current: now } = difference;
+        return (
+          <Section
+            key={`${within}.${field}`}
+            title={(field === 'body' && paragraphName(store, conflict)) || fieldLabel(field)}
+            action={restoreButton(difference)}
+          >
+            <Card>
+              <Side label={REASONS[conflict.reason].label} field={field} value={kept} version={conflict.version} />
+              {/* After a partial restore the latest version is this user's, though these fields are not. */}
+              {current && (
+                <Side label="Current" field={field} value={now} version={partlyRestored ? undefined : current} />
+              )}
+            </Card>
+          </Section>
+        );
+      })}
     </Screen>
   );
 }

@@ -41,6 +41,9 @@ export function paragraphName(store: Store, { kind, id, part }: Listed): string 
   return doc.annex ? findParagraph(doc, key)?.name : doc.sections[key]?.heading || undefined;
 }
 
+/** Fields that the app keeps for itself, which mean nothing to a reader. */
+export const UNSHOWN = new Set(['finalText', 'fromPrivate', 'filled']);
+
 const LABELS: Record<string, string> = {
   asOf: 'As of',
   coords: 'Points',
