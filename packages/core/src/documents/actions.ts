@@ -5,8 +5,8 @@ import { LINE_LIMIT } from '../records/fields';
 import type { Store } from '../store/store';
 import type { CreateOptions, Transaction } from '../store/transaction';
 import { annexTitle, findParagraph } from './annex/paragraphs';
-import { cite } from './quoting';
-import { type AnnexDetails, annexDetails, type Section } from './records';
+import { cite, writtenFrom } from './quoting';
+import { type AnnexDetails, annexDetails, digestOf, type Section } from './records';
 import { distinctSources, joinTexts, sectionOf } from './sections';
 
 export interface NewSection {
@@ -23,7 +23,7 @@ export function createDocument(
 ): string {
   const keyed = sections.map(({ heading, body, sources = [] }, order) => [
     `s${order}`,
-    { heading, body, order, sources: cite(tx.store, sources) },
+    { heading, body, order, ...writtenFrom(tx.store, cite(tx.store, sources)) },
   ]);
   const fitted = title.trim().slice(0, LINE_LIMIT);
   return tx.create('document', { form, title: fitted, sections: Object.fromEntries(keyed) }, options);
@@ -76,12 +76,14 @@ export function appendToAnnex(tx: Transaction, { documentId, section, text, sour
   changeSection(tx, id, section, (now) => ({
     body: joinTexts([now.body, text.trim()]),
     // The older citation stays, since the older text still rests on it.
-    sources: distinctSources([...cite(tx.store, sources), ...now.sources]),
+    ...writtenFrom(tx.store, distinctSources([...cite(tx.store, sources), ...now.sources]), now),
     filled: false,
   }));
   return id;
 }
 
 export function setStatus(tx: Transaction, id: string, status: Stored<'document'>['status']): void {
-  tx.update('document', id, { status });
+  const finalText = status === 'final' ? digestOf(tx.get('document', id)?.sections ?? {}) : null;
+  // Both are written even if `status` reads the same already, as it does once the text has changed.
+  tx.writeParts('document', id, { main: { status, finalText } });
 }

@@ -97,9 +97,15 @@ export function saveTitled(tx: Transaction, { title, marking, shared, ...typed }
   const known = Object.keys(base ?? {}).flatMap(
     (part) => (part.startsWith(partOf('')) ? part.split('.')[1] : []) ?? [],
   );
-  const sections: Record<string, Section> = Object.fromEntries(known.map((key) => [key, EMPTY_SECTION]));
-  for (const [order, { key, heading, body }] of typed.sections.entries()) {
-    sections[key] = edited(sectionIn(base, key), { heading, body, order });
+  const sections: Record<string, Section> = Object.fromEntries(
+    known.map((key) => [key, { ...EMPTY_SECTION, fromPrivate: sectionIn(base, key).fromPrivate }]),
+  );
+  let order = -1;
+  for (const { key, heading, body } of typed.sections) {
+    const before = sectionIn(base, key);
+    // Renumbering a section would conflict with a teammate's edit of it.
+    order = Math.max(order + 1, before.order);
+    sections[key] = edited(before, { heading, body, order });
   }
   tx.update('document', documentId, { title, marking, sections }, base);
   if (shared !== opened?.shared) tx.setShared('document', documentId, shared);

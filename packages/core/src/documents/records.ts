@@ -1,3 +1,4 @@
+import murmur from 'imurmurhash';
 import * as v from 'valibot';
 import { ZONE_LETTERS } from '../dates';
 import { declareRecord } from '../records/declare';
@@ -31,6 +32,8 @@ export const section = v.object({
   /** Null follows the document's marking. */
   marking: maybe(oneOf(MARKINGS)),
   sources: listOf(source, SOURCE_LIMIT),
+  /** It was written from a private record. Never cleared, since the text may have been moved within the document. */
+  fromPrivate: v.optional(v.boolean(), false),
   /** The body is just as "Fill from records" wrote it, so writing it again loses nothing. */
   filled: v.optional(v.boolean(), false),
   /** Records that the user unticked, which the next fill must not bring back. */
@@ -71,19 +74,33 @@ export const annexDetails = v.object({
 });
 export type AnnexDetails = v.InferOutput<typeof annexDetails>;
 
+export function digestOf(sections: Record<string, Section>): number {
+  const written = Object.entries(sections).filter(([, { heading, body }]) => heading || body);
+  const texts = written.map(([key, { heading, body, marking }]) => [key, heading, body, marking].join('\n'));
+  return murmur(texts.sort().join('\n')).result();
+}
+
 const document = declareRecord({
   noun: 'Document',
   shareable: true,
-  schema: v.object({
-    form: oneOf(DOCUMENT_FORMS),
-    title: required('Enter a title'),
-    status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
-    marking: v.optional(oneOf(MARKINGS), 'U'),
-    annex: maybe(annexDetails),
-    /** A report's own copies, printed after its sections. */
-    photos: listOf(photo, PHOTO_LIMIT),
-    sections: v.optional(v.record(id, section), () => ({})),
-  }),
+  schema: v.pipe(
+    v.object({
+      form: oneOf(DOCUMENT_FORMS),
+      title: required('Enter a title'),
+      status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
+      /** The digest of the sections that were marked final. */
+      finalText: maybe(v.number()),
+      marking: v.optional(oneOf(MARKINGS), 'U'),
+      annex: maybe(annexDetails),
+      /** A report's own copies, printed after its sections. */
+      photos: listOf(photo, PHOTO_LIMIT),
+      sections: v.optional(v.record(id, section), () => ({})),
+    }),
+    // Sections sync apart from the status, so an edit made offline can arrive after it. Nobody has approved that text.
+    v.transform((d) =>
+      d.finalText === null || d.finalText === digestOf(d.sections) ? d : { ...d, status: 'draft' as const },
+    ),
+  ),
   keyed: 'sections',
   title: (d) => d.title,
   summary: (d) => joinPresent([DOCUMENT_FORMS[d.form], DOCUMENT_STATUSES[d.status], d.annex?.headquarters]),

@@ -133,7 +133,13 @@ export function FillSheet({ annex, section, onClose }: { annex: Doc; section?: s
         items={listed}
         header={questions}
         headingOf={({ paragraph }) => paragraph.name}
-        empty={<Text ink="muted">Nothing to write from yet. Add the mission, findings or tasks under Plan.</Text>}
+        empty={
+          <Text ink="muted">
+            {offered.some(({ record }) => isPrivate(record))
+              ? 'Only private records fit. Share them, or turn on “Use private records”.'
+              : 'Nothing to write from yet. Add the mission, findings or tasks under Plan.'}
+          </Text>
+        }
         render={(candidate) => {
           const checked = isTicked(candidate);
           return (

@@ -21,6 +21,9 @@ export function StatusBanners({ doc }: { doc: Doc }) {
           action={mayWrite ? reopen : undefined}
         />
       )}
+      {doc.status === 'draft' && doc.finalText !== null && (
+        <Banner tone="warning" text="Its text changed after it was marked final, so it is a draft again." />
+      )}
       {doc.sample && <Banner text="Fictional. It is removed with the sample, whatever you write in it." />}
       {fictional && !doc.sample && <Banner tone="warning" text={`Every page is marked “${SAMPLE_NOTICE}”.`} />}
     </>

@@ -1,6 +1,7 @@
 import { checkAnnex, type Problem } from '@ca/core/documents/annex/check';
+import { useFocusEffect } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
@@ -20,6 +21,8 @@ export function useAnnexCheck(id: string, openParagraph: (key: string) => void) 
   const store = useStore();
   const go = useGo();
   const [pending, setPending] = useState<Pending>();
+  // A browser's Forward changes the screen under it.
+  useFocusEffect(useCallback(() => () => setPending(undefined), []));
 
   function passes(anyway: string): Promise<boolean> {
     const annex = store.get('document', id);

@@ -1,4 +1,4 @@
-import { countPrivateSources } from '@ca/core/documents/quoting';
+import { countPrivateSources, wereWrittenFromPrivate } from '@ca/core/documents/quoting';
 import { type Stored, titleOf } from '@ca/core/records/catalog';
 import type { Ref } from '@ca/core/records/fields';
 import { privateAmong } from '@ca/core/store/actions';
@@ -26,10 +26,11 @@ export function useAskToQuote() {
   const { ask } = usePrompts();
   return async (sharing: readonly Stored[]): Promise<boolean> => {
     const quoted = countPrivateSources(store, sharing);
-    if (quoted === 0) return true;
+    if (quoted === 0 && !wereWrittenFromPrivate(sharing)) return true;
+    const from = quoted > 0 ? count(quoted, 'private record') : 'records that were private at the time';
     const answer = await ask({
       title: 'Share text from private records?',
-      text: `${sharing.length > 1 ? 'A' : 'This'} document was written from ${count(quoted, 'private record')}. Your team will be able to read that text.`,
+      text: `${sharing.length > 1 ? 'A' : 'This'} document was written from ${from}. Your team will be able to read that text.`,
       answers: { share: 'Share the document' },
     });
     return answer !== null;

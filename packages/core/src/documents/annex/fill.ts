@@ -4,6 +4,7 @@ import { draftKey, draftTable } from '../../store/drafts';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import { draftDocument } from '../actions';
+import { writtenFrom } from '../quoting';
 import { SECTION_LIMIT, SOURCE_LIMIT, type Source } from '../records';
 import { distinctSources, hasChanged, joinTexts, sectionOf, sourceOf } from '../sections';
 import { type AnnexParagraph, detailsOf, paragraphsOf } from './paragraphs';
@@ -146,12 +147,18 @@ export function applyFills(tx: Transaction, annexId: string, fills: readonly Fil
     const now = sectionOf(annex, key);
     const sources = fill.sources.map(sourceOf);
     if (!isTyped(tx.store, annex, key) || whenTyped === 'replace') {
-      sections[key] = { ...now, body, sources, leftOut, filled: true };
+      sections[key] = { ...now, body, ...writtenFrom(tx.store, sources, now), leftOut, filled: true };
       tx.remove(draftTable, draftKey('document', annexId, key));
     } else if (whenTyped === 'append') {
       const all = distinctSources([...sources, ...now.sources]);
       const added = body.split('\n\n').filter((passage) => !now.body.includes(passage));
-      sections[key] = { ...now, body: joinTexts([now.body, ...added]), sources: all, leftOut, filled: false };
+      sections[key] = {
+        ...now,
+        body: joinTexts([now.body, ...added]),
+        ...writtenFrom(tx.store, all, now),
+        leftOut,
+        filled: false,
+      };
     }
   }
   tx.update('document', annexId, { sections });

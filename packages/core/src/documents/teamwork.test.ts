@@ -1,0 +1,102 @@
+import { describe, expect, test } from 'vitest';
+import { localTeam, syncAll } from '../../test/team';
+import { HOUR } from '../clock';
+import { conflictsOf, differences, restoreConflict, restoreField } from '../sync/conflicts';
+import { appendToAnnex, createAnnex, createDocument, setStatus } from './actions';
+import { saveParagraph, saveTitled, titledValues } from './editing';
+import { wereWrittenFromPrivate } from './quoting';
+
+/** Ana has written a report of three sections, the first from a contact. */
+async function setUp({ shared = true, contactShared = false } = {}) {
+  const team = localTeam();
+  const [lead, ana] = await team.devices('lead', 'ana');
+  await ana.do((tx) => tx.create('contact', { name: 'Amina' }, { id: 'amina', shared: contactShared }));
+  const sources = [ana.store.get('contact', 'amina')];
+  const sections = [{ body: 'Amina', sources }, { body: 'Two' }, { body: 'Three' }];
+  const id = await ana.do((tx) => createDocument(tx, { form: 'report', title: 'SITREP', sections }, { shared }));
+  const sync = () => syncAll(ana, lead);
+  await sync();
+  const read = (device, which = id) => device.store.get('document', which);
+  const edit = (device, change) => {
+    team.clock.advance(HOUR);
+    const values = titledValues(read(device));
+    const opened = { id, base: device.store.baseOf('document', id), shared };
+    return device.do((tx) => saveTitled(tx, { ...values, sections: change(values.sections) }, opened));
+  };
+  return { ...team, lead, ana, id, sources, sync, read, edit };
+}
+const rewriteLast = (body) => (sections) => sections.with(-1, { ...sections.at(-1), body });
+
+describe('sharing asks about text from a private record', () => {
+  test('even once that record is shared, and the section that cited it is removed', async () => {
+    const { ana, read, edit } = await setUp({ shared: false });
+    await ana.do((tx) => tx.setShared('contact', 'amina', true));
+    expect(wereWrittenFromPrivate([read(ana)])).toBe(true);
+    await edit(ana, (sections) => sections.slice(1));
+    await edit(ana, rewriteLast('Again'));
+    expect(wereWrittenFromPrivate([read(ana)])).toBe(true);
+  });
+
+  test('even once it is moved out of its paragraph', async () => {
+    const { ana, read, sources } = await setUp();
+    const id = await ana.do((tx) => appendToAnnex(tx, { section: 'mission', text: 'Amina', sources }));
+    await ana.do((tx) => saveParagraph(tx, id, 'mission', { body: '', marking: null }));
+    expect(wereWrittenFromPrivate([read(ana, id)])).toBe(true);
+  });
+
+  test('but not about one that the team already had', async () => {
+    const { ana, read } = await setUp({ shared: false, contactShared: true });
+    expect(wereWrittenFromPrivate([read(ana)])).toBe(false);
+  });
+});
+
+test('a final report becomes a draft when an offline edit arrives, and can be marked final again', async () => {
+  const { lead, ana, id, sync, read, edit } = await setUp();
+  await lead.do((tx) => setStatus(tx, id, 'final'));
+  await edit(ana, rewriteLast('Late'));
+  await sync();
+  for (const device of [lead, ana])
+    expect(read(device)).toMatchObject({ status: 'draft', sections: { s2: { body: 'Late' } } });
+  await lead.do((tx) => setStatus(tx, id, 'final'));
+  await sync();
+  expect(read(ana).status).toBe('final');
+});
+
+test('removing a section does not conflict with an edit of a later one', async () => {
+  const { lead, ana, sync, read, edit } = await setUp();
+  await edit(ana, rewriteLast('Edited'));
+  await edit(lead, (sections) => sections.slice(1));
+  await sync();
+  expect(titledValues(read(lead)).sections.map(({ body }) => body)).toEqual(['Two', 'Edited']);
+  expect(conflictsOf(ana.store)).toEqual([]);
+});
+
+test('undoing a restore brings back the teammate’s text and the conflict', async () => {
+  const { lead, ana, sync, read, edit } = await setUp();
+  await edit(ana, rewriteLast('Earlier'));
+  await edit(lead, rewriteLast('Later'));
+  await sync();
+  const undo = await ana.do((tx) => restoreConflict(tx, conflictsOf(ana.store)[0].key));
+  expect(read(ana).sections.s2.body).toBe('Earlier');
+  await ana.do(undo);
+  await sync();
+  expect([read(lead).sections.s2.body, conflictsOf(ana.store)[0].version.body.body]).toEqual(['Later', 'Earlier']);
+});
+
+test('one field of an annex’s heading is restored beside the teammate’s', async () => {
+  const { clock, lead, ana, sync, read } = await setUp();
+  const id = await ana.do((tx) => createAnnex(tx, undefined, { shared: true }));
+  await sync();
+  for (const [device, change] of [
+    [ana, { place: 'Camp East' }],
+    [lead, { commanderName: 'Ray' }],
+  ]) {
+    clock.advance(HOUR);
+    await device.do((tx) => tx.update('document', id, { annex: { ...read(device, id).annex, ...change } }));
+  }
+  await sync();
+  const [conflict] = conflictsOf(ana.store);
+  const place = differences(ana.store, conflict).find(({ field }) => field === 'place');
+  await ana.do((tx) => restoreField(tx, conflict.key, place));
+  expect(read(ana, id).annex).toMatchObject({ place: 'Camp East', commanderName: 'Ray' });
+});
