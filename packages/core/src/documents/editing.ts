@@ -97,8 +97,11 @@ export function saveTitled(tx: Transaction, { title, marking, shared, ...typed }
   const known = Object.keys(base ?? {}).flatMap(
     (part) => (part.startsWith(partOf('')) ? part.split('.')[1] : []) ?? [],
   );
+  const kept = new Set(typed.sections.map(({ key }) => key));
   const sections: Record<string, Section> = Object.fromEntries(
-    known.map((key) => [key, { ...EMPTY_SECTION, fromPrivate: sectionIn(base, key).fromPrivate }]),
+    known
+      .filter((key) => !kept.has(key))
+      .map((key) => [key, { ...EMPTY_SECTION, fromPrivate: sectionIn(base, key).fromPrivate }]),
   );
   let order = -1;
   for (const { key, heading, body } of typed.sections) {

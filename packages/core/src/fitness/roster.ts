@@ -13,6 +13,7 @@ import {
   cellsUnder,
   checkAgeColumns,
   eventColumns,
+  headingOf,
   type Key,
   likelyTest,
   type Roster,
@@ -39,7 +40,7 @@ function readPerson(
   order: ReturnType<typeof orderOf>,
 ): Omit<Attempt, 'test' | 'standard'> {
   const read = <Value>(key: Key, parse: (text: string) => Value) =>
-    at(`Row ${row.number}, ${roster.headings[roster.columns[key] as number]}`, () => parse(textAt(roster, row, key)));
+    at(`Row ${row.number}, ${headingOf(roster, key)}`, () => parse(textAt(roster, row, key)));
   const raw: Attempt['raw'] = {};
   for (const event of events) raw[event] = read(event, (text) => readResult(event, text));
   const aerobic = events.filter(isAerobic).filter((event) => raw[event] !== null);

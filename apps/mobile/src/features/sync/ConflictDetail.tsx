@@ -76,10 +76,10 @@ function Comparison({ conflict }: { conflict: Listed }) {
   const current = currentOf(store, conflict);
   const expiry = expiryOf(conflict);
 
-  async function settle(action: (tx: Transaction, key: string) => unknown, text: string) {
+  async function settle(action: (tx: Transaction, key: string) => unknown, text: string, onUndo?: () => void) {
     if (!(await commit((tx) => action(tx, conflict.key)))) return;
     go.back();
-    toast({ text });
+    toast({ text, action: onUndo && { label: 'Undo', onPress: onUndo } });
   }
   async function dismiss() {
     const question = { title: 'Dismiss this version?', text: 'It is erased from this device.' };
@@ -87,14 +87,12 @@ function Comparison({ conflict }: { conflict: Listed }) {
       await settle(dismissConflict, 'Dismissed');
   }
   const restorable = mayRestore(store, conflict);
-  async function restore() {
+  function restore() {
     let undo: (tx: Transaction) => void;
-    const restored = await commit((tx) => {
-      undo = restoreConflict(tx, conflict.key);
-    });
-    if (!restored) return;
-    go.back();
-    toast({ text: 'Restored', action: { label: 'Undo', onPress: () => commit(undo) } });
+    const action = (tx: Transaction, key: string) => {
+      undo = restoreConflict(tx, key);
+    };
+    return settle(action, 'Restored', () => commit(undo));
   }
   async function restoreOnly(difference: Difference) {
     if (await commit((tx) => restoreField(tx, conflict.key, difference)))
