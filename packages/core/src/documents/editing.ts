@@ -103,11 +103,12 @@ export function saveTitled(tx: Transaction, { title, marking, shared, ...typed }
       .filter((key) => !kept.has(key))
       .map((key) => [key, { ...EMPTY_SECTION, fromPrivate: sectionIn(base, key).fromPrivate }]),
   );
+  const listed = typed.sections.map((each) => ({ ...each, before: sectionIn(base, each.key) }));
+  // The old numbers are dealt out again, since renumbering a section would conflict with a teammate's edit of it.
+  const places = listed.flatMap(({ key, before }) => (base?.[partOf(key)] ? before.order : [])).sort((a, b) => a - b);
   let order = -1;
-  for (const { key, heading, body } of typed.sections) {
-    const before = sectionIn(base, key);
-    // Renumbering a section would conflict with a teammate's edit of it.
-    order = Math.max(order + 1, before.order);
+  for (const [index, { key, heading, body, before }] of listed.entries()) {
+    order = Math.max(order + 1, places[index] ?? 0);
     sections[key] = edited(before, { heading, body, order });
   }
   tx.update('document', documentId, { title, marking, sections }, base);

@@ -71,6 +71,15 @@ test('removing a section does not conflict with an edit of a later one', async (
   expect(conflictsOf(ana.store)).toEqual([]);
 });
 
+test('swapping two sections does not conflict with an edit of a later one', async () => {
+  const { lead, ana, sync, read, edit } = await setUp();
+  await edit(ana, rewriteLast('Edited'));
+  await edit(lead, ([first, second, third]) => [second, first, third]);
+  await sync();
+  expect(titledValues(read(lead)).sections.map(({ body }) => body)).toEqual(['Two', 'Amina', 'Edited']);
+  expect(conflictsOf(ana.store)).toEqual([]);
+});
+
 test('undoing a restore brings back the teammate’s text and the conflict', async () => {
   const { lead, ana, sync, read, edit } = await setUp();
   await edit(ana, rewriteLast('Earlier'));
