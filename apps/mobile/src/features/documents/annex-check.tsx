@@ -22,7 +22,15 @@ export function useAnnexCheck(id: string, openParagraph: (key: string) => void) 
   const go = useGo();
   const [pending, setPending] = useState<Pending>();
   // A browser's Forward changes the screen under it.
-  useFocusEffect(useCallback(() => () => setPending(undefined), []));
+  useFocusEffect(
+    useCallback(() => {
+      if (!pending) return;
+      return () => {
+        setPending(undefined);
+        pending.resolve(false);
+      };
+    }, [pending]),
+  );
 
   function passes(anyway: string): Promise<boolean> {
     const annex = store.get('document', id);
