@@ -45,3 +45,25 @@ test('filling a paragraph again removes the text of records that have all been d
   await app.tap('Fill');
   await expect(app.field('Paragraph text')).toHaveValue('');
 });
+
+test('an annex can be exported after the browser’s Forward has left its check open', async ({ app }) => {
+  await app.loadSample();
+  await visit(app, 'documents/sample-annex?section=mission');
+  await app.fill({ 'Paragraph text': '' });
+  await app.save();
+  await visit(app, 'documents/sample-annex/preview');
+  await app.tap('Export Word');
+  await app.row('Required, and still empty').click();
+  await expect(app.field('Paragraph text')).toBeVisible();
+  await app.addressSettled();
+  await app.page.goBack();
+  await app.tap('Export Word');
+  await expect(app.button('Export anyway')).toBeVisible();
+  await app.page.goForward();
+  await expect(app.button('Export anyway')).toBeHidden();
+  await app.addressSettled();
+  await app.page.goBack();
+  await app.tap('Export Word');
+  const file = await app.download('Export anyway');
+  expect(file).toMatch(/\.docx$/);
+});

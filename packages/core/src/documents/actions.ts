@@ -6,7 +6,7 @@ import type { Store } from '../store/store';
 import type { CreateOptions, Transaction } from '../store/transaction';
 import { annexTitle, findParagraph } from './annex/paragraphs';
 import { cite, writtenFrom } from './quoting';
-import { type AnnexDetails, annexDetails, digestOf, type Section } from './records';
+import { type AnnexDetails, annexDetails, type Section } from './records';
 import { distinctSources, joinTexts, sectionOf } from './sections';
 
 export interface NewSection {
@@ -80,10 +80,4 @@ export function appendToAnnex(tx: Transaction, { documentId, section, text, sour
     filled: false,
   }));
   return id;
-}
-
-export function setStatus(tx: Transaction, id: string, status: Stored<'document'>['status']): void {
-  const finalText = status === 'final' ? digestOf(tx.get('document', id)?.sections ?? {}) : null;
-  // Both are written even if `status` reads the same already, as it does once the text has changed.
-  tx.writeParts('document', id, { main: { status, finalText } });
 }

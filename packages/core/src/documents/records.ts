@@ -1,8 +1,7 @@
-import murmur from 'imurmurhash';
 import * as v from 'valibot';
 import { ZONE_LETTERS } from '../dates';
 import { declareRecord } from '../records/declare';
-import { id, instant, line, listOf, maybe, oneOf, prose, ref, refsTo, required } from '../records/fields';
+import { id, instant, line, listOf, maybe, oneOf, position, prose, ref, refsTo, required } from '../records/fields';
 import { PHOTO_LIMIT, photo } from '../sites/records';
 import { joinPresent } from '../text';
 
@@ -40,6 +39,7 @@ export const section = v.object({
   leftOut: listOf(id, SOURCE_LIMIT),
 });
 export type Section = v.InferOutput<typeof section>;
+export const EMPTY_SECTION = v.parse(section, {});
 
 const copyNumber = v.optional(v.pipe(v.string(), v.trim(), v.regex(/^\d{0,4}$/, 'Enter a whole number')), '');
 
@@ -74,34 +74,48 @@ export const annexDetails = v.object({
 });
 export type AnnexDetails = v.InferOutput<typeof annexDetails>;
 
-export function digestOf(sections: Record<string, Section>): number {
-  const written = Object.entries(sections).filter(([, { heading, body }]) => heading || body);
-  const texts = written.map(([key, { heading, body, marking }]) => [key, heading, body, marking].join('\n'));
-  return murmur(texts.sort().join('\n')).result();
-}
+const front = {
+  title: required('Enter a title'),
+  marking: v.optional(oneOf(MARKINGS), 'U'),
+  annex: maybe(annexDetails),
+};
+const printedSection = v.pick(section, ['heading', 'order', 'body', 'marking']);
+
+/** What prints, of all that a user can edit. */
+export const wording = v.object({ ...front, sections: v.record(id, printedSection) });
+export const BLANK_WORDING = v.parse(printedSection, {});
+
+const frozenSketch = v.object({
+  area: maybe(v.object({ name: v.string(), rings: v.array(v.array(position)) })),
+  pins: v.record(id, v.object({ name: v.string(), position })),
+  fromPrivate: v.boolean(),
+});
+export type FrozenSketch = v.InferOutput<typeof frozenSketch>;
 
 const document = declareRecord({
   noun: 'Document',
   shareable: true,
-  schema: v.pipe(
-    v.object({
-      form: oneOf(DOCUMENT_FORMS),
-      title: required('Enter a title'),
-      status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
-      /** The digest of the sections that were marked final. */
-      finalText: maybe(v.number()),
-      marking: v.optional(oneOf(MARKINGS), 'U'),
-      annex: maybe(annexDetails),
-      /** A report's own copies, printed after its sections. */
-      photos: listOf(photo, PHOTO_LIMIT),
-      sections: v.optional(v.record(id, section), () => ({})),
-    }),
-    // Sections sync apart from the status, so an edit made offline can arrive after it. Nobody has approved that text.
-    v.transform((d) =>
-      d.finalText === null || d.finalText === digestOf(d.sections) ? d : { ...d, status: 'draft' as const },
-    ),
-  ),
+  schema: v.object({
+    form: oneOf(DOCUMENT_FORMS),
+    ...front,
+    status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
+    /** A copy of what was marked final, since an edit made offline can still arrive. */
+    frozen: maybe(v.object({ wording, sketch: frozenSketch, fictional: v.boolean() })),
+    /** A report's own copies, printed after its sections. */
+    photos: listOf(photo, PHOTO_LIMIT),
+    sections: v.optional(v.record(id, section), () => ({})),
+  }),
+  parts: { status: 'status', frozen: 'status' },
   keyed: 'sections',
+  shown(d) {
+    if (!d.frozen) return d;
+    const sent = d.frozen.wording;
+    const sections = Object.keys({ ...d.sections, ...sent.sections }).map((key) => [
+      key,
+      { ...(d.sections[key] ?? EMPTY_SECTION), ...(sent.sections[key] ?? BLANK_WORDING) },
+    ]);
+    return { ...d, ...sent, sections: Object.fromEntries(sections) };
+  },
   title: (d) => d.title,
   summary: (d) => joinPresent([DOCUMENT_FORMS[d.form], DOCUMENT_STATUSES[d.status], d.annex?.headquarters]),
   text: (d) => Object.values(d.sections).flatMap(({ heading, body }) => [heading, body]),

@@ -1,12 +1,9 @@
-import * as v from 'valibot';
 import type { Stored } from '../records/catalog';
 import { refsTo } from '../records/fields';
 import type { Store } from '../store/store';
-import { type Marking, type Section, type Source, section } from './records';
+import { EMPTY_SECTION, type Marking, type Section, type Source } from './records';
 
 type Document = Stored<'document'>;
-
-export const EMPTY_SECTION = v.parse(section, {});
 
 export const sectionOf = (document: Pick<Document, 'sections'>, key: string): Section =>
   document.sections[key] ?? EMPTY_SECTION;
@@ -38,11 +35,14 @@ export function hasChanged(store: Store, source: Source): boolean {
 
 export const sourcesOf = (document: Document) => Object.values(document.sections).flatMap(({ sources }) => sources);
 
-export function holdsSample(store: Store, document: Document): boolean {
-  const { areaId, pins = [] } = document.annex ?? {};
-  const drawn = [...refsTo('overlay', areaId ?? null), ...pins].map((link) => store.find(link));
-  return [document, ...sourcesOf(document), ...drawn].some((each) => each?.sample);
+export function drawsSample(store: Store, document: Document): boolean {
+  const { areaId = null, pins = [] } = document.annex ?? {};
+  return [...refsTo('overlay', areaId), ...pins].some((link) => store.find(link)?.sample);
 }
+
+export const holdsSample = (store: Store, document: Document): boolean =>
+  document.frozen?.fictional ??
+  ([document, ...sourcesOf(document)].some(({ sample }) => sample) || drawsSample(store, document));
 
 export const highestMarking = (document: Document): Marking =>
   Object.values(document.sections).some(({ body, marking }) => body && marking === 'CUI') ? 'CUI' : document.marking;

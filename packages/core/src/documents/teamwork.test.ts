@@ -2,8 +2,11 @@ import { describe, expect, test } from 'vitest';
 import { localTeam, syncAll } from '../../test/team';
 import { HOUR } from '../clock';
 import { conflictsOf, differences, restoreConflict, restoreField } from '../sync/conflicts';
-import { appendToAnnex, createAnnex, createDocument, setStatus } from './actions';
+import { appendToAnnex, createAnnex, createDocument, startingDetails } from './actions';
+import { modelOf } from './build';
 import { saveParagraph, saveTitled, titledValues } from './editing';
+import { markFinal, overtakenParts, reopen } from './final';
+import { plainText } from './plain-text';
 import { wereWrittenFromPrivate } from './quoting';
 
 /** Ana has written a report of three sections, the first from a contact. */
@@ -50,16 +53,79 @@ describe('sharing asks about text from a private record', () => {
   });
 });
 
-test('a final report becomes a draft when an offline edit arrives, and can be marked final again', async () => {
-  const { lead, ana, id, sync, read, edit } = await setUp();
-  await lead.do((tx) => setStatus(tx, id, 'final'));
-  await edit(ana, rewriteLast('Late'));
-  await sync();
-  for (const device of [lead, ana])
-    expect(read(device)).toMatchObject({ status: 'draft', sections: { s2: { body: 'Late' } } });
-  await lead.do((tx) => setStatus(tx, id, 'final'));
-  await sync();
-  expect(read(ana).status).toBe('final');
+describe('a final document', () => {
+  const lateEdits = {
+    rewritten: ({ ana, edit }) => edit(ana, rewriteLast('Late')),
+    added: ({ ana, edit }) => edit(ana, (sections) => [...sections, { key: 'new', heading: '', body: 'Late' }]),
+    removed: ({ ana, edit }) => edit(ana, (sections) => sections.slice(1)),
+    moved: ({ ana, edit }) => edit(ana, (sections) => sections.toReversed()),
+    retitled: ({ ana, id }) => ana.do((tx) => tx.update('document', id, { title: 'Late', marking: 'CUI' })),
+  };
+
+  test.each(Object.keys(lateEdits))('prints the same after text is %s offline, and loses neither', async (how) => {
+    const team = await setUp();
+    const { lead, ana, id, sync, read, clock } = team;
+    const printed = (device) => modelOf(device.store, read(device));
+    const asDraft = printed(lead);
+    await lead.do((tx) => markFinal(tx, id));
+    const sent = printed(lead);
+    expect(overtakenParts(lead.store, read(lead))).toEqual([]);
+    clock.advance(HOUR);
+    await lateEdits[how](team);
+    const late = printed(ana);
+    await sync();
+    expect([printed(lead), printed(ana)]).toEqual([sent, sent]);
+    expect(overtakenParts(ana.store, read(ana))).not.toEqual([]);
+
+    await lead.do((tx) => reopen(tx, id));
+    await sync();
+    expect([printed(lead), printed(ana)]).toEqual([late, late]);
+    for (const { key } of conflictsOf(lead.store)) await lead.do((tx) => restoreConflict(tx, key));
+    expect(printed(lead)).toEqual(asDraft);
+  });
+
+  /** Ana has marked final an annex whose sketch has an area and a pin. */
+  async function withSketch({ annexShared, recordsShared }) {
+    const team = await setUp();
+    const coords = [
+      [33, 2],
+      [33.1, 2],
+      [33, 2.1],
+    ];
+    const options = { shared: recordsShared };
+    const id = await team.ana.do((tx) => {
+      const areaId = tx.create('overlay', { shape: 'polygon', label: 'AO EAST', coords }, { id: 'area', ...options });
+      tx.create('contact', { name: 'Informant', position: [33.02, 2.02] }, { id: 'pin', ...options });
+      const annex = { ...startingDetails(tx.store), areaId, pins: [{ kind: 'contact', id: 'pin' }] };
+      return createAnnex(tx, annex, { shared: annexShared });
+    });
+    await team.ana.do((tx) => markFinal(tx, id));
+    return { ...team, id, printed: (device) => modelOf(device.store, team.read(device, id)) };
+  }
+
+  test('keeps its sketch when the records change, until it is reopened', async () => {
+    const { ana, id, printed } = await withSketch({ annexShared: true, recordsShared: true });
+    const sent = printed(ana);
+    await ana.do((tx) => tx.update('contact', 'pin', { name: 'Moved', position: [34, 3] }));
+    await ana.do((tx) => tx.trash('overlay', 'area'));
+    expect(printed(ana)).toEqual(sent);
+    await ana.do((tx) => reopen(tx, id));
+    expect(plainText(printed(ana))).toContain('Moved');
+    expect(conflictsOf(ana.store)).toEqual([]);
+  });
+
+  test('gives the team no copy of a private record in its sketch', async () => {
+    const { lead, ana, id, sync, printed } = await withSketch({ annexShared: true, recordsShared: false });
+    await sync();
+    expect(plainText(printed(ana))).toContain('Informant');
+    expect(lead.store.get('document', id).status).toBe('final');
+    expect(JSON.stringify(lead.store.baseOf('document', id))).not.toMatch(/Informant|AO EAST|33\.02/);
+  });
+
+  test('is asked about before its copy of a private sketch is shared', async () => {
+    const { ana, id, read } = await withSketch({ annexShared: false, recordsShared: false });
+    expect(wereWrittenFromPrivate([read(ana, id)])).toBe(true);
+  });
 });
 
 test('removing a section does not conflict with an edit of a later one', async () => {

@@ -23,6 +23,8 @@ export interface RecordType<Input = unknown, Output = Fields> {
   parts?: { [field: string]: 'access' | 'status' | 'rank' | 'review' };
   /** A field of objects by key, each its own part, so that two people can write different ones. */
   keyed?: string;
+  /** What readers see, where that is not the latest fields. Edits are still made to those. */
+  shown?(record: Output): Output;
   title(record: Output): string;
   /** The second line of its row. */
   summary?(record: Output): string;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { newDevice } from '../../test/device';
-import { setStatus } from '../documents/actions';
 import { modelOf } from '../documents/build';
+import { markFinal } from '../documents/final';
 import { countPrivateSources } from '../documents/quoting';
 import { withStatus } from '../promises/actions';
 import { loadSample } from '../sample/load';
@@ -91,7 +91,7 @@ test('a final report keeps its text and photos when the assessment is changed an
   const photos = [{ id: await keepPhoto(store, Uint8Array.of(7)), width: 4, height: 3, caption: 'The motor' }];
   await store.transact((tx) => tx.update('assessment', visitId, { photos }));
   const id = await saveReport(store, assessmentReport(store, store.get('assessment', visitId)), photos);
-  await store.transact((tx) => setStatus(tx, id, 'final'));
+  await store.transact((tx) => markFinal(tx, id));
   const sent = modelOf(store, store.get('document', id));
   await store.transact((tx) => tx.purge('assessment', visitId));
   expect(modelOf(store, store.get('document', id))).toEqual(sent);

@@ -80,7 +80,7 @@ export function assemble<K extends Kind>(kind: K, id: string, stored: Entry | un
     // A drag in a list is no change to the record.
     if (part !== 'rank') updatedAt = Math.max(updatedAt, winner(heads)?.at ?? 0);
   }
-  return Object.assign(parsed.output, {
+  return Object.assign(type.shown?.(parsed.output) ?? parsed.output, {
     kind,
     id,
     ownerId: access.ownerId,

@@ -52,8 +52,11 @@ function compare(keptFields: Fields, currentFields: Fields, within?: string): Di
 }
 
 /** The fields in which the two versions differ. */
-export const differences = (store: Store, conflict: Conflict) =>
-  compare(conflict.version.body, currentOf(store, conflict)?.body ?? {});
+export function differences(store: Store, conflict: Conflict): Difference[] {
+  const current = currentOf(store, conflict)?.body ?? {};
+  // Final wording says nothing of a section's other fields.
+  return compare({ ...(conflict.reason === 'reopened' && current), ...conflict.version.body }, current);
+}
 
 export function mayRestore(store: Store, conflict: Conflict): boolean {
   const entry = entryOf(store, conflict);
@@ -117,7 +120,7 @@ export function markConflictsSeen(tx: Transaction): void {
   }
 }
 
-/** The days count from when the user first saw it. Rejected and withdrawn text exists nowhere else, so it stays. */
+/** The days count from when the user first saw it. Text set aside for another reason exists nowhere else, so it stays. */
 export const expiryOf = ({ reason, seenAt }: Conflict) =>
   reason === 'lost' && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
 

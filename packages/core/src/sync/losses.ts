@@ -1,4 +1,5 @@
 import { deepEqual } from 'fast-equals';
+import type { Fields } from '../records/declare';
 import type { Ref } from '../records/fields';
 import { draftTable } from '../store/drafts';
 import type { Transaction } from '../store/transaction';
@@ -14,6 +15,11 @@ const conflictKey = (record: Ref, { part, version }: Placed) => `${keyOf(record)
 function list(tx: Transaction, { kind, id }: Ref, { part, version }: Placed, reason: Conflict['reason']): void {
   const conflict = { kind, id, part, version, reason, listedAt: tx.store.clock.now() };
   tx.put(conflictTable, conflictKey(conflict, conflict), conflict);
+}
+
+/** Lists text that was never a version of its own. */
+export function setAside(tx: Transaction, record: Ref, part: string, body: Fields, reason: Conflict['reason']): void {
+  list(tx, record, { part, version: tx.nextVersion([], body) }, reason);
 }
 
 export interface Transition {
@@ -59,7 +65,6 @@ export function clearCopies(tx: Transaction, record: Ref): void {
   for (const [key, draft] of tx.rowsOf(draftTable, record)) {
     tx.remove(draftTable, key);
     const typed = changedFields(draft.opened, draft.values);
-    if (Object.keys(typed).length > 0)
-      list(tx, record, { part: 'main', version: tx.nextVersion([], typed) }, 'removed');
+    if (Object.keys(typed).length > 0) setAside(tx, record, 'main', typed, 'removed');
   }
 }

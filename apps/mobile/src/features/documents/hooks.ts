@@ -1,4 +1,4 @@
-import { setStatus } from '@ca/core/documents/actions';
+import { markFinal, reopen } from '@ca/core/documents/final';
 import type { Stored } from '@ca/core/records/catalog';
 import { useCommit } from '../../state/action';
 import { useSelect } from '../../state/store';
@@ -13,5 +13,5 @@ export function useAccess(doc: Doc) {
 
 export function useSetStatus(doc: Doc) {
   const commit = useCommit();
-  return (status: Doc['status']) => commit((tx) => setStatus(tx, doc.id, status));
+  return (status: Doc['status']) => commit((tx) => (status === 'final' ? markFinal : reopen)(tx, doc.id));
 }

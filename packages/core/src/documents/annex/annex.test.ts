@@ -3,9 +3,10 @@ import { newDevice } from '../../../test/device';
 import { loadSample } from '../../sample/load';
 import { conflictTable } from '../../sync/tables';
 import { taskFromText } from '../../tasks/actions';
-import { appendToAnnex, createAnnex, setStatus } from '../actions';
+import { appendToAnnex, createAnnex } from '../actions';
 import { modelOf } from '../build';
 import { acceptSources, baseFor, saveDetails, saveParagraph } from '../editing';
+import { markFinal } from '../final';
 import { plainText } from '../plain-text';
 import { checkAnnex } from './check';
 import { allMaterial, applyFills, candidatesFor, composeFills, rewritable } from './fill';
@@ -142,7 +143,7 @@ test('the ATP format prints the same text under its own headings', async () => {
 test('a final annex refuses changes and drops its DRAFT notice', async () => {
   const { store, type, text } = await desk('new');
   expect(text()).toContain('DRAFT');
-  await store.transact((tx) => setStatus(tx, 'new', 'final'));
+  await store.transact((tx) => markFinal(tx, 'new'));
   await expect(type('enemy', 'Late.')).rejects.toThrow('final');
   expect(text()).not.toContain('DRAFT');
 });

@@ -2,11 +2,11 @@ import type { Stored } from '../../records/catalog';
 import type { Store } from '../../store/store';
 import { count } from '../../text';
 import { ANNEX_FORMATS } from '../records';
-import { hasChanged, highestMarking, sectionOf } from '../sections';
+import { drawsSample, hasChanged, highestMarking, sectionOf } from '../sections';
 import { isWritten, standingText } from './build';
 import { hasDraft } from './fill';
 import { type AnnexParagraph, detailsOf, findParagraph, PARAGRAPHS, paragraphsOf } from './paragraphs';
-import { sketchRecords } from './sketch';
+import { sketchOf } from './sketch';
 
 type Annex = Stored<'document'>;
 
@@ -56,12 +56,12 @@ export function checkAnnex(store: Store, annex: Annex): Problem[] {
     problems.push({ title: name, detail: `Has text, but prints only in the ${ANNEX_FORMATS[other]} format.` });
   }
 
-  const { area, pins, missing: undrawn } = sketchRecords(store, detailsOf(annex));
+  const undrawn = sketchOf(store, annex).missing;
   if (undrawn > 0) {
     const detail = `Leaves out ${count(undrawn, 'chosen record')}: deleted, not shared or without a position.`;
     problems.push({ title: 'Sketch', detail });
   }
-  if (!annex.sample && (area?.sample || pins.some(({ record }) => record.sample))) {
+  if (!annex.sample && drawsSample(store, annex)) {
     problems.push({ title: 'Sketch', detail: 'Drawn from fictional sample records.' });
   }
   return problems;
