@@ -2,7 +2,7 @@ import { expect, test } from '../support/app';
 import { pdfText } from '../support/pdf';
 import { leadAndMember } from '../support/team';
 
-test('a final report stays as it was sent when an offline edit arrives, and reopening keeps both texts', async ({
+test('a final report stays as it was sent when an offline edit arrives, which is restored after reopening', async ({
   newDevice,
   server,
 }) => {
@@ -27,15 +27,18 @@ test('a final report stays as it was sent when an offline edit arrives, and reop
   await expect(lead.text('Final, so it cannot be edited.')).toBeVisible();
   await member.goOnline();
   for (const app of [lead, member]) {
-    await expect(app.text('An edit arrived after it was marked final')).toBeVisible();
+    await expect(app.text('An edit of this document was set aside.')).toBeVisible();
     await expect(app.text('The clinic is open.')).toBeVisible();
   }
-  await member.tap('Preview and export');
-  expect(pdfText(await member.download('Export PDF'))).toContain('The clinic is open.');
+  await lead.tap('Preview and export');
+  expect(pdfText(await lead.download('Export PDF'))).toContain('The clinic is open.');
 
+  await member.tap('Compare');
+  await member.row('Overwritten').click();
+  await expect(member.text('marked final without this edit')).toBeVisible();
+  await expect(member.button('Restore')).toBeHidden();
+  await lead.tap('Back');
   await lead.tap('Reopen as a draft');
+  await member.tap('Restore');
   await expect(lead.text('The clinic has closed.')).toBeVisible();
-  await lead.tap('Compare');
-  await lead.row('Was final').click();
-  await expect(lead.text('The clinic is open.')).toBeVisible();
 });

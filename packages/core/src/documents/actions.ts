@@ -3,7 +3,7 @@ import { UserError } from '../errors';
 import type { Stored } from '../records/catalog';
 import { LINE_LIMIT } from '../records/fields';
 import type { Store } from '../store/store';
-import type { CreateOptions, Transaction } from '../store/transaction';
+import { type CreateOptions, IS_FINAL, type Transaction } from '../store/transaction';
 import { annexTitle, findParagraph } from './annex/paragraphs';
 import { cite, writtenFrom } from './quoting';
 import { type AnnexDetails, annexDetails, type Section } from './records';
@@ -51,7 +51,7 @@ export const openAnnexes = (store: Store) =>
 export function draftDocument(tx: Transaction, id: string): Stored<'document'> {
   const document = tx.get('document', id);
   if (!document) throw new UserError('This document no longer exists.');
-  if (document.status === 'final') throw new UserError('This document is final. Reopen it as a draft to change it.');
+  if (document.status === 'final') throw new UserError(IS_FINAL);
   return document;
 }
 

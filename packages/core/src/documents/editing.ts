@@ -8,8 +8,8 @@ import type { Transaction } from '../store/transaction';
 import { covers, pointwiseMax, winner } from '../sync/version';
 import { changeSection, createAnnex, draftDocument } from './actions';
 import { annexTitle } from './annex/paragraphs';
-import { type AnnexDetails, annexDetails, EMPTY_SECTION, type Marking, type Section, section } from './records';
-import { hasChanged, orderedSections, sectionOf } from './sections';
+import { type AnnexDetails, annexDetails, type Marking, type Section, section } from './records';
+import { EMPTY_SECTION, hasChanged, orderedSections, sectionOf } from './sections';
 
 // What each of the three editors holds, and the action that saves it.
 

@@ -32,9 +32,7 @@ const privateDocuments = (records: readonly Stored[]) =>
 
 /** A record may be cleaned before it is shared, or lose its citation, while the copy still says what it said. */
 export const wereWrittenFromPrivate = (sharing: readonly Stored[]) =>
-  privateDocuments(sharing).some(({ sections, frozen }) =>
-    [frozen?.sketch, ...Object.values(sections)].some((each) => each?.fromPrivate),
-  );
+  privateDocuments(sharing).some(({ sections }) => Object.values(sections).some(({ fromPrivate }) => fromPrivate));
 
 /** How many records that stay private would have their text shown by sharing these. A copy outlives a deleted source. */
 export function countPrivateSources(store: Store, sharing: readonly Stored[]): number {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ZONE_LETTERS } from '../dates';
 import { declareRecord } from '../records/declare';
-import { id, instant, line, listOf, maybe, oneOf, position, prose, ref, refsTo, required } from '../records/fields';
+import { id, instant, line, listOf, maybe, oneOf, prose, ref, refsTo, required } from '../records/fields';
 import { PHOTO_LIMIT, photo } from '../sites/records';
 import { joinPresent } from '../text';
 
@@ -39,7 +39,6 @@ export const section = v.object({
   leftOut: listOf(id, SOURCE_LIMIT),
 });
 export type Section = v.InferOutput<typeof section>;
-export const EMPTY_SECTION = v.parse(section, {});
 
 const copyNumber = v.optional(v.pipe(v.string(), v.trim(), v.regex(/^\d{0,4}$/, 'Enter a whole number')), '');
 
@@ -74,47 +73,32 @@ export const annexDetails = v.object({
 });
 export type AnnexDetails = v.InferOutput<typeof annexDetails>;
 
-const front = {
-  title: required('Enter a title'),
-  marking: v.optional(oneOf(MARKINGS), 'U'),
-  annex: maybe(annexDetails),
-};
-const printedSection = v.pick(section, ['heading', 'order', 'body', 'marking']);
-
-/** What prints, of all that a user can edit. */
-export const wording = v.object({ ...front, sections: v.record(id, printedSection) });
-export const BLANK_WORDING = v.parse(printedSection, {});
-
-const frozenSketch = v.object({
-  area: maybe(v.object({ name: v.string(), rings: v.array(v.array(position)) })),
-  pins: v.record(id, v.object({ name: v.string(), position })),
-  fromPrivate: v.boolean(),
-});
-export type FrozenSketch = v.InferOutput<typeof frozenSketch>;
-
 const document = declareRecord({
   noun: 'Document',
   shareable: true,
   schema: v.object({
     form: oneOf(DOCUMENT_FORMS),
-    ...front,
+    title: required('Enter a title'),
     status: v.optional(oneOf(DOCUMENT_STATUSES), 'draft'),
-    /** A copy of what was marked final, since an edit made offline can still arrive. */
-    frozen: maybe(v.object({ wording, sketch: frozenSketch, fictional: v.boolean() })),
+    /** The sections that it had when it was marked final, and the records that its sketch was drawn from. */
+    whenFinal: maybe(v.object({ keys: v.array(id), drawn: listOf(source) })),
+    marking: v.optional(oneOf(MARKINGS), 'U'),
+    annex: maybe(annexDetails),
     /** A report's own copies, printed after its sections. */
     photos: listOf(photo, PHOTO_LIMIT),
     sections: v.optional(v.record(id, section), () => ({})),
   }),
-  parts: { status: 'status', frozen: 'status' },
+  parts: { status: 'final', whenFinal: 'final' },
   keyed: 'sections',
+  // A section added offline has no final version to lose to, so it waits unseen until the document is reopened.
   shown(d) {
-    if (!d.frozen) return d;
-    const sent = d.frozen.wording;
-    const sections = Object.keys({ ...d.sections, ...sent.sections }).map((key) => [
+    if (!d.whenFinal) return d;
+    const sent = new Set(d.whenFinal.keys);
+    const sections = Object.entries(d.sections).map(([key, each]) => [
       key,
-      { ...(d.sections[key] ?? EMPTY_SECTION), ...(sent.sections[key] ?? BLANK_WORDING) },
+      sent.has(key) ? each : v.parse(section, { fromPrivate: each.fromPrivate }),
     ]);
-    return { ...d, ...sent, sections: Object.fromEntries(sections) };
+    return { ...d, sections: Object.fromEntries(sections) };
   },
   title: (d) => d.title,
   summary: (d) => joinPresent([DOCUMENT_FORMS[d.form], DOCUMENT_STATUSES[d.status], d.annex?.headquarters]),

@@ -1,9 +1,12 @@
+import * as v from 'valibot';
 import type { Stored } from '../records/catalog';
 import { refsTo } from '../records/fields';
 import type { Store } from '../store/store';
-import { EMPTY_SECTION, type Marking, type Section, type Source } from './records';
+import { type Marking, type Section, type Source, section } from './records';
 
 type Document = Stored<'document'>;
+
+export const EMPTY_SECTION = v.parse(section, {});
 
 export const sectionOf = (document: Pick<Document, 'sections'>, key: string): Section =>
   document.sections[key] ?? EMPTY_SECTION;
@@ -35,14 +38,14 @@ export function hasChanged(store: Store, source: Source): boolean {
 
 export const sourcesOf = (document: Document) => Object.values(document.sections).flatMap(({ sources }) => sources);
 
-export function drawsSample(store: Store, document: Document): boolean {
+/** The records chosen for its sketch that this device has. */
+export function drawnFrom(store: Store, document: Document): Stored[] {
   const { areaId = null, pins = [] } = document.annex ?? {};
-  return [...refsTo('overlay', areaId), ...pins].some((link) => store.find(link)?.sample);
+  return [...refsTo('overlay', areaId), ...pins].flatMap((link) => store.find(link) ?? []);
 }
 
 export const holdsSample = (store: Store, document: Document): boolean =>
-  document.frozen?.fictional ??
-  ([document, ...sourcesOf(document)].some(({ sample }) => sample) || drawsSample(store, document));
+  [document, ...sourcesOf(document), ...drawnFrom(store, document)].some(({ sample }) => sample);
 
 export const highestMarking = (document: Document): Marking =>
   Object.values(document.sections).some(({ body, marking }) => body && marking === 'CUI') ? 'CUI' : document.marking;

@@ -1,11 +1,21 @@
 import { describe, expect, test } from 'vitest';
 import { localTeam, syncAll } from '../../test/team';
 import { HOUR } from '../clock';
-import { conflictsOf, differences, restoreConflict, restoreField } from '../sync/conflicts';
+import {
+  conflictsOf,
+  copyConflict,
+  differences,
+  expiryOf,
+  markConflictsSeen,
+  mayRestore,
+  restoreConflict,
+  restoreField,
+} from '../sync/conflicts';
 import { appendToAnnex, createAnnex, createDocument, startingDetails } from './actions';
+import { checkAnnex } from './annex/check';
 import { modelOf } from './build';
 import { saveParagraph, saveTitled, titledValues } from './editing';
-import { markFinal, overtakenParts, reopen } from './final';
+import { hasLateSections, markFinal, reopen } from './final';
 import { plainText } from './plain-text';
 import { wereWrittenFromPrivate } from './quoting';
 
@@ -62,69 +72,143 @@ describe('a final document', () => {
     retitled: ({ ana, id }) => ana.do((tx) => tx.update('document', id, { title: 'Late', marking: 'CUI' })),
   };
 
-  test.each(Object.keys(lateEdits))('prints the same after text is %s offline, and loses neither', async (how) => {
+  /** The lead has marked it final, and Ana has not heard. */
+  async function marked() {
     const team = await setUp();
-    const { lead, ana, id, sync, read, clock } = team;
-    const printed = (device) => modelOf(device.store, read(device));
-    const asDraft = printed(lead);
-    await lead.do((tx) => markFinal(tx, id));
-    const sent = printed(lead);
-    expect(overtakenParts(lead.store, read(lead))).toEqual([]);
-    clock.advance(HOUR);
+    const printed = (device) => modelOf(device.store, team.read(device));
+    await team.lead.do((tx) => markFinal(tx, team.id));
+    team.clock.advance(HOUR);
+    return { ...team, printed, sent: printed(team.lead) };
+  }
+  const setAside = ({ store }) => conflictsOf(store).map(({ version }) => version.body.body);
+
+  test.each(Object.keys(lateEdits))('prints the same after text is %s offline, and keeps that edit', async (how) => {
+    const team = await marked();
+    const { lead, ana, id, sync, read, printed, sent } = team;
     await lateEdits[how](team);
     const late = printed(ana);
     await sync();
     expect([printed(lead), printed(ana)]).toEqual([sent, sent]);
-    expect(overtakenParts(ana.store, read(ana))).not.toEqual([]);
+    expect(hasLateSections(read(ana))).toBe(how === 'added');
 
-    await lead.do((tx) => reopen(tx, id));
+    await ana.do((tx) => reopen(tx, id));
+    for (const { key } of conflictsOf(ana.store)) await ana.do((tx) => restoreConflict(tx, key));
     await sync();
     expect([printed(lead), printed(ana)]).toEqual([late, late]);
-    for (const { key } of conflictsOf(lead.store)) await lead.do((tx) => restoreConflict(tx, key));
-    expect(printed(lead)).toEqual(asDraft);
   });
 
-  /** Ana has marked final an annex whose sketch has an area and a pin. */
-  async function withSketch({ annexShared, recordsShared }) {
-    const team = await setUp();
-    const coords = [
-      [33, 2],
-      [33.1, 2],
-      [33, 2.1],
-    ];
-    const options = { shared: recordsShared };
-    const id = await team.ana.do((tx) => {
-      const areaId = tx.create('overlay', { shape: 'polygon', label: 'AO EAST', coords }, { id: 'area', ...options });
-      tx.create('contact', { name: 'Informant', position: [33.02, 2.02] }, { id: 'pin', ...options });
-      const annex = { ...startingDetails(tx.store), areaId, pins: [{ kind: 'contact', id: 'pin' }] };
-      return createAnnex(tx, annex, { shared: annexShared });
-    });
-    await team.ana.do((tx) => markFinal(tx, id));
-    return { ...team, id, printed: (device) => modelOf(device.store, team.read(device, id)) };
-  }
-
-  test('keeps its sketch when the records change, until it is reopened', async () => {
-    const { ana, id, printed } = await withSketch({ annexShared: true, recordsShared: true });
-    const sent = printed(ana);
-    await ana.do((tx) => tx.update('contact', 'pin', { name: 'Moved', position: [34, 3] }));
-    await ana.do((tx) => tx.trash('overlay', 'area'));
-    expect(printed(ana)).toEqual(sent);
-    await ana.do((tx) => reopen(tx, id));
-    expect(plainText(printed(ana))).toContain('Moved');
-    expect(conflictsOf(ana.store)).toEqual([]);
-  });
-
-  test('gives the team no copy of a private record in its sketch', async () => {
-    const { lead, ana, id, sync, printed } = await withSketch({ annexShared: true, recordsShared: false });
+  test('takes no restored edit, which can be copied to a draft', async () => {
+    const { ana, sync, read, edit } = await marked();
+    await edit(ana, rewriteLast('Late'));
     await sync();
-    expect(plainText(printed(ana))).toContain('Informant');
-    expect(lead.store.get('document', id).status).toBe('final');
-    expect(JSON.stringify(lead.store.baseOf('document', id))).not.toMatch(/Informant|AO EAST|33\.02/);
+    const [conflict] = conflictsOf(ana.store);
+    expect(mayRestore(ana.store, conflict)).toBe(false);
+    await expect(ana.do((tx) => restoreConflict(tx, conflict.key))).rejects.toThrow('final');
+    const copy = await ana.do((tx) => copyConflict(tx, conflict.key));
+    expect(read(ana, copy.id)).toMatchObject({ status: 'draft', sections: { s2: { body: 'Late' } } });
   });
 
-  test('is asked about before its copy of a private sketch is shared', async () => {
-    const { ana, id, read } = await withSketch({ annexShared: false, recordsShared: false });
-    expect(wereWrittenFromPrivate([read(ana, id)])).toBe(true);
+  test('keeps both texts when it is reopened before the edit arrives', async () => {
+    const { lead, ana, id, sync, read, edit } = await marked();
+    await lead.do((tx) => reopen(tx, id));
+    await edit(ana, rewriteLast('Late'));
+    await sync();
+    expect([read(ana).sections.s2.body, setAside(ana)]).toEqual(['Three', ['Late']]);
+  });
+
+  test('goes back to the later edit winning once it is reopened', async () => {
+    const { lead, ana, id, sync, read, edit } = await marked();
+    await lead.do((tx) => reopen(tx, id));
+    await sync();
+    await edit(lead, rewriteLast('Earlier'));
+    await edit(ana, rewriteLast('Later'));
+    await sync();
+    expect([read(lead).sections.s2.body, setAside(lead)]).toEqual(['Later', ['Earlier']]);
+  });
+
+  test('stands against a second final, whose wording is kept for good', async () => {
+    const team = await marked();
+    const { lead, ana, id, sync, printed, sent } = team;
+    await lateEdits.rewritten(team);
+    await lateEdits.added(team);
+    await ana.do((tx) => markFinal(tx, id));
+    await sync();
+    await ana.do(markConflictsSeen);
+    expect([printed(lead), printed(ana), setAside(ana)]).toEqual([sent, sent, ['Late']]);
+    expect(conflictsOf(ana.store).map(expiryOf)).toEqual([undefined]);
+  });
+
+  test('stands against a late edit after a visit to the trash', async () => {
+    const team = await marked();
+    const { lead, id, sync, printed, sent, clock } = team;
+    await lead.do((tx) => tx.trash('document', id));
+    await lead.do((tx) => tx.restore('document', id));
+    clock.advance(HOUR);
+    await lateEdits.retitled(team);
+    await sync();
+    expect(printed(lead)).toEqual(sent);
+  });
+
+  test.each(['before', 'after'])('leaves no text with the lead who marked it %s it was unshared', async (when) => {
+    const { lead, ana, id, sync, read } = await marked();
+    if (when === 'before') await sync();
+    await ana.do((tx) => tx.setShared('document', id, false));
+    await sync();
+    expect([read(lead), conflictsOf(lead.store)]).toEqual([undefined, []]);
+  });
+
+  test('keeps for the lead what the lead wrote in it, when that crosses an unshare', async () => {
+    const { lead, ana, id, sync, edit } = await setUp();
+    await edit(lead, rewriteLast('Corrected'));
+    await lead.do((tx) => markFinal(tx, id));
+    await ana.do((tx) => tx.setShared('document', id, false));
+    await sync();
+    expect(setAside(lead)).toEqual(['Corrected']);
+  });
+
+  test('takes the text of an editor that stayed open, once it is reopened', async () => {
+    const { lead, ana, id, sync, read } = await marked();
+    const values = titledValues(read(ana));
+    const opened = { id, base: ana.store.baseOf('document', id), shared: true };
+    const save = () =>
+      ana.do((tx) => saveTitled(tx, { ...values, sections: rewriteLast('Typed')(values.sections) }, opened));
+    await syncAll(lead, ana);
+    await expect(save()).rejects.toThrow('final');
+    await ana.do((tx) => reopen(tx, id));
+    await save();
+    await sync();
+    expect([read(lead).sections.s2.body, setAside(lead), setAside(ana)]).toEqual(['Typed', [], []]);
+  });
+
+  test('makes no conflict when two people mark the same text', async () => {
+    const { lead, ana, id, sync } = await marked();
+    await ana.do((tx) => markFinal(tx, id));
+    await sync();
+    expect([setAside(lead), setAside(ana)]).toEqual([[], []]);
+  });
+
+  test('holds no copy of a pin, and its check says when one has changed', async () => {
+    const { lead, ana, sync, read, clock } = await setUp({ contactShared: true });
+    const id = await ana.do((tx) => {
+      tx.update('contact', 'amina', { position: [33.02, 2.02] });
+      return createAnnex(
+        tx,
+        { ...startingDetails(tx.store), pins: [{ kind: 'contact', id: 'amina' }] },
+        { shared: true },
+      );
+    });
+    await ana.do((tx) => markFinal(tx, id));
+    await sync();
+    const aboutSketch = ({ store }) =>
+      checkAnnex(store, store.get('document', id)).filter(({ title }) => title === 'Sketch');
+    const leadsCopy = () => plainText(modelOf(lead.store, read(lead, id)));
+    expect([aboutSketch(lead), leadsCopy()]).toEqual([[], expect.stringContaining('Amina')]);
+    clock.advance(HOUR);
+    await ana.do((tx) => tx.update('contact', 'amina', { position: [34, 3] }));
+    expect(aboutSketch(ana)).toMatchObject([{ detail: expect.stringContaining('marked final') }]);
+    await ana.do((tx) => tx.setShared('contact', 'amina', false));
+    await sync();
+    expect(leadsCopy()).not.toContain('Amina');
   });
 });
 

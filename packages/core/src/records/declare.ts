@@ -20,7 +20,7 @@ export interface RecordType<Input = unknown, Output = Fields> {
   schema: v.GenericSchema<Input, Output>;
   shareable: boolean;
   /** Fields versioned apart from `main`, because other people write them. */
-  parts?: { [field: string]: 'access' | 'status' | 'rank' | 'review' };
+  parts?: { [field: string]: 'access' | 'status' | 'rank' | 'review' | 'final' };
   /** A field of objects by key, each its own part, so that two people can write different ones. */
   keyed?: string;
   /** What readers see, where that is not the latest fields. Edits are still made to those. */

@@ -4,12 +4,21 @@ import { type Input, isKind, type Kind, type Stored, typeOf } from '../records/c
 import type { Fields, RecordType } from '../records/declare';
 import type { Ref } from '../records/fields';
 import { canWrite } from '../records/permissions';
-import { keyOf, writeOf } from '../sync/parts';
+import { isFrozen, keyOf, writeOf } from '../sync/parts';
 import { SHARED_PART_CHARACTERS } from '../sync/protocol';
 import { saveEntry } from '../sync/replica';
 import { purgeForTeam, share, unshare } from '../sync/sharing';
 import { conflictTable, teamOf } from '../sync/tables';
-import { changedFields, editBase, type Heads, merge, successor, type Version, winner } from '../sync/version';
+import {
+  changedFields,
+  editBase,
+  type Heads,
+  merge,
+  successor,
+  type Version,
+  winner,
+  wroteText,
+} from '../sync/version';
 import type { Bytes } from '../vault/ports';
 import { draftTable } from './drafts';
 import { assemble, type Entry, entryTable, filesOf, joinFields, type Parts, splitFields } from './entry';
@@ -18,11 +27,17 @@ import type { Store } from './store';
 import type { RowChanges, Table } from './table';
 
 export const FILE_PREFIX = 'file/';
+export const IS_FINAL = 'This document is final. Reopen it as a draft to change it.';
 
 export interface CreateOptions {
   id?: string;
   shared?: boolean;
   sample?: boolean;
+}
+
+interface Writing {
+  opened?: Parts;
+  keepsFinal?: boolean;
 }
 
 function validate(type: RecordType, input: unknown): Fields {
@@ -111,11 +126,20 @@ export class Transaction {
   }
 
   trash(kind: Kind, id: string): void {
-    this.writeParts(kind, id, { main: { deleted: true } });
+    this.write(kind, id, this.entry(kind, id), { main: { deleted: true } }, { keepsFinal: true });
   }
 
   restore(kind: Kind, id: string): void {
-    this.writeParts(kind, id, { main: { deleted: false } });
+    this.write(kind, id, this.entry(kind, id), { main: { deleted: false } }, { keepsFinal: true });
+  }
+
+  /** Writes the `final` part, and all content again unchanged, so that it beats any edit that has not seen this. */
+  freeze<K extends Kind>(kind: K, id: string, fields: Partial<Input<K>>): void {
+    const entry = this.entry(kind, id);
+    const { access, presence, ...content } = entry.parts;
+    const mark = (heads: Heads) => ({ final: true, adopted: !wroteText(this.identity.userId, winner(heads)) });
+    const patches = Object.fromEntries(Object.entries(content).map(([part, heads]) => [part, mark(heads)]));
+    this.write(kind, id, entry, { ...patches, final: { ...fields, final: true } }, { keepsFinal: true });
   }
 
   setOwner(kind: Kind, id: string, ownerId: string): void {
@@ -183,15 +207,20 @@ export class Transaction {
 
   /** Patches are laid over the stored body, so fields that a newer app added survive. */
   writeParts(kind: Kind, id: string, patches: Record<string, Fields>, opened?: Parts): void {
-    if (Object.keys(patches).length > 0) this.write(kind, id, this.entry(kind, id), patches, opened);
+    if (Object.keys(patches).length === 0) return;
+    const entry = this.entry(kind, id);
+    if (Object.keys(patches).some((part) => isFrozen(entry.parts, part))) throw new UserError(IS_FINAL);
+    this.write(kind, id, entry, patches, { opened });
   }
 
-  private write(kind: Kind, id: string, entry: Entry, patches: Record<string, Fields>, opened?: Parts): void {
+  private write(kind: Kind, id: string, entry: Entry, patches: Record<string, Fields>, how: Writing = {}): void {
+    const { opened, keepsFinal } = how;
     const parts = { ...entry.parts };
     for (const [part, patch] of Object.entries(patches)) {
       const current = parts[part] ?? [];
       const base = opened ? editBase(opened[part] ?? [], current, this.identity.device) : current;
       const body = { ...winner(base)?.body, ...patch };
+      if (body.final && !keepsFinal) body.final = false;
       if (entry.shared) this.checkShared(kind, parts, part, body);
       parts[part] = merge(current, this.nextVersion(base, body));
     }

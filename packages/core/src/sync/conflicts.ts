@@ -9,9 +9,9 @@ import { canWrite } from '../records/permissions';
 import { entryTable, joinFields } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import { writeOf } from './parts';
+import { isFrozen, writeOf } from './parts';
 import { type Conflict, conflictTable } from './tables';
-import { changedFields, winner } from './version';
+import { changedFields, isFinal, winner } from './version';
 
 export const CONFLICT_DAYS = 7;
 
@@ -52,15 +52,12 @@ function compare(keptFields: Fields, currentFields: Fields, within?: string): Di
 }
 
 /** The fields in which the two versions differ. */
-export function differences(store: Store, conflict: Conflict): Difference[] {
-  const current = currentOf(store, conflict)?.body ?? {};
-  // Final wording says nothing of a section's other fields.
-  return compare({ ...(conflict.reason === 'reopened' && current), ...conflict.version.body }, current);
-}
+export const differences = (store: Store, conflict: Conflict) =>
+  compare(conflict.version.body, currentOf(store, conflict)?.body ?? {});
 
 export function mayRestore(store: Store, conflict: Conflict): boolean {
   const entry = entryOf(store, conflict);
-  if (!entry?.parts.main || !recordWith(store, conflict)) return false;
+  if (!entry?.parts.main || isFrozen(entry.parts, conflict.part) || !recordWith(store, conflict)) return false;
   return !entry.shared || canWrite(store.identity, writeOf(entry.parts, conflict.part, conflict.version.body));
 }
 
@@ -68,7 +65,7 @@ export function mayRestore(store: Store, conflict: Conflict): boolean {
 export function recordWith(store: Store, { kind, id, part, version }: Conflict): Fields | undefined {
   if (!isKind(kind)) return undefined;
   const type = typeOf(kind);
-  const parts = entryOf(store, { kind, id })?.parts ?? {};
+  const { final: _, ...parts } = entryOf(store, { kind, id })?.parts ?? {};
   const body = { ...winner(parts[part])?.body, ...version.body };
   const fields = joinFields(type, { ...parts, [part]: [{ ...version, body }] });
   if (type.parts?.rank) fields.rank ??= generateKeyBetween(null, null);
@@ -120,9 +117,9 @@ export function markConflictsSeen(tx: Transaction): void {
   }
 }
 
-/** The days count from when the user first saw it. Text set aside for another reason exists nowhere else, so it stays. */
-export const expiryOf = ({ reason, seenAt }: Conflict) =>
-  reason === 'lost' && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
+/** The days count from when the user first saw it. Rejected, withdrawn and final text exists nowhere else, so it stays. */
+export const expiryOf = ({ reason, seenAt, version }: Conflict) =>
+  reason === 'lost' && !isFinal(version) && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
 
 export function expireConflicts(tx: Transaction): void {
   for (const [key, conflict] of tx.store.rows(conflictTable)) {

@@ -1,25 +1,28 @@
-import { deepEqual } from 'fast-equals';
-import type { Fields } from '../records/declare';
 import type { Ref } from '../records/fields';
 import { draftTable } from '../store/drafts';
 import type { Transaction } from '../store/transaction';
 import { keyOf, type Parts, type Placed, presenceOf, versionsIn } from './parts';
 import { type Conflict, conflictTable } from './tables';
-import { type Ancestry, changedFields, counterOf, covers, idOf, type Version, winner } from './version';
+import {
+  type Ancestry,
+  changedFields,
+  counterOf,
+  covers,
+  idOf,
+  sameText,
+  type Version,
+  winner,
+  wroteText,
+} from './version';
 
-/** A place in a list and a share switch are nobody's text. */
-const holdsText = ({ part }: Placed) => part !== 'rank' && part !== 'presence';
+/** A place in a list, a share switch and a final mark are nobody's text. */
+const holdsText = ({ part }: Placed) => !['rank', 'presence', 'final'].includes(part);
 
 const conflictKey = (record: Ref, { part, version }: Placed) => `${keyOf(record)}/${part}/${idOf(version)}`;
 
 function list(tx: Transaction, { kind, id }: Ref, { part, version }: Placed, reason: Conflict['reason']): void {
   const conflict = { kind, id, part, version, reason, listedAt: tx.store.clock.now() };
   tx.put(conflictTable, conflictKey(conflict, conflict), conflict);
-}
-
-/** Lists text that was never a version of its own. */
-export function setAside(tx: Transaction, record: Ref, part: string, body: Fields, reason: Conflict['reason']): void {
-  list(tx, record, { part, version: tx.nextVersion([], body) }, reason);
 }
 
 export interface Transition {
@@ -34,7 +37,7 @@ export interface Transition {
 export function listLosses(tx: Transaction, record: Ref, { before, after, presence = [], denied }: Transition): void {
   const among = (of: Parts, { part, version }: Placed) => of[part]?.some((head) => idOf(head) === idOf(version));
   const wins = (of: Parts, { part, version }: Placed) => idOf(winner(of[part]) ?? version) === idOf(version);
-  const differs = ({ part, version }: Placed) => !deepEqual(winner(after[part])?.body, version.body);
+  const differs = ({ part, version }: Placed) => !sameText(version, winner(after[part]));
 
   for (const head of versionsIn(after).filter(holdsText)) {
     const lostBefore = among(before, head) && !wins(before, head);
@@ -46,7 +49,7 @@ export function listLosses(tx: Transaction, record: Ref, { before, after, presen
   for (const head of versionsIn(before).filter(holdsText)) {
     if (among(after, head) || !differs(head)) continue;
     const { part, version } = head;
-    const mine = version.author === tx.identity.userId;
+    const mine = wroteText(tx.identity.userId, version);
     const later: Ancestry[] = [...(after[part] ?? []), ...presence.flatMap((p) => presenceOf(p).follows[part] ?? [])];
     const successors = later.filter(({ vv }) => covers(vv, version.vv));
     if (successors.length > 0) {
@@ -60,11 +63,12 @@ export function listLosses(tx: Transaction, record: Ref, { before, after, presen
 /** When a record's content goes, so do the copies of it. Only what this user wrote stays, under Conflicts. */
 export function clearCopies(tx: Transaction, record: Ref): void {
   for (const [key, { version }] of tx.rowsOf(conflictTable, record)) {
-    if (version.author !== tx.identity.userId) tx.remove(conflictTable, key);
+    if (!wroteText(tx.identity.userId, version)) tx.remove(conflictTable, key);
   }
   for (const [key, draft] of tx.rowsOf(draftTable, record)) {
     tx.remove(draftTable, key);
     const typed = changedFields(draft.opened, draft.values);
-    if (Object.keys(typed).length > 0) setAside(tx, record, 'main', typed, 'removed');
+    if (Object.keys(typed).length > 0)
+      list(tx, record, { part: 'main', version: tx.nextVersion([], typed) }, 'removed');
   }
 }

@@ -48,12 +48,25 @@ export function merge(heads: Heads, newcomer: Version): Heads {
   return [...heads.filter((head) => !covers(newcomer.vv, head.vv)), newcomer];
 }
 
+/** It was marked final, and so may have been sent. */
+export const isFinal = (version: Version | undefined) => version?.body.final === true;
+
+/** A final version is `adopted` when whoever marked it did not write its text. */
+export const wroteText = (userId: string, version: Version | undefined) =>
+  version?.author === userId && !(isFinal(version) && version.body.adopted);
+
+const textOf = ({ final, adopted, ...text }: Fields) => text;
+
+export const sameText = (a: Version, b: Version | undefined) =>
+  b !== undefined && deepEqual(textOf(a.body), textOf(b.body));
+
 function beats(a: Version, b: Version): boolean {
-  if (a.at !== b.at) return a.at > b.at;
+  if (isFinal(a) !== isFinal(b)) return isFinal(a);
+  if (a.at !== b.at) return isFinal(a) ? a.at < b.at : a.at > b.at;
   return a.device === b.device ? counterOf(a) > counterOf(b) : a.device > b.device;
 }
 
-/** The later time, then the larger id. */
+/** The first to be marked final, then the later time, then the larger id. */
 export function winner(heads: Heads = []): Version | undefined {
   let best = heads[0];
   for (const head of heads) if (best && beats(head, best)) best = head;
@@ -91,7 +104,9 @@ export function successor(heads: Heads, { device, counter, author, at }: Stamp, 
  */
 export function editBase(opened: Heads, current: Heads, device: string): Heads {
   const seen = Math.max(0, ...opened.map((head) => head.vv[device] ?? 0));
-  return current.filter((head) => (head.vv[device] ?? 0) > seen).reduce(merge, opened);
+  // A final mark that changed no text must not beat an edit saved after reopening.
+  const onlyMarked = (head: Version) => isFinal(head) && sameText(head, winner(opened));
+  return current.filter((head) => (head.vv[device] ?? 0) > seen || onlyMarked(head)).reduce(merge, opened);
 }
 
 export function changedFields(before: Fields = {}, after: Fields): Fields {

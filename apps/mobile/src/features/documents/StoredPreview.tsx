@@ -57,7 +57,7 @@ interface Props {
 export function StoredPreview({ doc, section, openParagraph, saveFirst }: Props) {
   const store = useStore();
   const check = useAnnexCheck(doc.id, openParagraph);
-  const typing = usePausedDraft(doc.id, section);
+  const typing = usePausedDraft(doc.id, doc.status === 'draft' ? section : undefined);
   const photos = usePhotoFiles(doc);
   const last = useRef<ReturnType<typeof modelOf>>(undefined);
 

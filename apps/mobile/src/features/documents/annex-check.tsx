@@ -1,4 +1,5 @@
 import { checkAnnex, type Problem } from '@ca/core/documents/annex/check';
+import { IS_FINAL } from '@ca/core/store/transaction';
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useState } from 'react';
@@ -7,6 +8,7 @@ import { useStore } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { Rows } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { usePrompts } from '../../ui/Prompts';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
@@ -20,6 +22,7 @@ interface Pending {
 export function useAnnexCheck(id: string, openParagraph: (key: string) => void) {
   const store = useStore();
   const go = useGo();
+  const { toast } = usePrompts();
   const [pending, setPending] = useState<Pending>();
   // A browser's Forward changes the screen under it.
   useFocusEffect(
@@ -44,6 +47,7 @@ export function useAnnexCheck(id: string, openParagraph: (key: string) => void) 
   function mend({ section }: Problem) {
     answer(false);
     if (section) openParagraph(section);
+    else if (store.get('document', id)?.status === 'final') toast({ text: IS_FINAL });
     else go.to('annexDetails', { id });
   }
 

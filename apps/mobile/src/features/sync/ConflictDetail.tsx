@@ -15,14 +15,15 @@ import {
   restoreConflict,
   restoreField,
 } from '@ca/core/sync/conflicts';
-import type { Version } from '@ca/core/sync/version';
+import { isFrozen } from '@ca/core/sync/parts';
+import { isFinal, type Version } from '@ca/core/sync/version';
 import { joinPresent } from '@ca/core/text';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import { useCallback } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
 import { useCommit } from '../../state/action';
-import { useQuery, useStore } from '../../state/store';
+import { useQuery, useSelect, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card, Rows, Section } from '../../ui/Card';
@@ -75,6 +76,14 @@ function Comparison({ conflict }: { conflict: Listed }) {
   const { partlyRestored } = conflict;
   const current = currentOf(store, conflict);
   const expiry = expiryOf(conflict);
+  const frozen = useSelect((from) => isFrozen(from.baseOf(conflict.kind, conflict.id) ?? {}, conflict.part));
+  const explanation = [
+    conflict.reason === 'lost' && isFinal(current)
+      ? 'The document was marked final without this edit.'
+      : REASONS[conflict.reason].text,
+    frozen && 'It can be restored once the document is reopened.',
+    expiry ? `Kept until ${formatDate(expiry)}.` : null,
+  ];
 
   async function settle(action: (tx: Transaction, key: string) => unknown, text: string, onUndo?: () => void) {
     if (!(await commit((tx) => action(tx, conflict.key)))) return;
@@ -134,9 +143,7 @@ function Comparison({ conflict }: { conflict: Listed }) {
         )
       }
     >
-      <Banner
-        text={joinPresent([REASONS[conflict.reason].text, expiry ? `Kept until ${formatDate(expiry)}.` : null], ' ')}
-      />
+      <Banner text={joinPresent(explanation, ' ')} />
       {current && (
         <Rows>
           <LinkRow link={conflict} />

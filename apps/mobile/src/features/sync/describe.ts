@@ -23,7 +23,6 @@ export const REASONS = {
   lost: { label: 'Overwritten', text: 'Two edits were made without seeing each other, and the later one stands.' },
   rejected: { label: 'Rejected', text: 'The team did not accept this change, so it was undone.' },
   removed: { label: 'Not kept', text: 'The record was taken away or replaced before the team had this change.' },
-  reopened: { label: 'Was final', text: 'A late edit replaced this wording when the document was reopened.' },
 } as const;
 
 export function conflictTitle(store: Store, conflict: Listed): string {
@@ -43,13 +42,12 @@ export function paragraphName(store: Store, { kind, id, part }: Listed): string 
 }
 
 /** Fields that the app keeps for itself, which mean nothing to a reader. */
-export const UNSHOWN = new Set(['fromPrivate', 'filled', 'fictional', 'sketch']);
+export const UNSHOWN = new Set(['final', 'adopted', 'fromPrivate', 'filled']);
 
 const LABELS: Record<string, string> = {
   asOf: 'As of',
   coords: 'Points',
   dueOn: 'Due',
-  frozen: 'Final version',
   level: 'Priority',
   rating: 'Relationship',
   side: 'Who delivers',
@@ -114,8 +112,7 @@ export function describeValue(store: Store, nameOf: (userId: string) => string, 
   if (typeof value === 'object') {
     const { kind, id } = value as Record<string, unknown>;
     if (typeof kind === 'string' && isKind(kind) && typeof id === 'string') return titleById(store, id, [kind]);
-    const shown = Object.entries(value).filter(([inner]) => !UNSHOWN.has(inner));
-    const lines = shown.map(([inner, each]) => [fieldLabel(inner), describe(inner, each)]);
+    const lines = Object.entries(value).map(([inner, each]) => [fieldLabel(inner), describe(inner, each)]);
     return lines.flatMap(([label, text]) => (text ? `${label}: ${text}` : [])).join('\n');
   }
   const text = String(value);

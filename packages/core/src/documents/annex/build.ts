@@ -52,7 +52,7 @@ function paragraphBlocks(store: Store, annex: Annex, of: AnnexParagraph): Block[
   const body = section.body || standingText(annex, of) || (children.length > 0 ? '' : 'None.');
   return [
     ...subparagraphs(body, { opening, level, marking, anchor: key, hasChildren: children.length > 0 }),
-    ...(key === 'area' ? sketchBlocks(store, annex, section.marking ?? annex.marking) : []),
+    ...(key === 'area' ? sketchBlocks(store, details, section.marking ?? annex.marking) : []),
     ...children.flatMap((child) => paragraphBlocks(store, annex, child)),
   ];
 }

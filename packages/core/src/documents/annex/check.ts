@@ -1,12 +1,13 @@
+import { deepEqual } from 'fast-equals';
 import type { Stored } from '../../records/catalog';
 import type { Store } from '../../store/store';
 import { count } from '../../text';
 import { ANNEX_FORMATS } from '../records';
-import { drawsSample, hasChanged, highestMarking, sectionOf } from '../sections';
+import { drawnFrom, hasChanged, highestMarking, sectionOf, sourceOf } from '../sections';
 import { isWritten, standingText } from './build';
 import { hasDraft } from './fill';
 import { type AnnexParagraph, detailsOf, findParagraph, PARAGRAPHS, paragraphsOf } from './paragraphs';
-import { sketchOf } from './sketch';
+import { sketchRecords } from './sketch';
 
 type Annex = Stored<'document'>;
 
@@ -56,12 +57,15 @@ export function checkAnnex(store: Store, annex: Annex): Problem[] {
     problems.push({ title: name, detail: `Has text, but prints only in the ${ANNEX_FORMATS[other]} format.` });
   }
 
-  const undrawn = sketchOf(store, annex).missing;
+  const { area, pins, missing: undrawn } = sketchRecords(store, detailsOf(annex));
   if (undrawn > 0) {
     const detail = `Leaves out ${count(undrawn, 'chosen record')}: deleted, not shared or without a position.`;
     problems.push({ title: 'Sketch', detail });
   }
-  if (!annex.sample && drawsSample(store, annex)) {
+  if (annex.whenFinal && !deepEqual(annex.whenFinal.drawn, drawnFrom(store, annex).map(sourceOf))) {
+    problems.push({ title: 'Sketch', detail: 'Its records are not as they were when the annex was marked final.' });
+  }
+  if (!annex.sample && (area?.sample || pins.some(({ record }) => record.sample))) {
     problems.push({ title: 'Sketch', detail: 'Drawn from fictional sample records.' });
   }
   return problems;
