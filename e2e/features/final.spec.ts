@@ -34,8 +34,8 @@ test('a final report stays as it was sent when an offline edit arrives, which is
   expect(pdfText(await lead.download('Export PDF'))).toContain('The clinic is open.');
 
   await member.tap('Compare');
-  await member.row('Overwritten').click();
-  await expect(member.text('marked final without this edit')).toBeVisible();
+  await member.row('Not in the final').click();
+  await expect(member.text('marked final without this version')).toBeVisible();
   await expect(member.button('Restore')).toBeHidden();
   await lead.tap('Back');
   await lead.tap('Reopen as a draft');

@@ -8,7 +8,7 @@ import type { Transaction } from '../store/transaction';
 import { admit } from '../sync/admit';
 import { emptySummary, type ImportSummary, readChanges } from '../sync/carry';
 import { pack, packed } from '../sync/columns';
-import { mergeInto, type Placed, versionsIn } from '../sync/parts';
+import { isLate, mergeInto, type Placed, versionsIn } from '../sync/parts';
 import type { Change } from '../sync/protocol';
 import { saveEntry } from '../sync/replica';
 import { covered, winner } from '../sync/version';
@@ -31,7 +31,9 @@ export function gatherHandover(store: Store, records: readonly Ref[], photos = t
   const changes = records.flatMap(({ kind, id }) => {
     const { parts, sample } = store.rows(entryTable(kind)).get(id) ?? {};
     if (!parts?.main || sample || !isKind(kind) || !typeOf(kind).shareable) return [];
-    const shown = versionsIn(parts).filter((head) => head.version === winner(parts[head.part]) && !staysBehind(head));
+    const shown = versionsIn(parts).filter(
+      (head) => head.version === winner(parts[head.part]) && !staysBehind(head) && !isLate(parts, head.part),
+    );
     return [{ kind, id, versions: shown.map((head) => ownedBy('handover', head)) }];
   });
   return gather(store, 'handover', pack(changes), photos);

@@ -18,7 +18,9 @@ const partOf = (key: string) => `sections.${key}`;
 /** The heads that one editor needs. Its draft is rewritten at each keystroke, so it must not hold the whole annex. */
 export function baseFor(store: Store, documentId: string, key?: string): Parts {
   const parts = Object.entries(store.baseOf('document', documentId) ?? {});
-  return Object.fromEntries(parts.filter(([part]) => part === 'main' || (key && part === partOf(key))));
+  return Object.fromEntries(
+    parts.filter(([part]) => part === 'main' || part === 'marking' || (key && part === partOf(key))),
+  );
 }
 
 const sectionIn = (base: Parts | undefined, key: string): Section =>

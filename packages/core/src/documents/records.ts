@@ -88,7 +88,8 @@ const document = declareRecord({
     photos: listOf(photo, PHOTO_LIMIT),
     sections: v.optional(v.record(id, section), () => ({})),
   }),
-  parts: { status: 'final', whenFinal: 'final' },
+  parts: { status: 'final', whenFinal: 'final', marking: 'marking' },
+  safest: { marking: 'CUI' },
   keyed: 'sections',
   // A section added offline has no final version to lose to, so it waits unseen until the document is reopened.
   shown(d) {

@@ -20,7 +20,9 @@ export interface RecordType<Input = unknown, Output = Fields> {
   schema: v.GenericSchema<Input, Output>;
   shareable: boolean;
   /** Fields versioned apart from `main`, because other people write them. */
-  parts?: { [field: string]: 'access' | 'status' | 'rank' | 'review' | 'final' };
+  parts?: { [field: string]: 'access' | 'status' | 'rank' | 'review' | 'final' | 'marking' };
+  /** For a field with a part of its own: the value that stands if any concurrent edit chose it. */
+  safest?: Fields;
   /** A field of objects by key, each its own part, so that two people can write different ones. */
   keyed?: string;
   /** What readers see, where that is not the latest fields. Edits are still made to those. */

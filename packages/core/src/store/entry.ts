@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { isKind, type Kind, type Stored, typeOf } from '../records/catalog';
 import type { Fields, RecordType } from '../records/declare';
-import { accessOf, type Parts, parts, removalOf } from '../sync/parts';
+import { accessOf, isFrozen, type Parts, parts, removalOf } from '../sync/parts';
 import { winner } from '../sync/version';
 import type { Table } from './table';
 
@@ -55,7 +55,11 @@ export function splitFields(type: RecordType, fields: Fields): Record<string, Fi
 /** The winning bodies put back together. A field counts only in its own part, or it would escape `canWrite`. */
 export function joinFields(type: RecordType, of: Parts): Fields {
   const fields: Fields = { ...winner(of.main)?.body };
-  for (const [field, part] of Object.entries(type.parts ?? {})) fields[field] = winner(of[part])?.body?.[field];
+  for (const [field, part] of Object.entries(type.parts ?? {})) {
+    const safest = type.safest?.[field];
+    const stands = safest && !isFrozen(of, part) && of[part]?.some(({ body }) => body[field] === safest);
+    fields[field] = stands ? safest : winner(of[part])?.body?.[field];
+  }
   if (type.keyed) {
     const prefix = keyedPrefix(type);
     const bodies = Object.entries(of).flatMap(([part, heads]) => {

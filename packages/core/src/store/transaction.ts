@@ -13,6 +13,7 @@ import {
   changedFields,
   editBase,
   type Heads,
+  markOf,
   merge,
   successor,
   type Version,
@@ -133,13 +134,19 @@ export class Transaction {
     this.write(kind, id, this.entry(kind, id), { main: { deleted: false } }, { keepsFinal: true });
   }
 
-  /** Writes the `final` part, and all content again unchanged, so that it beats any edit that has not seen this. */
+  /** Writes these fields, and all other content again unchanged, so that it beats any edit that has not seen this. */
   freeze<K extends Kind>(kind: K, id: string, fields: Partial<Input<K>>): void {
     const entry = this.entry(kind, id);
     const { access, presence, ...content } = entry.parts;
-    const mark = (heads: Heads) => ({ final: true, adopted: !wroteText(this.identity.userId, winner(heads)) });
-    const patches = Object.fromEntries(Object.entries(content).map(([part, heads]) => [part, mark(heads)]));
-    this.write(kind, id, entry, { ...patches, final: { ...fields, final: true } }, { keepsFinal: true });
+    const { userId, clockOffset } = this.identity;
+    // Even on a slow clock it must outrank the marks that it follows.
+    const final = Math.max(Math.round(this.store.clock.now() + clockOffset), markOf(winner(content.final)) + 1);
+    const changed = splitFields(typeOf(kind), fields);
+    const patches = Object.keys({ ...content, ...changed }).map((part) => [
+      part,
+      { ...changed[part], final, adopted: !wroteText(userId, winner(content[part])) },
+    ]);
+    this.write(kind, id, entry, Object.fromEntries(patches), { keepsFinal: true });
   }
 
   setOwner(kind: Kind, id: string, ownerId: string): void {
@@ -220,7 +227,8 @@ export class Transaction {
       const current = parts[part] ?? [];
       const base = opened ? editBase(opened[part] ?? [], current, this.identity.device) : current;
       const body = { ...winner(base)?.body, ...patch };
-      if (body.final && !keepsFinal) body.final = false;
+      // Reopening keeps the mark, or a rival's status could stand over this one's text.
+      if (body.final && !keepsFinal && part !== 'final') body.final = 0;
       if (entry.shared) this.checkShared(kind, parts, part, body);
       parts[part] = merge(current, this.nextVersion(base, body));
     }

@@ -11,7 +11,7 @@ import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { isFrozen, writeOf } from './parts';
 import { type Conflict, conflictTable } from './tables';
-import { changedFields, isFinal, winner } from './version';
+import { changedFields, winner } from './version';
 
 export const CONFLICT_DAYS = 7;
 
@@ -117,9 +117,9 @@ export function markConflictsSeen(tx: Transaction): void {
   }
 }
 
-/** The days count from when the user first saw it. Rejected, withdrawn and final text exists nowhere else, so it stays. */
-export const expiryOf = ({ reason, seenAt, version }: Conflict) =>
-  reason === 'lost' && !isFinal(version) && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
+/** The days count from when the user first saw it. Text set aside for another reason may not be restorable yet, so it stays. */
+export const expiryOf = ({ reason, seenAt }: Conflict) =>
+  reason === 'lost' && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
 
 export function expireConflicts(tx: Transaction): void {
   for (const [key, conflict] of tx.store.rows(conflictTable)) {

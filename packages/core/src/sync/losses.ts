@@ -9,6 +9,7 @@ import {
   counterOf,
   covers,
   idOf,
+  markOf,
   sameText,
   type Version,
   winner,
@@ -38,12 +39,13 @@ export function listLosses(tx: Transaction, record: Ref, { before, after, presen
   const among = (of: Parts, { part, version }: Placed) => of[part]?.some((head) => idOf(head) === idOf(version));
   const wins = (of: Parts, { part, version }: Placed) => idOf(winner(of[part]) ?? version) === idOf(version);
   const differs = ({ part, version }: Placed) => !sameText(version, winner(after[part]));
+  const listLoser = (head: Placed) => list(tx, record, head, markOf(winner(after[head.part])) ? 'final' : 'lost');
 
   for (const head of versionsIn(after).filter(holdsText)) {
     const lostBefore = among(before, head) && !wins(before, head);
     if (wins(after, head)) {
       if (lostBefore) tx.remove(conflictTable, conflictKey(record, head));
-    } else if (!lostBefore && differs(head)) list(tx, record, head, 'lost');
+    } else if (!lostBefore && differs(head)) listLoser(head);
   }
 
   for (const head of versionsIn(before).filter(holdsText)) {
@@ -54,7 +56,7 @@ export function listLosses(tx: Transaction, record: Ref, { before, after, presen
     const successors = later.filter(({ vv }) => covers(vv, version.vv));
     if (successors.length > 0) {
       const lost = successors.some((successor) => successor.lost[version.device] === counterOf(version));
-      if (lost && wins(before, head) && (mine || after.main)) list(tx, record, head, 'lost');
+      if (lost && wins(before, head) && (mine || after.main)) listLoser(head);
     } else if (after.main && denied?.has(idOf(version))) list(tx, record, head, 'rejected');
     else if (mine) list(tx, record, head, 'removed');
   }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Fields } from '../records/declare';
 import type { Ref } from '../records/fields';
 import type { Access, Write } from '../records/permissions';
-import { type Ancestry, ancestry, covered, type Heads, isFinal, merge, type Version, winner } from './version';
+import { type Ancestry, ancestry, covered, type Heads, markOf, merge, type Version, winner } from './version';
 
 /** A record's heads by part. An editor holds on to these as they were when it opened. */
 export type Parts = Readonly<Record<string, Heads>>;
@@ -36,7 +36,12 @@ export const uncovered = (of: Parts, by: Parts) =>
 export const accessOf = (of: Parts) => (winner(of.access)?.body ?? null) as Access | null;
 
 /** Whether this part is content of a record that is final. */
-export const isFrozen = (of: Parts, part: string) => part !== 'access' && part !== 'final' && isFinal(winner(of.final));
+export const isFrozen = (of: Parts, part: string) =>
+  part !== 'access' && part !== 'final' && winner(of.final)?.body.status === 'final';
+
+/** It was added by someone who had not seen that the record is final. */
+export const isLate = (of: Parts, part: string) =>
+  isFrozen(of, part) && markOf(winner(of[part])) !== markOf(winner(of.final));
 
 /** The question that `canWrite` is asked about a new body for one of these parts. */
 export const writeOf = (of: Parts, part: string, body: Fields): Write => ({

@@ -50,8 +50,8 @@ const conflict = v.object({
   ...record,
   part: v.string(),
   version: v.custom<Version>((value) => typeof value === 'object' && value !== null),
-  /** It lost to a concurrent edit, the server denied it, or its record was taken away. */
-  reason: v.picklist(['lost', 'rejected', 'removed']),
+  /** It lost to a concurrent edit or final mark, the server denied it, or its record was taken away. */
+  reason: v.picklist(['lost', 'final', 'rejected', 'removed']),
   listedAt: v.number(),
   seenAt: v.optional(v.number()),
   /** Some of its fields are back in the record, beside someone else's. */

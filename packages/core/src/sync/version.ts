@@ -48,8 +48,11 @@ export function merge(heads: Heads, newcomer: Version): Heads {
   return [...heads.filter((head) => !covers(newcomer.vv, head.vv)), newcomer];
 }
 
-/** It was marked final, and so may have been sent. */
-export const isFinal = (version: Version | undefined) => version?.body.final === true;
+/** When it was marked final, or 0. All parts of a record get the same mark, so they win or lose together. */
+export const markOf = (version: Version | undefined) =>
+  typeof version?.body.final === 'number' ? version.body.final : 0;
+
+const isFinal = (version: Version) => markOf(version) > 0;
 
 /** A final version is `adopted` when whoever marked it did not write its text. */
 export const wroteText = (userId: string, version: Version | undefined) =>
@@ -61,12 +64,12 @@ export const sameText = (a: Version, b: Version | undefined) =>
   b !== undefined && deepEqual(textOf(a.body), textOf(b.body));
 
 function beats(a: Version, b: Version): boolean {
-  if (isFinal(a) !== isFinal(b)) return isFinal(a);
-  if (a.at !== b.at) return isFinal(a) ? a.at < b.at : a.at > b.at;
+  if (markOf(a) !== markOf(b)) return markOf(a) > markOf(b);
+  if (a.at !== b.at) return a.at > b.at;
   return a.device === b.device ? counterOf(a) > counterOf(b) : a.device > b.device;
 }
 
-/** The first to be marked final, then the later time, then the larger id. */
+/** The later final mark, then the later time, then the larger id. */
 export function winner(heads: Heads = []): Version | undefined {
   let best = heads[0];
   for (const head of heads) if (best && beats(head, best)) best = head;

@@ -16,7 +16,7 @@ import {
   restoreField,
 } from '@ca/core/sync/conflicts';
 import { isFrozen } from '@ca/core/sync/parts';
-import { isFinal, type Version } from '@ca/core/sync/version';
+import type { Version } from '@ca/core/sync/version';
 import { joinPresent } from '@ca/core/text';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import { useCallback } from 'react';
@@ -78,9 +78,7 @@ function Comparison({ conflict }: { conflict: Listed }) {
   const expiry = expiryOf(conflict);
   const frozen = useSelect((from) => isFrozen(from.baseOf(conflict.kind, conflict.id) ?? {}, conflict.part));
   const explanation = [
-    conflict.reason === 'lost' && isFinal(current)
-      ? 'The document was marked final without this edit.'
-      : REASONS[conflict.reason].text,
+    REASONS[conflict.reason].text,
     frozen && 'It can be restored once the document is reopened.',
     expiry ? `Kept until ${formatDate(expiry)}.` : null,
   ];

@@ -1,5 +1,6 @@
 import { formatDateTime } from '@ca/core/dates';
 import { CONFLICT_DAYS, markConflictsSeen } from '@ca/core/sync/conflicts';
+import { joinPresent } from '@ca/core/text';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import { useEffect } from 'react';
 import { useGo } from '../../navigation/go';
@@ -11,7 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { iconOf } from '../records';
-import { conflictTitle, REASONS } from './describe';
+import { conflictTitle, paragraphName, REASONS } from './describe';
 import { useConflicts, useNameOf } from './state';
 
 export function Conflicts() {
@@ -33,7 +34,7 @@ export function Conflicts() {
         render={(conflict) => (
           <Row
             icon={iconOf(conflict.kind)}
-            title={conflictTitle(store, conflict)}
+            title={joinPresent([conflictTitle(store, conflict), paragraphName(store, conflict)])}
             detail={`Edited by ${nameOf(conflict.version.author)}, ${formatDateTime(conflict.version.at)}`}
             footer={
               <Badge tone={conflict.reason === 'lost' ? 'warning' : 'danger'} label={REASONS[conflict.reason].label} />

@@ -21,6 +21,7 @@ import * as v from 'valibot';
 
 export const REASONS = {
   lost: { label: 'Overwritten', text: 'Two edits were made without seeing each other, and the later one stands.' },
+  final: { label: 'Not in the final', text: 'The document was marked final without this version.' },
   rejected: { label: 'Rejected', text: 'The team did not accept this change, so it was undone.' },
   removed: { label: 'Not kept', text: 'The record was taken away or replaced before the team had this change.' },
 } as const;
