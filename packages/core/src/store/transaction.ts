@@ -58,6 +58,11 @@ export class Transaction {
     return this.read(identityTable, IDENTITY_KEY) as Identity;
   }
 
+  /** By the server's clock, as far as it is known. */
+  get now(): number {
+    return Math.round(this.store.clock.now() + this.identity.clockOffset);
+  }
+
   setIdentity(changes: Partial<Identity>): void {
     this.put(identityTable, IDENTITY_KEY, { ...this.identity, ...changes });
   }
@@ -138,9 +143,9 @@ export class Transaction {
   freeze<K extends Kind>(kind: K, id: string, fields: Partial<Input<K>>): void {
     const entry = this.entry(kind, id);
     const { access, presence, ...content } = entry.parts;
-    const { userId, clockOffset } = this.identity;
+    const { userId } = this.identity;
     // Even on a slow clock it must outrank the marks that it follows.
-    const final = Math.max(Math.round(this.store.clock.now() + clockOffset), markOf(winner(content.final)) + 1);
+    const final = Math.max(this.now, markOf(winner(content.final)) + 1);
     const changed = splitFields(typeOf(kind), fields);
     const patches = Object.keys({ ...content, ...changed }).map((part) => [
       part,
@@ -193,12 +198,11 @@ export class Transaction {
 
   /** This device's next version, following all of `heads`. */
   nextVersion(heads: Heads, body: Fields): Version {
-    const { device, userId, clockOffset } = this.identity;
+    const { device, userId } = this.identity;
     // A head that claims to follow a counter not yet issued would otherwise swallow this edit.
     const counter = Math.max(this.identity.counter, ...heads.map((head) => head.vv[device] ?? 0)) + 1;
     this.setIdentity({ counter });
-    const at = Math.round(this.store.clock.now() + clockOffset);
-    return successor(heads, { device, counter, author: userId, at }, body);
+    return successor(heads, { device, counter, author: userId, at: this.now }, body);
   }
 
   /** Throws unless the team would accept this version of a shared record. */

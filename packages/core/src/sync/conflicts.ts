@@ -117,7 +117,7 @@ export function markConflictsSeen(tx: Transaction): void {
   }
 }
 
-/** The days count from when the user first saw it. Text set aside for another reason may not be restorable yet, so it stays. */
+/** The days count from when the user first saw it. Other text exists nowhere else or cannot be restored yet. */
 export const expiryOf = ({ reason, seenAt }: Conflict) =>
   reason === 'lost' && seenAt !== undefined ? seenAt + CONFLICT_DAYS * DAY : undefined;
 

@@ -12,8 +12,8 @@ const contentVersion = (store: Store, id: string) => {
 
 /** The mark names the version that was read, since an edit made offline can be older than a review that missed it. */
 export function markReviewed(tx: Transaction, id: string, comment: string): void {
-  const { userId, clockOffset } = tx.identity;
-  const at = new Date(tx.store.clock.now() + clockOffset).toISOString();
+  const { userId } = tx.identity;
+  const at = new Date(tx.now).toISOString();
   const review = { reviewerId: userId, at, comment: comment.trim() };
   tx.writeParts('engagement', id, { review: { review, read: contentVersion(tx.store, id) } });
 }

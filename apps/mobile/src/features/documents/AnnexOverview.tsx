@@ -1,4 +1,5 @@
 import { detailsOf } from '@ca/core/documents/annex/paragraphs';
+import { markFinal } from '@ca/core/documents/final';
 import { ANNEX_FORMATS, DOCUMENT_STATUSES } from '@ca/core/documents/records';
 import { joinPresent } from '@ca/core/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -6,12 +7,13 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
 import { useGo } from '../../navigation/go';
+import { useCommit } from '../../state/action';
 import { Rows } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useAnnexCheck } from './annex-check';
 import { FillSheet } from './FillSheet';
-import { type Doc, useAccess, useSetStatus } from './hooks';
+import { type Doc, useAccess } from './hooks';
 import { Outline, useParagraphStates } from './Outline';
 import { StatusBanners } from './Status';
 
@@ -28,13 +30,13 @@ interface Props {
 export function AnnexOverview({ annex, current, onOpen, saveFirst = async () => true }: Props) {
   const go = useGo();
   const { editable } = useAccess(annex);
-  const setStatus = useSetStatus(annex);
+  const commit = useCommit();
   const check = useAnnexCheck(annex.id, onOpen);
   const { states, progress } = useParagraphStates(annex);
   const [filling, setFilling] = useState(false);
 
   async function finalise() {
-    if ((await saveFirst()) && (await check.passes('Mark final anyway'))) await setStatus('final');
+    if ((await saveFirst()) && (await check.passes('Mark final anyway'))) await commit((tx) => markFinal(tx, annex.id));
   }
   return (
     <>

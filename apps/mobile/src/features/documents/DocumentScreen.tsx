@@ -1,9 +1,11 @@
+import { markFinal } from '@ca/core/documents/final';
 import { DOCUMENT_FORMS } from '@ca/core/documents/records';
 import { distinctSources, orderedSections, sourcesOf } from '@ca/core/documents/sections';
 import Eye from 'lucide-react-native/icons/eye';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
+import { useCommit } from '../../state/action';
 import { useRecord, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -13,7 +15,7 @@ import { Detail } from '../records';
 import { Photo } from '../sites';
 import { Annex } from './Annex';
 import { Body } from './Body';
-import { type Doc, useAccess, useSetStatus } from './hooks';
+import { type Doc, useAccess } from './hooks';
 import { InsertIntoAnnex } from './InsertIntoAnnex';
 import { Sources } from './Sources';
 import { StatusBanners } from './Status';
@@ -40,7 +42,7 @@ export function DocumentScreen({ id, section }: { id: string; section?: string }
 function TitledSections({ doc }: { doc: Doc }) {
   const store = useStore();
   const { editable } = useAccess(doc);
-  const setStatus = useSetStatus(doc);
+  const commit = useCommit();
   const [inserting, setInserting] = useState(false);
   const sections = orderedSections(doc);
   const sources = useMemo(() => distinctSources(sourcesOf(doc)), [doc]);
@@ -53,7 +55,7 @@ function TitledSections({ doc }: { doc: Doc }) {
       {doc.form === 'report' && editable && (
         <Banner
           text="Every page says DRAFT until it is final."
-          action={{ label: 'Mark final', onPress: () => setStatus('final') }}
+          action={{ label: 'Mark final', onPress: () => commit((tx) => markFinal(tx, doc.id)) }}
         />
       )}
       <StatusBanners doc={doc} />

@@ -1,25 +1,26 @@
 import { SAMPLE_NOTICE } from '@ca/core/documents/build';
-import { hasLateSections } from '@ca/core/documents/final';
+import { hasLateSections, reopen } from '@ca/core/documents/final';
 import { holdsSample } from '@ca/core/documents/sections';
-import { conflictsOf, currentOf } from '@ca/core/sync/conflicts';
+import { currentOf } from '@ca/core/sync/conflicts';
 import { sameText } from '@ca/core/sync/version';
 import Lock from 'lucide-react-native/icons/lock';
 import { useGo } from '../../navigation/go';
+import { useCommit } from '../../state/action';
 import { useSelect } from '../../state/store';
 import { Banner } from '../../ui/Banner';
-import { type Doc, useAccess, useSetStatus } from './hooks';
+import { useConflicts } from '../sync';
+import { type Doc, useAccess } from './hooks';
 
 /** Says that a document is final, lacks an edit, or is not all real. */
 export function StatusBanners({ doc }: { doc: Doc }) {
   const go = useGo();
   const { mayWrite } = useAccess(doc);
-  const setStatus = useSetStatus(doc);
+  const commit = useCommit();
   const fictional = useSelect((store) => holdsSample(store, doc));
-  const setAside = useSelect((store) =>
-    conflictsOf(store).some((each) => each.id === doc.id && !sameText(each.version, currentOf(store, each))),
-  );
+  const conflicts = useConflicts().filter(({ id }) => id === doc.id);
+  const setAside = useSelect((store) => conflicts.some((each) => !sameText(each.version, currentOf(store, each))));
   const compare = { label: 'Compare', onPress: () => go.to('conflicts') };
-  const reopen = { label: 'Reopen', name: 'Reopen as a draft', onPress: () => setStatus('draft') };
+  const toDraft = { label: 'Reopen', name: 'Reopen as a draft', onPress: () => commit((tx) => reopen(tx, doc.id)) };
   return (
     <>
       {doc.status === 'final' && (
@@ -27,7 +28,7 @@ export function StatusBanners({ doc }: { doc: Doc }) {
           tone="accent"
           icon={Lock}
           text="Final, so it cannot be edited."
-          action={mayWrite ? reopen : undefined}
+          action={mayWrite ? toDraft : undefined}
         />
       )}
       {hasLateSections(doc) && <Banner tone="warning" text="A section arrived too late. It shows once reopened." />}

@@ -1,6 +1,4 @@
-import { markFinal, reopen } from '@ca/core/documents/final';
 import type { Stored } from '@ca/core/records/catalog';
-import { useCommit } from '../../state/action';
 import { useSelect } from '../../state/store';
 
 export type Doc = Stored<'document'>;
@@ -9,9 +7,4 @@ export type Doc = Stored<'document'>;
 export function useAccess(doc: Doc) {
   const mayWrite = useSelect((store) => store.mayEdit(doc)) && !doc.deleted;
   return { mayWrite, editable: mayWrite && doc.status === 'draft' };
-}
-
-export function useSetStatus(doc: Doc) {
-  const commit = useCommit();
-  return (status: Doc['status']) => commit((tx) => (status === 'final' ? markFinal : reopen)(tx, doc.id));
 }
