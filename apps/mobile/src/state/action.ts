@@ -37,19 +37,25 @@ export function useAction() {
   return { run, busy, error, setError };
 }
 
-/** For a change made with one tap. Resolves to whether it was saved; a failure is shown as a toast. */
-export function useCommit() {
-  const store = useStore();
+/** Resolves to whether a change under way was saved; a failure is shown as a toast. */
+export function useSaved() {
   const { toast } = usePrompts();
   return useCallback(
-    (change: (tx: Transaction) => unknown) =>
-      store.transact(change).then(
+    (work: Promise<unknown>) =>
+      work.then(
         () => true,
         (error) => {
           toast({ text: messageOf(error), failed: true });
           return false;
         },
       ),
-    [store, toast],
+    [toast],
   );
+}
+
+/** For a change made with one tap. */
+export function useCommit() {
+  const store = useStore();
+  const saved = useSaved();
+  return useCallback((change: (tx: Transaction) => unknown) => saved(store.transact(change)), [store, saved]);
 }

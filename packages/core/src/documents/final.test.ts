@@ -4,6 +4,7 @@ import { rewriteLast, setUp } from '../../test/report-team';
 import { syncAll } from '../../test/team';
 import { gatherHandover, handoverChanges } from '../backup/handover';
 import { HOUR } from '../clock';
+import { keepPhoto } from '../sites/photos';
 import { conflictsOf, copyConflict, expiryOf, markConflictsSeen, mayRestore, restoreConflict } from '../sync/conflicts';
 import { createAnnex, startingDetails } from './actions';
 import { checkAnnex } from './annex/check';
@@ -53,8 +54,22 @@ describe('a final document', () => {
     const [conflict] = conflictsOf(ana.store);
     expect(mayRestore(ana.store, conflict)).toBe(false);
     await expect(ana.do((tx) => restoreConflict(tx, conflict.key))).rejects.toThrow('final');
-    const copy = await ana.do((tx) => copyConflict(tx, conflict.key));
+    const copy = await copyConflict(ana.store, conflict);
     expect(read(ana, copy.id)).toMatchObject({ status: 'draft', sections: { s2: { body: 'Late' } } });
+  });
+
+  test('keeps its photos when a private copy of it is purged', async () => {
+    const { lead, ana, id, sync, read, edit } = await setUp();
+    const photo = { id: await keepPhoto(ana.store, Uint8Array.of(7)), width: 4, height: 3 };
+    await ana.do((tx) => tx.update('document', id, { photos: [photo] }));
+    await sync();
+    await lead.do((tx) => markFinal(tx, id));
+    await edit(ana, rewriteLast('Late'));
+    await sync();
+    const copy = await copyConflict(ana.store, conflictsOf(ana.store)[0]);
+    expect(await ana.store.readFile(read(ana, copy.id).photos[0].id)).toEqual(Uint8Array.of(7));
+    await ana.do((tx) => tx.purge('document', copy.id));
+    expect(await ana.store.readFile(photo.id)).toEqual(Uint8Array.of(7));
   });
 
   test('keeps both texts when it is reopened before the edit arrives', async () => {

@@ -1,7 +1,7 @@
 import { createDocument } from '../documents/actions';
 import { UserError } from '../errors';
 import { KINDS, type Stored, typeOf } from '../records/catalog';
-import { keepPhoto } from '../sites/photos';
+import { copyPhoto } from '../sites/photos';
 import type { SitePhoto } from '../sites/records';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -14,9 +14,9 @@ import type { Report } from './writing';
 export async function saveReport(store: Store, report: Report, photos: readonly SitePhoto[] = []): Promise<string> {
   const copies: SitePhoto[] = [];
   for (const photo of photos) {
-    const bytes = await store.readFile(photo.id);
-    if (!bytes) throw new UserError('A photo is not on this device yet. Fetch it in the assessment first.');
-    copies.push({ ...photo, id: await keepPhoto(store, bytes) });
+    const copy = await copyPhoto(store, photo);
+    if (!copy) throw new UserError('A photo is not on this device yet. Fetch it in the assessment first.');
+    copies.push(copy);
   }
   return store.transact((tx) => {
     const id = createDocument(tx, { form: 'report', ...report });

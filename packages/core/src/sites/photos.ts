@@ -1,6 +1,7 @@
 import type { Store } from '../store/store';
 import { tableNamed } from '../store/table';
 import type { Bytes } from '../vault/ports';
+import type { SitePhoto } from './records';
 
 const PREFIX = 'photo-';
 
@@ -9,6 +10,12 @@ export async function keepPhoto(store: Store, bytes: Bytes): Promise<string> {
   const id = PREFIX + store.newId();
   await store.transact((tx) => tx.putFile(id, bytes));
   return id;
+}
+
+/** The photo in a file of its own, since a file is purged with its record. Undefined if it is not on this device. */
+export async function copyPhoto(store: Store, photo: SitePhoto): Promise<SitePhoto | undefined> {
+  const bytes = await store.readFile(photo.id);
+  return bytes ? { ...photo, id: await keepPhoto(store, bytes) } : undefined;
 }
 
 /** Removes photos that nothing names any more: those taken out of an assessment, or left by a discarded draft. */

@@ -6,6 +6,8 @@ import { type Input, isKind, type Kind, typeOf } from '../records/catalog';
 import type { Fields } from '../records/declare';
 import type { Ref } from '../records/fields';
 import { canWrite } from '../records/permissions';
+import { copyPhoto } from '../sites/photos';
+import type { SitePhoto } from '../sites/records';
 import { entryTable, joinFields } from '../store/entry';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -102,11 +104,15 @@ export function restoreField(tx: Transaction, key: string, { field, within, kept
 }
 
 /** For text that cannot go back in its record. Returns the new private record. */
-export function copyConflict(tx: Transaction, key: string): Ref {
-  const conflict = take(tx, key);
-  const fields = recordWith(tx.store, conflict);
+export async function copyConflict(store: Store, conflict: Listed): Promise<Ref> {
+  const fields = recordWith(store, conflict);
   if (!fields) throw new UserError('Too little of this record is left to copy. Select the text and copy it instead.');
-  return { kind: conflict.kind, id: tx.create(conflict.kind, fields as Input<Kind>) };
+  const photos = fields.photos as SitePhoto[] | undefined;
+  if (photos) fields.photos = await Promise.all(photos.map(async (photo) => (await copyPhoto(store, photo)) ?? photo));
+  return store.transact((tx) => {
+    const { kind } = take(tx, conflict.key);
+    return { kind, id: tx.create(kind, fields as Input<Kind>) };
+  });
 }
 
 export const dismissConflict = (tx: Transaction, key: string) => tx.remove(conflictTable, key);

@@ -91,7 +91,7 @@ describe('conflicts', () => {
     await edit(ana, { role: 'Too late' });
     expect(await ana.sync()).toEqual([amina]);
     expect([shown(ana).role, listed(ana)]).toEqual(['', [['rejected', 'Too late']]]);
-    const copy = await ana.do((tx) => copyConflict(tx, conflictsOf(ana.store)[0].key));
+    const copy = await copyConflict(ana.store, conflictsOf(ana.store)[0]);
     expect(ana.store.find(copy)).toMatchObject({ role: 'Too late', shared: false, ownerId: 'ana' });
   });
 });

@@ -1,6 +1,5 @@
 import { formatDate, formatDateTime } from '@ca/core/dates';
 import { KINDS } from '@ca/core/records/catalog';
-import type { Transaction } from '@ca/core/store/transaction';
 import {
   copyConflict,
   currentOf,
@@ -22,7 +21,7 @@ import GitCompare from 'lucide-react-native/icons/git-compare';
 import { useCallback } from 'react';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
-import { useCommit } from '../../state/action';
+import { useCommit, useSaved } from '../../state/action';
 import { useQuery, useSelect, useStore } from '../../state/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -68,6 +67,7 @@ function Comparison({ conflict }: { conflict: Listed }) {
   const store = useStore();
   const go = useGo();
   const commit = useCommit();
+  const saved = useSaved();
   const { ask, toast } = usePrompts();
   const fields = useQuery(
     KINDS,
@@ -83,29 +83,27 @@ function Comparison({ conflict }: { conflict: Listed }) {
     expiry ? `Kept until ${formatDate(expiry)}.` : null,
   ];
 
-  async function settle(action: (tx: Transaction, key: string) => unknown, text: string, onUndo?: () => void) {
-    if (!(await commit((tx) => action(tx, conflict.key)))) return;
+  async function settle(work: Promise<unknown>, text: string, onUndo?: () => void) {
+    if (!(await saved(work))) return;
     go.back();
     toast({ text, action: onUndo && { label: 'Undo', onPress: onUndo } });
   }
+  const erase = () => store.transact((tx) => dismissConflict(tx, conflict.key));
   async function dismiss() {
     const question = { title: 'Dismiss this version?', text: 'It is erased from this device.' };
     if (await ask({ ...question, answers: { erase: 'Erase it' }, destructive: true }))
-      await settle(dismissConflict, 'Dismissed');
+      await settle(erase(), 'Dismissed');
   }
   const restorable = mayRestore(store, conflict);
   function restore() {
-    let undo: (tx: Transaction) => void;
-    const action = (tx: Transaction, key: string) => {
-      undo = restoreConflict(tx, key);
-    };
-    return settle(action, 'Restored', () => commit(undo));
+    const undo = store.transact((tx) => restoreConflict(tx, conflict.key));
+    return settle(undo, 'Restored', async () => commit(await undo));
   }
   async function restoreOnly(difference: Difference) {
     if (await commit((tx) => restoreField(tx, conflict.key, difference)))
       toast({ text: `${fieldLabel(difference.field)} restored` });
   }
-  const keepRest = () => (fields.every(({ kept }) => isBlank(kept)) ? settle(dismissConflict, 'Settled') : dismiss());
+  const keepRest = () => (fields.every(({ kept }) => isBlank(kept)) ? settle(erase(), 'Settled') : dismiss());
   // Two people often changed different fields, and restoring the whole version would undo the other's change.
   const restoreButton = (difference: Difference) =>
     restorable &&
@@ -124,7 +122,7 @@ function Comparison({ conflict }: { conflict: Listed }) {
     ? { label: 'Restore', onPress: restore }
     : recordWith(store, conflict) && {
         label: 'Keep a private copy',
-        onPress: () => settle(copyConflict, 'Saved as a private record'),
+        onPress: () => settle(copyConflict(store, conflict), 'Saved as a private record'),
       };
 
   return (
