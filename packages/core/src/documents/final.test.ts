@@ -178,6 +178,15 @@ describe('a final document', () => {
     expect([read(lead).sections.s2.body, setAside(lead), setAside(ana)]).toEqual(['Typed', [], []]);
   });
 
+  test('is listed under Conflicts when the team refuses the mark', async () => {
+    const { lead, server, sync, read } = await marked();
+    server.roles.set('lead', 'member');
+    await sync();
+    const conflicts = conflictsOf(lead.store);
+    expect([read(lead).status, conflicts]).toMatchObject(['draft', [{ part: 'final', reason: 'rejected' }]]);
+    expect(mayRestore(lead.store, conflicts[0])).toBe(false);
+  });
+
   test('makes no conflict when two people mark the same text', async () => {
     const { lead, ana, id, sync } = await marked();
     await ana.do((tx) => markFinal(tx, id));

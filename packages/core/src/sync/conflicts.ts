@@ -65,7 +65,8 @@ export function mayRestore(store: Store, conflict: Conflict): boolean {
 
 /** The record's fields as they would be with the kept version. Undefined if too little is left to make a record. */
 export function recordWith(store: Store, { kind, id, part, version }: Conflict): Fields | undefined {
-  if (!isKind(kind)) return undefined;
+  // A status that lost was about other text, so it is set afresh on the document instead.
+  if (!isKind(kind) || part === 'final') return undefined;
   const type = typeOf(kind);
   const { final: _, ...parts } = entryOf(store, { kind, id })?.parts ?? {};
   const body = { ...winner(parts[part])?.body, ...version.body };

@@ -16,8 +16,8 @@ import {
   wroteText,
 } from './version';
 
-/** A place in a list, a share switch and a final mark are nobody's text. */
-const holdsText = ({ part }: Placed) => !['rank', 'presence', 'final'].includes(part);
+/** A place in a list and a share switch are nobody's text. */
+const holdsText = ({ part }: Placed) => part !== 'rank' && part !== 'presence';
 
 const conflictKey = (record: Ref, { part, version }: Placed) => `${keyOf(record)}/${part}/${idOf(version)}`;
 

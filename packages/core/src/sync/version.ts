@@ -58,7 +58,7 @@ const isFinal = (version: Version) => markOf(version) > 0;
 export const wroteText = (userId: string, version: Version | undefined) =>
   version?.author === userId && !(isFinal(version) && version.body.adopted);
 
-const textOf = ({ final, adopted, ...text }: Fields) => text;
+const textOf = ({ final, adopted, whenFinal, ...text }: Fields) => text;
 
 export const sameText = (a: Version, b: Version | undefined) =>
   b !== undefined && deepEqual(textOf(a.body), textOf(b.body));

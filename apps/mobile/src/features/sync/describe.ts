@@ -43,7 +43,7 @@ export function paragraphName(store: Store, { kind, id, part }: Listed): string 
 }
 
 /** Fields that the app keeps for itself, which mean nothing to a reader. */
-export const UNSHOWN = new Set(['final', 'adopted', 'fromPrivate', 'filled']);
+export const UNSHOWN = new Set(['final', 'adopted', 'whenFinal', 'fromPrivate', 'filled']);
 
 const LABELS: Record<string, string> = {
   asOf: 'As of',
