@@ -131,3 +131,15 @@ test('on a laptop, Shift+Enter starts a line and Enter sends', async ({ newDevic
   await app.tap('Agree and send');
   await expect(app.text('It is planned observation [1].')).toBeVisible();
 });
+
+test('a reader who has scrolled up sees the reply to their next message', async ({ newDevice, server }) => {
+  server.answers.push(says(`${'Observe the area [1].\n\n'.repeat(30)}First ends.`), says('Second ends [1].'));
+  const app = await assistantDevice(newDevice, server);
+  await sendFirst(app, 'What is civil reconnaissance?');
+  await expect(app.button('Save as note')).toBeInViewport();
+  await app.text('Observe the area').first().scrollIntoViewIfNeeded();
+  await expect(app.text('First ends.')).not.toBeInViewport();
+  await app.fill({ Message: 'And civil engagement?' });
+  await app.tap('Send');
+  await expect(app.text('Second ends')).toBeInViewport();
+});

@@ -7,7 +7,7 @@ import { count, joinPresent } from '@ca/core/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { lazy, Suspense, useRef } from 'react';
+import { lazy, Suspense } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
 import { useGo } from '../../navigation/go';
 import { Screen } from '../../navigation/Screen';
@@ -25,12 +25,10 @@ import { Detail } from '../records';
 import { type Access, failureText, useAccess } from './access';
 import { Composer } from './Composer';
 import { type Drafting, useMessageDraft } from './draft';
+import { useFollowEnd } from './follow-end';
 import { usePending, useReplies } from './replies';
 
 const ReplyView = lazy(() => import('./ReplyView'));
-
-/** A reader who has scrolled further up than this is left where they are. */
-const NEAR_END = 80;
 
 export function ThreadScreen({ id }: { id: string }) {
   const thread = useRecord('thread', id);
@@ -50,8 +48,7 @@ function OpenThread({ thread }: { thread: Thread }) {
   const replies = useReplies();
   const access = useAccess();
   const draft = useMessageDraft(thread.id);
-  const scroll = useRef<ScrollView>(null);
-  const following = useRef(true);
+  const follow = useFollowEnd(thread.messages.filter(({ role }) => role === 'user').length);
 
   async function remove() {
     const text = `It stays in the trash for ${TRASH_DAYS} days. Notes and annex text made from it are kept.`;
@@ -76,17 +73,7 @@ function OpenThread({ thread }: { thread: Thread }) {
       actions={<IconButton label="Delete" icon={Trash2} onPress={() => run(remove)} />}
       footer={<Composer draft={draft} access={access} thread={thread} />}
     >
-      <ScrollView
-        ref={scroll}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.messages}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          following.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
-        }}
-        onContentSizeChange={() => following.current && scroll.current?.scrollToEnd({ animated: false })}
-      >
+      <ScrollView {...follow} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.messages}>
         <Suspense fallback={<Spinner />}>
           {thread.messages.map((message) =>
             message.role === 'user' ? (
