@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/app';
+import { goTo } from '../support/map';
 
 const file = (name, text) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
 
@@ -69,4 +70,15 @@ test('a contact sheet is corrected, imported once, exported without names and un
   await app.tap('Undo partners.csv');
   await app.tap('Undo import');
   await expect(app.text('Recent imports')).toBeHidden();
+});
+
+test('the map opens on what was imported', async ({ app }) => {
+  await app.tab('Map');
+  await goTo(app, '38S MB 44054 86254');
+  await app.tap('Import');
+  const well = '<kml><Placemark><name>Well</name><Point><coordinates>33,2</coordinates></Point></Placemark></kml>';
+  await app.upload('Choose a file', file('well.kml', well));
+  await app.page.getByRole('button', { name: /^Import 1 / }).click();
+  await app.tap('Show map');
+  await expect(app.text(/36N [VW]H \d{5} 21\d{3}/)).toBeVisible();
 });

@@ -45,6 +45,11 @@ export function pastImports(store: Store): PastImport[] {
   return [...imports.values()].sort((a, b) => b.at - a.at);
 }
 
+export const importedIds = (store: Store, importId: string) =>
+  [...store.rows(importTable).values()].flatMap((batch) =>
+    batch.importId === importId ? batch.records.map(({ id }) => id) : [],
+  );
+
 /** Each commit makes open lists sort again, so a long import takes larger batches rather than many more. */
 const batchSize = (total: number) => Math.max(500, Math.ceil(total / 25));
 const letScreenDraw = () => new Promise((resume) => setTimeout(resume));
@@ -64,8 +69,7 @@ export async function runImport(store: Store, { file, kind, records, shared }: I
     const made = records
       .slice(from, from + size)
       .map(({ values, ...rest }) => ({ ...rest, id: tx.create(kind, values, { shared }) }));
-    const at = store.clock.now() + tx.identity.clockOffset;
-    tx.put(importTable, `${importId}/${from}`, { importId, file, kind, at, records: made });
+    tx.put(importTable, `${importId}/${from}`, { importId, file, kind, at: tx.now, records: made });
   }
   try {
     for (let from = 0; from < records.length; from += size) {

@@ -1,2 +1,3 @@
 export { PositionField } from './PositionField';
 export { PositionFact } from './RecordOnMap';
+export { useMapSession } from './session';
