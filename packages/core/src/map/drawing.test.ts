@@ -69,6 +69,17 @@ test('a cluster zooms in, and pins on one spot are listed', async () => {
   expect(index.recordsIn(view([44, 33], 5))).toHaveLength(3);
 });
 
+test('a site keeps its colour under other pins, but not beside another site', async () => {
+  const { store } = await newDevice();
+  await store.transact(loadSample);
+  const [site, other] = store.list('site');
+  const { position } = site;
+  const finding = { ...store.list('finding')[0], position };
+  const pinOf = (...records) => new PinIndex(store, records).pinsFor(view(position, 12)).features[0].properties;
+  expect(pinOf(finding, site, finding)).toEqual({ count: 3, mark: '3', colour: pinOf(site).colour });
+  expect(pinOf(site, { ...other, position })).toEqual({ count: 2, mark: '2' });
+});
+
 test('pins follow an edit and a move, whether or not the clusters are made again', async () => {
   const { store } = await newDevice();
   const id = await store.transact((tx) => tx.create('contact', { name: 'Amal', position: [44, 33] }));

@@ -17,8 +17,19 @@ export type PinHit = { records: Stored[] } | { camera: Camera };
 
 type Pin = { place: number };
 
-function clustered(positions: Position[]) {
-  return new Supercluster<Pin>({ radius: 44, maxZoom: MAX_ZOOM }).load(
+/** How many of a cluster's pins are sites, and the place of one. */
+type Sites = { sites: number; site: number };
+
+function clustered(positions: Position[], sites: boolean[]) {
+  return new Supercluster<Pin, Sites>({
+    radius: 44,
+    maxZoom: MAX_ZOOM,
+    map: ({ place }) => ({ sites: Number(sites[place]), site: place }),
+    reduce(all, one) {
+      if (one.sites > 0) all.site = one.site;
+      all.sites += one.sites;
+    },
+  }).load(
     positions.map((coordinates, place) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates },
@@ -31,7 +42,8 @@ function clustered(positions: Position[]) {
 export class PinIndex {
   private readonly records: Stored[] = [];
   private readonly positions: Position[] = [];
-  private readonly clusters: Supercluster<Pin>;
+  private readonly sites: boolean[] = [];
+  private readonly clusters: Supercluster<Pin, Sites>;
 
   /** Clustering is nearly all of the cost, and most changes move no pin, so `earlier` lends its clusters if it can. */
   constructor(
@@ -44,16 +56,27 @@ export class PinIndex {
       if (!position) continue;
       this.records.push(record);
       this.positions.push(position);
+      this.sites.push(record.kind === 'site');
     }
     this.clusters =
-      earlier && deepEqual(earlier.positions, this.positions) ? earlier.clusters : clustered(this.positions);
+      earlier && deepEqual([earlier.positions, earlier.sites], [this.positions, this.sites])
+        ? earlier.clusters
+        : clustered(this.positions, this.sites);
   }
 
   /** All the work of one pan. It reaches past the edges, so that pins slide in instead of appearing. */
   pinsFor(viewport: Viewport): FeatureCollection {
     const pins = this.within(viewport, 0.25).map(({ position, properties }) => {
       if (!('place' in properties)) {
-        return point(position, { count: properties.point_count, mark: String(properties.point_count_abbreviated) });
+        // A site's findings lie on it, and must not hide its condition.
+        const shade = properties.sites === 1 && {
+          colour: pinColourOf(this.store, this.recordOf({ place: properties.site })),
+        };
+        return point(position, {
+          ...shade,
+          count: properties.point_count,
+          mark: String(properties.point_count_abbreviated),
+        });
       }
       const record = this.recordOf(properties);
       return point(position, {
@@ -96,7 +119,7 @@ export class PinIndex {
   private within(viewport: Viewport, margin: number) {
     return this.clusters.getClusters(visibleBounds(viewport, margin), Math.floor(viewport.zoom)).map((pin) => ({
       position: pin.geometry.coordinates as Position,
-      properties: pin.properties as Pin | ClusterProperties,
+      properties: pin.properties as Pin | (ClusterProperties & Sites),
     }));
   }
 }

@@ -71,7 +71,7 @@ export function recordLayers(palette: Palette): Layer[] {
       source: 'pins',
       type: 'circle',
       paint: {
-        'circle-color': ['case', isCluster, palette.cluster, COLOUR],
+        'circle-color': ['case', ['has', 'colour'], COLOUR, palette.cluster],
         'circle-radius': ['step', ['coalesce', ['get', 'count'], 1], 11, 2, 14, 10, 16, 100, 19],
         'circle-stroke-color': WHITE,
         'circle-stroke-width': 2,
@@ -97,7 +97,7 @@ export function recordLayers(palette: Palette): Layer[] {
         'text-allow-overlap': true,
         'text-padding': 5,
       },
-      paint: { 'text-color': ['case', isCluster, palette.onCluster, WHITE] },
+      paint: { 'text-color': ['case', ['has', 'colour'], WHITE, palette.onCluster] },
     },
     ...outlines('sketch'),
     {
