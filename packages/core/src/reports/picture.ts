@@ -54,7 +54,12 @@ function gapsSection(heading: string, { store, all }: Scope): NewSection {
     const missing = CATEGORIES.filter((ascope) => coverage({ pmesii, ascope }).count === 0).map((ascope) =>
       ASCOPE[ascope].toLowerCase(),
     );
-    return missing.length > 0 ? `- ${PMESII[pmesii]}: nothing on ${missing.join(', ')}.` : [];
+    const unsorted = CATEGORIES.reduce(
+      (left, ascope) => left - coverage({ pmesii, ascope }).count,
+      coverage({ pmesii, ascope: null }).count,
+    );
+    const besides = unsorted > 0 ? `, apart from ${count(unsorted, 'finding')} with no category` : '';
+    return missing.length > 0 ? `- ${PMESII[pmesii]}: nothing on ${missing.join(', ')}${besides}.` : [];
   });
   const stale = MATRIX.filter((cell) => coverage(cell).stale).map(cellName);
   return {

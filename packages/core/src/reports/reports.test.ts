@@ -177,3 +177,10 @@ test('a SITREP’s issues leave out a site that a later visit found working', as
   const issuesTo = (to) => section(sitrep(scopeOf(store, false), { from: '2027-01-04', to }), 'Issues');
   expect([issuesTo('2027-01-05'), issuesTo('2027-01-06')]).toEqual([expect.stringContaining('failing'), '']);
 });
+
+test('the gaps own up to a finding that has no ASCOPE category', async () => {
+  const { store } = await newDevice();
+  await store.transact((tx) => tx.create('finding', { text: 'Fuel is dear', pmesii: 'economic', asOf: '2027-01-06' }));
+  const { body } = continuityBook(scopeOf(store, false)).sections.find(({ heading }) => /gaps/i.test(heading));
+  expect(body.match(/.*apart from.*/g)).toEqual([expect.stringMatching(/^- Economic: .*1 finding with no category/)]);
+});

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useGo } from '../../navigation/go';
 import { useList, useStore } from '../../state/store';
 import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
 import { RadioChips } from '../../ui/Chip';
 import { Inline } from '../../ui/Layout';
 import { Scroll } from '../../ui/Page';
@@ -32,6 +33,7 @@ export function Frameworks() {
   const [view, setView] = useState<View>('matrix');
   const cells: Cell[] = CELLS[view];
   const filled = cells.map(coverage).filter((cell) => cell.count > 0);
+  const halfPlaced = findings.length - filled.reduce((sum, cell) => sum + cell.count, 0);
   const open = (cell: Cell) => go.to('cell', toParams(cell));
   return (
     <Scroll gap="m">
@@ -43,6 +45,11 @@ export function Frameworks() {
           [filled.filter((cell) => cell.stale).length, `over ${STALE_DAYS} days old`],
         ]}
       />
+      {view === 'matrix' && halfPlaced > 0 && (
+        <Banner
+          text={`The matrix leaves out ${count(halfPlaced, 'finding')} filed under only PMESII-PT or only ASCOPE. Edit a finding to give it both.`}
+        />
+      )}
       {view === 'matrix' ? (
         <Matrix coverage={coverage} onOpen={open} />
       ) : (
