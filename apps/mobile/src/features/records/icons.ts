@@ -10,10 +10,10 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Layers from 'lucide-react-native/icons/layers';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Milestone from 'lucide-react-native/icons/milestone';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import User from 'lucide-react-native/icons/user';
 import type { Glyph } from '../../ui/Icon';
 
@@ -21,7 +21,7 @@ const ICONS: Record<string, Glyph> = {
   contact: User,
   engagement: Handshake,
   finding: Lightbulb,
-  task: SquareCheck,
+  task: ListTodo,
   mission: Flag,
   objective: Milestone,
   overlay: MapPinned,

@@ -1,4 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet } from 'react-native';
@@ -18,15 +19,11 @@ export function PendingBadge() {
   const { idle, failure } = useSyncStatus();
   if (!team) return null;
   const open = () => go.to('sync');
-  const cutOff = Boolean(idle || failure) || !team.syncedAt;
+  const cutOff = Boolean(idle || failure);
   if (length === 0) {
+    const connected = team.syncedAt ? { label: 'Synced', icon: CloudCheck } : { label: 'Syncing', icon: CloudDownload };
     return (
-      <IconButton
-        label={cutOff ? 'Not syncing' : 'Synced'}
-        icon={cutOff ? CloudOff : CloudCheck}
-        ink="muted"
-        onPress={open}
-      />
+      <IconButton {...(cutOff ? { label: 'Not syncing', icon: CloudOff } : connected)} ink="muted" onPress={open} />
     );
   }
   const label = `${length.toLocaleString('en-US')} pending`;

@@ -7,6 +7,7 @@ const store = { find: () => undefined };
 test.each([
   ['position', [44.3661, 33.3152], /^Position: 38S MB \d{5} \d{5}$/],
   ['coords', Array(14).fill([44, 33]), /^Points: (38S M[AB] \d{5} \d{5}\n){12}and 2 more points$/],
+  ['photos', [{ id: 'photo-1', width: 4, height: 3, caption: 'Pump' }], /^Photos: Pump$/],
   ['level', 'med', /^Priority: Medium$/],
   ['status', 'todo', /^Status: To do$/],
   ['rating', 4, /^Relationship: 4 Cooperative$/],

@@ -12,7 +12,7 @@ import { ORGANISATION_KINDS } from '@ca/core/records/organisation';
 import { SHAPES } from '@ca/core/records/overlay';
 import { PROMISE_STATUSES, SIDES } from '@ca/core/records/promise';
 import { TASK_LEVELS, TASK_STATUSES } from '@ca/core/records/task';
-import { CONDITIONS } from '@ca/core/sites/records';
+import { CONDITIONS, photo } from '@ca/core/sites/records';
 import { SITE_TYPES } from '@ca/core/sites/templates';
 import type { Store } from '@ca/core/store/store';
 import { type Listed, recordWith } from '@ca/core/sync/conflicts';
@@ -109,6 +109,7 @@ export function describeValue(store: Store, nameOf: (userId: string) => string, 
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'position' && v.is(position, value)) return formatMgrs(value);
   if (['coords', 'holes'].includes(field) && v.is(v.array(position), value)) return describePoints(value);
+  if (field === 'photos' && v.is(photo, value)) return value.caption || 'Photo with no caption';
   if (Array.isArray(value)) return value.map((each) => describe(field, each)).join(', ');
   if (typeof value === 'object') {
     const { kind, id } = value as Record<string, unknown>;
